@@ -1,0 +1,33 @@
+import type { ErrorCode as ServerErrorCode } from '@/lib/api/generated';
+
+/** Failures that the app detects itself. */
+type ClientErrorCode =
+  | 'aborted'
+  | 'network_unavailable'
+  | 'request_timeout'
+  /** A 5xx response without one of the server's codes. */
+  | 'server_unavailable'
+  /** A response that did not come from the server, or that fails validation. */
+  | 'unexpected_response'
+  | 'response_truncated'
+  | 'proxy_body_limit'
+  | 'invalid_server_url'
+  | 'secure_store_locked'
+  | 'key_mismatch'
+  | 'weak_kdf_params'
+  | 'unsupported_format'
+  /** A tag, length or hash does not match. */
+  | 'integrity_failure'
+  | 'permission_denied'
+  | 'source_missing'
+  | 'source_changed'
+  | 'source_unreadable'
+  | 'source_timeout'
+  | 'crashed_repeatedly'
+  | 'malformed_record'
+  | 'save_failed'
+  | 'device_storage_full'
+  | 'wifi_required'
+  | 'unknown';
+
+export type ErrorCode = ServerErrorCode | ClientErrorCode;
