@@ -1,24 +1,23 @@
-import { fromUint8Array, toUint8Array } from 'js-base64';
+// The global Buffer is native on the phone, where the entry point installs it, and in Node.
 
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 
 export function encodeBase64(bytes: Uint8Array): string {
-  return fromUint8Array(bytes);
+  return Buffer.from(bytes).toString('base64');
 }
 
 export function encodeBase64Url(bytes: Uint8Array): string {
-  return fromUint8Array(bytes, true);
+  return encodeBase64(bytes).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
 /** Accepts the standard and the URL-safe alphabet. */
 export function decodeBase64(text: string): Uint8Array {
-  return toUint8Array(text);
+  return new Uint8Array(Buffer.from(text, 'base64'));
 }
 
-/** For digests and keys only: it visits each byte in JavaScript. */
 export function encodeHex(bytes: Uint8Array): string {
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return Buffer.from(bytes).toString('hex');
 }
 
 export function encodeUtf8(text: string): Uint8Array {

@@ -36,7 +36,7 @@ export function toAppError(error: unknown, code: ErrorCode = 'unknown'): AppErro
   return error instanceof AppError ? error : new AppError(code, String(error), { cause: error });
 }
 
-/** Hermes has no `AbortSignal.throwIfAborted`. An AppError given as the abort reason is thrown as it is. */
+/** React Native's AbortSignal has neither `throwIfAborted` nor `reason`. */
 export function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw toAppError(signal.reason, 'aborted');
+  if (signal?.aborted) throw new AppError('aborted', 'The operation was aborted');
 }

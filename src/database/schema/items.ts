@@ -1,0 +1,74 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { ErrorCode } from '@/lib/errors/errorCodes';
+import type { ItemMetadata } from '@/lib/items/itemMetadata';
+
+export const ITEM_KINDS = ['contact', 'photo', 'video', 'calendarEvent', 'file'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+/** The decrypted mirror of the change feed. Only the feed reader writes the tables in this file. */
+export const items = sqliteTable(
+  'items',
+  {
+    id: text().primaryKey(),
+    kind: text({ enum: ITEM_KINDS }).notNull(),
+    deviceId: text().notNull(),
+    version: integer().notNull(),
+    revision: integer().notNull(),
+    parentFolderId: text(),
+    contentHash: text().notNull(),
+    blobId: text().notNull(),
+    wrappedKey: text().notNull(),
+    hasThumbnail: integer({ mode: 'boolean' }).notNull(),
+    hasPreview: integer({ mode: 'boolean' }).notNull(),
+    /** Null unless the item is in "Recently deleted". */
+    deletedAtMs: integer(),
+    deletionId: text(),
+    name: text().notNull(),
+    metadata: text({ mode: 'json' }).$type<ItemMetadata>().notNull(),
+    // The remaining columns are derived from the ones above, for queries.
+    sizeBytes: integer().notNull(),
+    sourceLocalId: text(),
+    wallClockTimeMs: integer().notNull(),
+    isLivePhotoVideo: integer({ mode: 'boolean' }).notNull(),
+    /** True for exactly one of the live photo or video items that share a `contentHash`. */
+    isTile: integer({ mode: 'boolean' }).notNull().default(false),
+  },
+  (table) => [
+    index('items_content').on(table.contentHash),
+    index('items_source').on(table.kind, table.deviceId, table.sourceLocalId),
+    index('items_revision').on(table.kind, table.revision),
+    index('items_tiles')
+      .on(table.wallClockTimeMs, table.id, table.kind)
+      .where(sql`${table.isTile} = 1`),
+  ],
+);
+
+export type Item = typeof items.$inferSelect;
+
+export const folders = sqliteTable('folders', {
+  id: text().primaryKey(),
+  parentId: text(),
+  version: integer().notNull(),
+  revision: integer().notNull(),
+  deletedAtMs: integer(),
+  deletionId: text(),
+  name: text().notNull(),
+});
+
+export type Folder = typeof folders.$inferSelect;
+
+/** Items and folders that the server removed for good. */
+export const tombstones = sqliteTable('tombstones', {
+  id: text().primaryKey(),
+  revision: integer().notNull(),
+  /** Null for a folder. */
+  contentHash: text(),
+});
+
+/** Feed rows that failed authentication or went back in version. The mirror keeps their last good state. */
+export const rejectedRows = sqliteTable('rejectedRows', {
+  id: text().primaryKey(),
+  errorCode: text().$type<ErrorCode>().notNull(),
+});
