@@ -1,0 +1,6 @@
+import { defineProperty } from '../properties';
+
+export const feedCursor = defineProperty<string>('feedCursor');
+
+/** Increments each time the mirror is replaced because the server was restored from a backup. */
+export const feedGeneration = defineProperty<number>('feedGeneration');
