@@ -28,6 +28,14 @@ type ClientErrorCode =
   | 'save_failed'
   | 'device_storage_full'
   | 'wifi_required'
+  | 'passphrase_equals_password'
+  | 'not_copal_server'
+  | 'name_taken'
+  | 'invalid_name'
+  | 'invalid_move'
+  | 'file_missing'
+  | 'content_unavailable'
+  | 'not_text'
   | 'unknown';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;

@@ -7,6 +7,8 @@ export const itemMetadataSchema = z.looseObject({
   sizeBytes: z.int().nonnegative(),
   mimeType: z.string(),
   modifiedAtMs: z.number(),
+  /** The name of the device that wrote this version of a file. */
+  modifiedBy: z.string().optional(),
   sourceLocalId: z.string().optional(),
   takenAtMs: z.number().optional(),
   /** Minutes east of UTC where the photo or video was taken. */

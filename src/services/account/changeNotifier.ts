@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/platform/clock';
 
 /** A group of index tables. Query keys start with the topic whose changes invalidate them. */
 export type ChangeTopic =
-  'account' | 'devices' | 'items' | 'jobs' | 'library' | 'records' | 'files' | 'shares' | 'people';
+  'account' | 'devices' | 'items' | 'jobs' | 'localItems' | 'records' | 'files' | 'shares' | 'people';
 
 export interface ChangeNotifier {
   notify(topic: ChangeTopic): void;
