@@ -90,18 +90,12 @@ export async function encryptToBase64(
   return encodeBase64(await encryptMessage(cipher, context, plaintext));
 }
 
-export async function decryptFromBase64(
+export function decryptFromBase64(
   cipher: Cipher,
   context: MessageContext,
   encodedMessage: string,
 ): Promise<Uint8Array> {
-  let message: Uint8Array;
-  try {
-    message = decodeBase64(encodedMessage);
-  } catch (cause) {
-    throw new AppError('integrity_failure', `${context.purpose} message is not base64`, { cause });
-  }
-  return decryptMessage(cipher, context, message);
+  return decryptMessage(cipher, context, decodeBase64(encodedMessage));
 }
 
 export function encryptText(cipher: Cipher, context: MessageContext, text: string): Promise<string> {
