@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '@/theme';
+
+import { Text } from '../text/Text';
+import { Touchable } from './Touchable';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Body size, for a header's action. */
+  isLarge?: boolean;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  accessibilityLabel,
+  isDestructive,
+  isDisabled,
+  isLarge,
+}: TextButtonProps): ReactElement {
+  const enabledColor = isDestructive ? 'danger' : 'accentText';
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      aria-label={accessibilityLabel}
+      style={styles.button}
+    >
+      <Text
+        variant={isLarge ? 'body' : 'subhead'}
+        weight="semibold"
+        color={isDisabled ? 'textSecondary' : enabledColor}
+        isCentered
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,23 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme';
+
+/** The distance from the screen's lower edge to a floating bar. */
+export function useFloatingBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.md);
+}
+
+/** The bottom padding that clears a floating bar. */
+export function useFloatingBarClearance(): number {
+  return useFloatingBarOffset() + sizes.tabBar + spacing.lg;
+}
+
+/** The bottom padding that clears the tab bar on a tab, and the home indicator on any other screen. */
+export function useBottomClearance(): number {
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const floatingBarClearance = useFloatingBarClearance();
+  const { bottom } = useSafeAreaInsets();
+  return isInsideTabs ? floatingBarClearance : Math.max(bottom + spacing.sm, spacing.lg);
+}

@@ -1,0 +1,135 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+
+import { sizes, spacing, type ColorName } from '@/theme';
+
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { RowSurface, type RowPosition } from './RowSurface';
+
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  titleLineCount?: number;
+  /** Short text at the right. */
+  value?: string;
+  icon?: IconName;
+  /** Decoration inside the pressable area. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls of their own, beside the pressable area, so that screen readers reach them. */
+  leadingAction?: ReactNode;
+  action?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  position?: RowPosition;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  titleLineCount = 2,
+  value,
+  icon,
+  leading,
+  trailing,
+  leadingAction,
+  action,
+  hasChevron,
+  isDestructive,
+  isDisabled,
+  position,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const contentStyle = [
+    styles.content,
+    Boolean(leadingAction) && styles.afterAction,
+    Boolean(action) && styles.beforeAction,
+    isDisabled && styles.disabled,
+  ];
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      {leading}
+      <View style={styles.titles}>
+        <Text color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color={subtitleColor}
+            weight={subtitleColor === 'danger' ? 'medium' : undefined}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <RowSurface position={position} isHighlighted={isPressed}>
+      {leadingAction ? <View style={styles.leadingAction}>{leadingAction}</View> : null}
+      {onPress ? (
+        <Pressable
+          role="button"
+          {...accessibilityProps}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
+          style={contentStyle}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible {...accessibilityProps} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </RowSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+  },
+  afterAction: { paddingLeft: spacing.xs },
+  beforeAction: { paddingRight: 0 },
+  disabled: { opacity: 0.5 },
+  titles: { flex: 1 },
+  value: { maxWidth: '45%' },
+  leadingAction: { paddingLeft: spacing.sm },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+});

@@ -1,0 +1,33 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+
+import { Overlay } from './Overlay';
+import { SheetPanel } from './SheetPanel';
+
+export interface SheetVisibilityProps {
+  isVisible: boolean;
+  /** Called by a drag down, a tap outside, Cancel and Android's Back. The caller then clears `isVisible`. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetVisibilityProps {
+  /** For screen readers. */
+  label: string;
+  /** Mounted anew each time the sheet opens. */
+  children: ReactNode;
+}
+
+export function Sheet({ isVisible, onClose, label, children }: SheetProps): ReactElement | null {
+  // The last visible content stays on screen while the panel slides out, even if the caller has dropped it.
+  const [content, setContent] = useState<{ label: string; children: ReactNode } | null>(null);
+  if (isVisible && (content === null || content.children !== children)) setContent({ label, children });
+  const handleExited = useCallback(() => setContent(null), []);
+
+  if (content === null) return null;
+  return (
+    <Overlay>
+      <SheetPanel isOpen={isVisible} label={content.label} onClose={onClose} onExited={handleExited}>
+        {content.children}
+      </SheetPanel>
+    </Overlay>
+  );
+}

@@ -1,0 +1,36 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { i18n } from '@/locales';
+
+const JUST_NOW_MS = 60_000;
+
+/** "09:38" */
+export function formatTime(timeMs: number): string {
+  return format(timeMs, 'HH:mm');
+}
+
+/** "2 Jan", or "2 Jan 2025" outside the year of `nowMs`. */
+export function formatShortDate(timeMs: number, nowMs: number): string {
+  return format(timeMs, isSameYear(timeMs, nowMs) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "Saturday, 9 January", with the year outside the year of `nowMs`. */
+export function formatLongDate(timeMs: number, nowMs: number): string {
+  return format(timeMs, isSameYear(timeMs, nowMs) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy');
+}
+
+/** "January 2027" */
+export function formatMonth(timeMs: number): string {
+  return format(timeMs, 'MMMM yyyy');
+}
+
+/** "Just now", "Today, 09:38", "Yesterday, 21:04", and a short date for any other day. */
+export function formatRelativeTime(timeMs: number, nowMs: number): string {
+  if (Math.abs(nowMs - timeMs) < JUST_NOW_MS) return i18n.t('common.time.justNow');
+  const dayCount = differenceInCalendarDays(nowMs, timeMs);
+  if (dayCount === 0) return i18n.t('common.time.today', { time: formatTime(timeMs) });
+  if (dayCount === 1) return i18n.t('common.time.yesterday', { time: formatTime(timeMs) });
+  return formatShortDate(timeMs, nowMs);
+}

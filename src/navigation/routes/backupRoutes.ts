@@ -1,0 +1,2 @@
+export const homeTab = {};
+export const backupScreens = {};

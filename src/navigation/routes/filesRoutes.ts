@@ -1,0 +1,2 @@
+export const filesTab = {};
+export const filesScreens = {};

@@ -1,0 +1,2 @@
+export const galleryTab = {};
+export const galleryScreens = {};

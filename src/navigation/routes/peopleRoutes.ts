@@ -1,0 +1,2 @@
+export const peopleTab = {};
+export const peopleScreens = {};
