@@ -2,7 +2,8 @@ CREATE TABLE `storedContents` (
 	`sha256` text PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
 	`keyBase64` text NOT NULL,
-	`sizeBytes` integer NOT NULL
+	`sizeBytes` integer NOT NULL,
+	`isCached` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `syncNodes` (
@@ -77,79 +78,89 @@ CREATE TABLE `tombstones` (
 	`contentHash` text
 );
 --> statement-breakpoint
-CREATE TABLE `category_backups` (
+CREATE TABLE `blobChecks` (
+	`blobId` text PRIMARY KEY NOT NULL,
+	`isIntact` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `categoryBackups` (
 	`category` text PRIMARY KEY NOT NULL,
-	`succeeded_at_ms` integer NOT NULL
+	`succeededAtMs` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `content_checks` (
-	`content_hash` text PRIMARY KEY NOT NULL,
-	`blob_id` text NOT NULL,
-	`is_intact` integer NOT NULL
+CREATE TABLE `crashMarkers` (
+	`itemKey` text NOT NULL,
+	`stage` text NOT NULL,
+	`attemptCount` integer NOT NULL,
+	PRIMARY KEY(`itemKey`, `stage`)
 );
 --> statement-breakpoint
-CREATE TABLE `job_items` (
+CREATE TABLE `jobItems` (
 	`sequence` integer PRIMARY KEY NOT NULL,
-	`job_id` text NOT NULL,
+	`rank` integer NOT NULL,
+	`jobId` text NOT NULL,
 	`category` text NOT NULL,
-	`item_key` text NOT NULL,
+	`itemKey` text NOT NULL,
 	`name` text NOT NULL,
-	`size_bytes` integer,
+	`estimatedBytes` integer NOT NULL,
 	`state` text DEFAULT 'pending' NOT NULL,
-	`error_code` text,
-	`skip_reason` text,
-	`unsupported_fields` text,
-	`crash_count` integer DEFAULT 0 NOT NULL
+	`errorCode` text,
+	`skipReason` text,
+	`unsupportedFields` text
 );
 --> statement-breakpoint
-CREATE INDEX `job_items_by_state` ON `job_items` (`job_id`,`state`,`category`);--> statement-breakpoint
-CREATE INDEX `job_items_by_key` ON `job_items` (`job_id`,`item_key`);--> statement-breakpoint
+CREATE INDEX `job_items_by_state` ON `jobItems` (`jobId`,`state`,`category`,`rank`);--> statement-breakpoint
+CREATE UNIQUE INDEX `job_items_by_key` ON `jobItems` (`jobId`,`itemKey`,`category`);--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
 	`type` text NOT NULL,
 	`request` text NOT NULL,
 	`state` text NOT NULL,
-	`is_planned` integer DEFAULT false NOT NULL,
-	`error_code` text,
-	`missing_bytes` integer,
+	`isPlanned` integer DEFAULT false NOT NULL,
+	`scannedCategories` text DEFAULT '[]' NOT NULL,
+	`scanErrorCode` text,
+	`errorCode` text,
+	`missingBytes` integer,
 	`total` integer DEFAULT 0 NOT NULL,
 	`done` integer DEFAULT 0 NOT NULL,
-	`skipped_count` integer DEFAULT 0 NOT NULL,
-	`failed_count` integer DEFAULT 0 NOT NULL,
-	`bytes_done` integer DEFAULT 0 NOT NULL,
-	`bytes_uploaded` integer DEFAULT 0 NOT NULL,
-	`started_at_ms` integer NOT NULL,
-	`ended_at_ms` integer,
-	`is_dismissed` integer DEFAULT false NOT NULL
+	`skippedCount` integer DEFAULT 0 NOT NULL,
+	`failedCount` integer DEFAULT 0 NOT NULL,
+	`bytesDone` integer DEFAULT 0 NOT NULL,
+	`estimatedBytesTotal` integer DEFAULT 0 NOT NULL,
+	`estimatedBytesDone` integer DEFAULT 0 NOT NULL,
+	`bytesUploaded` integer DEFAULT 0 NOT NULL,
+	`startedAtMs` integer NOT NULL,
+	`endedAtMs` integer,
+	`isDismissed` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `jobs_id_unique` ON `jobs` (`id`);--> statement-breakpoint
-CREATE TABLE `local_items` (
+CREATE TABLE `localItems` (
 	`category` text NOT NULL,
-	`local_id` text NOT NULL,
+	`localId` text NOT NULL,
 	`fingerprint` text NOT NULL,
 	`name` text NOT NULL,
 	`detail` text,
-	`search_text` text NOT NULL,
-	`date_ms` integer,
-	`modified_at_ms` integer,
-	`size_bytes` integer,
+	`searchText` text NOT NULL,
+	`dateMs` integer,
+	`modifiedAtMs` integer,
+	`sizeBytes` integer,
 	`width` integer,
 	`height` integer,
-	`duration_ms` integer,
-	`is_present` integer DEFAULT true NOT NULL,
-	`content_hash` text,
-	`paired_content_hash` text,
-	`item_id` text,
-	`error_code` text,
-	`is_skipped` integer DEFAULT false NOT NULL,
-	`is_auto_upload_excluded` integer DEFAULT false NOT NULL,
-	PRIMARY KEY(`category`, `local_id`)
+	`durationMs` integer,
+	`isPresent` integer DEFAULT true NOT NULL,
+	`contentHash` text,
+	`pairedContentHash` text,
+	`itemId` text,
+	`errorCode` text,
+	`isSkipped` integer DEFAULT false NOT NULL,
+	`isAutoUploadExcluded` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`localId`, `category`)
 );
 --> statement-breakpoint
-CREATE INDEX `local_items_by_date` ON `local_items` (`category`,`date_ms`);--> statement-breakpoint
-CREATE INDEX `local_items_by_content` ON `local_items` (`content_hash`);--> statement-breakpoint
+CREATE INDEX `local_items_by_date` ON `localItems` (`category`,`dateMs`);--> statement-breakpoint
+CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`);--> statement-breakpoint
 CREATE TABLE `properties` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
