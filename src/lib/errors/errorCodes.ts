@@ -36,6 +36,9 @@ type ClientErrorCode =
   | 'file_missing'
   | 'content_unavailable'
   | 'not_text'
+  | 'invalid_link'
+  | 'nothing_to_share'
+  | 'too_many_share_entries'
   | 'unknown';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;

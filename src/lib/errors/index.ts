@@ -1,0 +1,2 @@
+export { hasErrorCode } from './appError';
+export { getErrorMessage } from './getErrorMessage';
