@@ -1,8 +1,8 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' };
-const roots = ['<rootDir>/src', '<rootDir>/dev'];
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/share-viewer'];
 
 /** Dependencies that are published only as ES modules, which Jest must compile. */
-const ESM_PACKAGES = 'uuid|p-limit|yocto-queue|mime|client-zip';
+const ESM_PACKAGES = 'uuid|p-limit|yocto-queue|mime|client-zip|@noble';
 
 module.exports = {
   testTimeout: 60_000,

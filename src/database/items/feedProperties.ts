@@ -7,3 +7,6 @@ export const feedGeneration = defineProperty<number>('feedGeneration');
 
 /** False until a page reports that none follows it. Written in the transaction of each page. */
 export const isFeedComplete = defineProperty<boolean>('isFeedComplete');
+
+/** The account revision that the mirror reflects. */
+export const feedRevision = defineProperty<number>('feedRevision');

@@ -22,6 +22,10 @@ export const items = sqliteTable(
     wrappedKey: text().notNull(),
     hasThumbnail: integer({ mode: 'boolean' }).notNull(),
     hasPreview: integer({ mode: 'boolean' }).notNull(),
+    /** The stored content is unusable until a device uploads it again. */
+    isDamaged: integer({ mode: 'boolean' }).notNull(),
+    /** The server's time of this version. */
+    updatedAtMs: integer().notNull(),
     /** Null unless the item is in "Recently deleted". */
     deletedAtMs: integer(),
     deletionId: text(),
@@ -52,6 +56,8 @@ export const folders = sqliteTable('folders', {
   parentId: text(),
   version: integer().notNull(),
   revision: integer().notNull(),
+  /** The server's time of this version. */
+  modifiedAtMs: integer().notNull(),
   deletedAtMs: integer(),
   deletionId: text(),
   name: text().notNull(),
@@ -59,11 +65,19 @@ export const folders = sqliteTable('folders', {
 
 export type Folder = typeof folders.$inferSelect;
 
+export const faceClusters = sqliteTable('faceClusters', {
+  id: text().primaryKey(),
+  version: integer().notNull(),
+  revision: integer().notNull(),
+  payload: text({ mode: 'json' }).notNull(),
+});
+
 /** Items and folders that the server removed for good. */
 export const tombstones = sqliteTable('tombstones', {
   id: text().primaryKey(),
   revision: integer().notNull(),
-  /** Null for a folder. */
+  /** Null for a folder, as is `contentHash`. */
+  kind: text({ enum: ITEM_KINDS }),
   contentHash: text(),
 });
 

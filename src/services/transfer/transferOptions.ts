@@ -20,6 +20,10 @@ export function isTransientError(error: unknown): boolean {
     'unexpected_response',
     'response_truncated',
     'rate_limited',
+    'checksum_mismatch',
+    'internal_error',
+    'database_unavailable',
+    'storage_unavailable',
   );
 }
 
@@ -34,6 +38,7 @@ export function isInterruption(error: unknown): boolean {
       'quota_exceeded',
       'device_storage_full',
       'secure_store_locked',
+      'invalid_access_token',
       'invalid_refresh_token',
       'device_revoked',
     )

@@ -1,0 +1,70 @@
+import type { MirrorRows } from '@/database/items/mirrorWrites';
+import type { Folder, Item } from '@/database/schema/items';
+import type * as api from '@/lib/api/generated';
+import {
+  decryptFaceCluster,
+  decryptFolderName,
+  decryptItemMetadata,
+  decryptItemName,
+} from '@/lib/crypto/accountMessages';
+import { AppError } from '@/lib/errors/appError';
+import { getWallClockTimeMs, itemMetadataSchema } from '@/lib/items/itemMetadata';
+import type { AccountContext } from '@/services/account/accountContext';
+
+function getDeletedAtMs(row: api.Item | api.Folder): number | null {
+  return row.deletedAt === null ? null : Date.parse(row.deletedAt);
+}
+
+export async function decryptItem({ platform, keys }: AccountContext, row: api.Item): Promise<Item> {
+  const name = await decryptItemName(platform.cipher, keys, row, row.encNameCipher);
+  const parsed = itemMetadataSchema.safeParse(
+    await decryptItemMetadata(platform.cipher, keys, row, row.encMetadataCipher),
+  );
+  if (!parsed.success) throw new AppError('unsupported_format', `The metadata of item ${row.id} is invalid`);
+  const metadata = parsed.data;
+  return {
+    id: row.id,
+    kind: row.kind,
+    deviceId: row.deviceId,
+    version: row.version,
+    revision: row.revision,
+    parentFolderId: row.parentFolderId,
+    contentHash: row.contentHash,
+    blobId: row.blobId,
+    wrappedKey: row.wrappedKey,
+    hasThumbnail: row.hasThumbnail,
+    hasPreview: row.hasPreview,
+    isDamaged: row.damaged,
+    updatedAtMs: Date.parse(row.updatedAt),
+    deletedAtMs: getDeletedAtMs(row),
+    deletionId: row.deletionId,
+    name,
+    metadata,
+    sizeBytes: metadata.sizeBytes,
+    sourceLocalId: metadata.sourceLocalId ?? null,
+    wallClockTimeMs: getWallClockTimeMs(metadata),
+    isLivePhotoVideo: row.kind === 'video' && metadata.pairedItemId !== undefined,
+    isTile: false,
+  };
+}
+
+export async function decryptFolder({ platform, keys }: AccountContext, row: api.Folder): Promise<Folder> {
+  return {
+    id: row.id,
+    parentId: row.parentId,
+    version: row.version,
+    revision: row.revision,
+    modifiedAtMs: Date.parse(row.modifiedAt),
+    deletedAtMs: getDeletedAtMs(row),
+    deletionId: row.deletionId,
+    name: await decryptFolderName(platform.cipher, keys, row, row.encNameCipher),
+  };
+}
+
+export async function decryptCluster(
+  { platform, keys }: AccountContext,
+  row: api.FaceCluster,
+): Promise<MirrorRows['faceClusters'][number]> {
+  const payload = await decryptFaceCluster(platform.cipher, keys, row, row.encClusterCipher);
+  return { id: row.id, version: row.version, revision: row.revision, payload };
+}

@@ -1,0 +1,56 @@
+import { decryptContent } from '@/lib/crypto/content';
+import { PART_BYTES } from '@/lib/crypto/contentLayout';
+import { AppError, toAppError } from '@/lib/errors/appError';
+import { createTimeSlicer } from '@/lib/time/timers';
+import type { AccountContext } from '@/services/account/accountContext';
+
+import { unwrapBlobKey } from './blobKeys';
+import { computeSha256Hex } from './checksum';
+import { assertSha256, type DownloadableItem } from './downloadContent';
+import { fetchBlobBatch } from './fetchBlobBatch';
+import { runInSlots } from './requestSlots';
+import { runWithRetry } from './retry';
+import { splitIntoBatches } from './splitIntoBatches';
+import type { TransferOptions } from './transferOptions';
+
+async function decryptAndVerify(
+  context: AccountContext,
+  item: DownloadableItem,
+  ciphertext: Uint8Array,
+): Promise<Uint8Array> {
+  const plaintext = await decryptContent(context.platform, await unwrapBlobKey(context, item), ciphertext);
+  assertSha256(item, await computeSha256Hex(context.platform, plaintext));
+  return plaintext;
+}
+
+/**
+ * Returns the verified plaintext or the error of each item, in order. Each item is at most one part,
+ * and all results stay in memory. Rejects when a request fails.
+ */
+export async function downloadSmallContents(
+  context: AccountContext,
+  items: readonly DownloadableItem[],
+  options: TransferOptions,
+): Promise<(Uint8Array | AppError)[]> {
+  const results: (Uint8Array | AppError)[] = [];
+  const yieldIfDue = createTimeSlicer(context.platform.clock);
+  const batches = splitIntoBatches(items, PART_BYTES, (item) => item.sizeBytes);
+  await runInSlots(context, 'download', batches, async (batch, previousBatch) => {
+    const entries = batch.map(({ blobId }) => ({ blobId, variant: 'content' as const }));
+    const payloads = await runWithRetry(context, options, () =>
+      fetchBlobBatch(context, entries, options.signal),
+    );
+    await previousBatch;
+    for (const [index, item] of batch.entries()) {
+      await yieldIfDue();
+      const payload = payloads[index]!;
+      results.push(
+        payload instanceof AppError
+          ? payload
+          : await decryptAndVerify(context, item, payload).catch(toAppError),
+      );
+      options.onProgress?.(item.id, item.sizeBytes);
+    }
+  });
+  return results;
+}
