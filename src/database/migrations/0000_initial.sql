@@ -30,11 +30,19 @@ CREATE INDEX `syncNodes_listing` ON `syncNodes` (`parentId`,`deletedAtMs`,"kind"
 CREATE INDEX `syncNodes_content` ON `syncNodes` (`sha256`);--> statement-breakpoint
 CREATE INDEX `syncNodes_folders` ON `syncNodes` (`id`) WHERE "syncNodes"."kind" = 'folder';--> statement-breakpoint
 CREATE INDEX `syncNodes_pending` ON `syncNodes` (`id`) WHERE "syncNodes"."isPending" = 1;--> statement-breakpoint
+CREATE TABLE `faceClusters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`revision` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `folders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`parentId` text,
 	`version` integer NOT NULL,
 	`revision` integer NOT NULL,
+	`modifiedAtMs` integer NOT NULL,
 	`deletedAtMs` integer,
 	`deletionId` text,
 	`name` text NOT NULL
@@ -52,6 +60,8 @@ CREATE TABLE `items` (
 	`wrappedKey` text NOT NULL,
 	`hasThumbnail` integer NOT NULL,
 	`hasPreview` integer NOT NULL,
+	`isDamaged` integer NOT NULL,
+	`updatedAtMs` integer NOT NULL,
 	`deletedAtMs` integer,
 	`deletionId` text,
 	`name` text NOT NULL,
@@ -75,12 +85,8 @@ CREATE TABLE `rejectedRows` (
 CREATE TABLE `tombstones` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` integer NOT NULL,
+	`kind` text,
 	`contentHash` text
-);
---> statement-breakpoint
-CREATE TABLE `blobChecks` (
-	`blobId` text PRIMARY KEY NOT NULL,
-	`isIntact` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `categoryBackups` (
@@ -161,7 +167,26 @@ CREATE TABLE `localItems` (
 --> statement-breakpoint
 CREATE INDEX `local_items_by_date` ON `localItems` (`category`,`dateMs`);--> statement-breakpoint
 CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`);--> statement-breakpoint
+CREATE INDEX `local_items_by_paired_content` ON `localItems` (`pairedContentHash`);--> statement-breakpoint
+CREATE TABLE `verifiedBlobs` (
+	`blobId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `properties` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cachedRenditions` (
+	`fileName` text PRIMARY KEY NOT NULL,
+	`sizeBytes` integer NOT NULL,
+	`usedAtMs` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `cachedRenditions_age` ON `cachedRenditions` (`usedAtMs`,`sizeBytes`);--> statement-breakpoint
+CREATE TABLE `pendingUploads` (
+	`contentHash` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`blobId` text NOT NULL,
+	`wrappedKey` text NOT NULL
 );
