@@ -39,6 +39,9 @@ type ClientErrorCode =
   | 'invalid_link'
   | 'nothing_to_share'
   | 'too_many_share_entries'
+  | 'different_server'
+  | 'password_equals_passphrase'
+  | 'not_confirmed'
   | 'unknown';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;

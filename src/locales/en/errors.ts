@@ -79,5 +79,8 @@ export const errors = {
   invalid_link: 'This is not a complete Copal link.',
   nothing_to_share: 'There are no synced files here to share.',
   too_many_share_entries: 'A link can hold up to 10,000 files. Choose fewer and try again.',
+  different_server: 'This server does not know your account. To use it, sign out first.',
+  password_equals_passphrase: 'Choose a password that differs from your passphrase.',
+  not_confirmed: 'The server did not confirm this item. Try again.',
   unknown: 'Something went wrong. Try again.',
 } as const satisfies Record<ErrorCode, string>;
