@@ -34,6 +34,7 @@ export const items = sqliteTable(
     // The remaining columns are derived from the ones above, for queries.
     sizeBytes: integer().notNull(),
     sourceLocalId: text(),
+    searchText: text().notNull(),
     wallClockTimeMs: integer().notNull(),
     isLivePhotoVideo: integer({ mode: 'boolean' }).notNull(),
     /** True for exactly one of the live photo or video items that share a `contentHash`. */

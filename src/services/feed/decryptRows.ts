@@ -8,6 +8,7 @@ import {
   decryptItemName,
 } from '@/lib/crypto/accountMessages';
 import { AppError } from '@/lib/errors/appError';
+import { getSearchKey } from '@/lib/files/sortKey';
 import { getWallClockTimeMs, itemMetadataSchema } from '@/lib/items/itemMetadata';
 import type { AccountContext } from '@/services/account/accountContext';
 
@@ -42,6 +43,7 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
     metadata,
     sizeBytes: metadata.sizeBytes,
     sourceLocalId: metadata.sourceLocalId ?? null,
+    searchText: getSearchKey(name),
     wallClockTimeMs: getWallClockTimeMs(metadata),
     isLivePhotoVideo: row.kind === 'video' && metadata.pairedItemId !== undefined,
     isTile: false,

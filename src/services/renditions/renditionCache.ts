@@ -5,6 +5,7 @@ import { cachedRenditions } from '@/database/schema/transfers';
 import type { RenditionVariant } from '@/lib/api/generated';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
+import { getLocalCacheUri } from '@/services/settings/localCache';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 /** Eviction goes this far below the limit, so that it does not run for every write. */
@@ -20,7 +21,7 @@ function getFileName({ blobId, variant }: RenditionKey): string {
 }
 
 function getUri({ platform }: AccountContext, fileName: string): string {
-  return `${platform.fileSystem.documentDirectoryUri}cache/renditions/${fileName}`;
+  return `${getLocalCacheUri(platform.fileSystem)}renditions/${fileName}`;
 }
 
 /** Returns the cached ciphertext of each key, or null for a miss. The caller verifies it by decrypting. */
