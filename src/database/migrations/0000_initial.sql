@@ -68,6 +68,7 @@ CREATE TABLE `items` (
 	`metadata` text NOT NULL,
 	`sizeBytes` integer NOT NULL,
 	`sourceLocalId` text,
+	`searchText` text NOT NULL,
 	`wallClockTimeMs` integer NOT NULL,
 	`isLivePhotoVideo` integer NOT NULL,
 	`isTile` integer DEFAULT false NOT NULL
