@@ -1,0 +1,101 @@
+import { and, asc, count, desc, eq, or, type SQL, sql } from 'drizzle-orm';
+
+import type { EntryQuery, FileEntry, SortOrder } from '@/lib/files/fileEntry';
+import { normalizeName } from '@/lib/files/fileNames';
+import { getSearchKey } from '@/lib/files/sortKey';
+import { type FolderMap, getFolderChain } from '@/lib/sync/folderTree';
+
+import { isInList } from '../bulkQueries';
+import type { QueryExecutor } from '../database';
+import { storedContents, syncNodes } from '../schema/files';
+import { getFolderMap, hasParent, isLiveRow, isPendingRow } from './syncNodes';
+
+const ORDER_TERMS: Record<SortOrder, SQL[]> = {
+  name: [],
+  newest: [desc(syncNodes.modifiedAtMs)],
+  oldest: [asc(syncNodes.modifiedAtMs)],
+  largest: [desc(syncNodes.sizeBytes)],
+};
+
+/** Returns one page of entries, folders first. */
+export async function listEntries(
+  executor: QueryExecutor,
+  query: EntryQuery,
+  page: { offset: number; limit: number },
+): Promise<FileEntry[]> {
+  const { id, kind, local, sizeBytes, modifiedAtMs, isPending, isConflict } = syncNodes;
+  const rows = await executor
+    .select({ id, kind, local, sizeBytes, modifiedAtMs, isPending, isConflict, contentId: storedContents.id })
+    .from(syncNodes)
+    .leftJoin(storedContents, eq(storedContents.sha256, syncNodes.sha256))
+    .where(getQueryCondition(query))
+    .orderBy(desc(kind), ...ORDER_TERMS[query.sortOrder], syncNodes.sortKey, id)
+    .limit(page.limit)
+    .offset(page.offset);
+
+  const folderIds = rows.filter((row) => row.kind === 'folder').map((row) => row.id);
+  const folders: FolderMap =
+    folderIds.length > 0 || query.searchText !== '' ? await getFolderMap(executor) : new Map();
+  const childCounts = await countChildren(executor, folderIds);
+  const markedFolders = await findMarkedFolders(executor, folders);
+
+  return rows.map(({ local: { name, parentId }, isConflict: isConflictCopy, contentId, ...row }) => {
+    const hasPendingChange = row.isPending || markedFolders.pendingIds.has(row.id);
+    const hasConflict = isConflictCopy || markedFolders.conflictIds.has(row.id);
+    return {
+      ...row,
+      name,
+      parentId,
+      parentName: getFolderChain(folders, parentId)[0]?.local.name ?? null,
+      childCount: childCounts.get(row.id) ?? 0,
+      status: hasConflict ? 'conflict' : hasPendingChange ? 'pending' : 'synced',
+      isPending: hasPendingChange,
+      isConflictCopy,
+      isStored: contentId !== null,
+    };
+  });
+}
+
+export async function listEntryIds(executor: QueryExecutor, query: EntryQuery): Promise<string[]> {
+  const rows = await executor.select({ id: syncNodes.id }).from(syncNodes).where(getQueryCondition(query));
+  return rows.map(({ id }) => id);
+}
+
+function getQueryCondition({ folderId, searchText }: EntryQuery): SQL | undefined {
+  const terms = getSearchKey(normalizeName(searchText)).split(/\s+/).filter(Boolean);
+  if (terms.length === 0) return and(hasParent(folderId), isLiveRow);
+  return and(isLiveRow, ...terms.map((term) => sql`instr(${syncNodes.searchKey}, ${term}) > 0`));
+}
+
+async function countChildren(
+  executor: QueryExecutor,
+  folderIds: string[],
+): Promise<Map<string | null, number>> {
+  const rows = await executor
+    .select({ parentId: syncNodes.parentId, childCount: count() })
+    .from(syncNodes)
+    .where(and(isInList(syncNodes.parentId, folderIds), isLiveRow))
+    .groupBy(syncNodes.parentId);
+  return new Map(rows.map(({ parentId, childCount }) => [parentId, childCount]));
+}
+
+/** Finds those of `folders` that hold a pending or conflicting node at any depth. */
+async function findMarkedFolders(
+  executor: QueryExecutor,
+  folders: FolderMap,
+): Promise<{ pendingIds: Set<string>; conflictIds: Set<string> }> {
+  const marked = { pendingIds: new Set<string>(), conflictIds: new Set<string>() };
+  if (folders.size === 0) return marked;
+  const { parentId, isPending, isConflict } = syncNodes;
+  const rows = await executor
+    .selectDistinct({ parentId, isPending, isConflict })
+    .from(syncNodes)
+    .where(and(isLiveRow, or(isPendingRow, eq(isConflict, true))));
+  for (const row of rows) {
+    for (const { id } of getFolderChain(folders, row.parentId)) {
+      if (row.isPending) marked.pendingIds.add(id);
+      if (row.isConflict) marked.conflictIds.add(id);
+    }
+  }
+  return marked;
+}

@@ -1,0 +1,39 @@
+import {
+  getCacheableContents,
+  getStoredContentIds,
+  removeUnreferencedContents,
+  saveStoredContent,
+} from '@/database/files/storedContents';
+import type { AccountContext } from '@/services/account/accountContext';
+
+import { getContentDirectoryUri, getContentUri } from './contentStore';
+
+/** Removes the contents that no node refers to, and makes large uploaded ones clearable. */
+export async function collectContents({ database, platform }: AccountContext): Promise<void> {
+  for (const content of await removeUnreferencedContents(database)) {
+    await platform.fileSystem.remove(getContentUri(platform, content));
+  }
+  await database.transaction(async (transaction) => {
+    for (const content of await getCacheableContents(transaction)) {
+      const cachedContent = { ...content, isCached: true };
+      await saveStoredContent(transaction, cachedContent);
+      const uri = getContentUri(platform, content);
+      // A crash may have rolled back the row after the move.
+      if ((await platform.fileSystem.getSize(uri)) === null) continue;
+      await platform.fileSystem.move(uri, getContentUri(platform, cachedContent));
+    }
+  });
+}
+
+/** Removes the ciphertext files that a crash left without a row. The transaction excludes new commits. */
+export function removeOrphanedFiles({ database, platform }: AccountContext): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const contentIds = await getStoredContentIds(transaction);
+    for (const isCached of [false, true]) {
+      const entries = await platform.fileSystem.listDirectory(getContentDirectoryUri(platform, isCached));
+      for (const entry of entries) {
+        if (!contentIds.has(entry.name)) await platform.fileSystem.remove(entry.uri);
+      }
+    }
+  });
+}

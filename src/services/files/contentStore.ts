@@ -1,0 +1,140 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { QueryExecutor } from '@/database/database';
+import { findStoredContent, removeStoredContent, saveStoredContent } from '@/database/files/storedContents';
+import type { StoredContent } from '@/database/schema/files';
+import { concatBytes } from '@/lib/bytes/concatBytes';
+import { decodeBase64, encodeBase64, encodeHex } from '@/lib/bytes/encoding';
+import { decryptPart, encryptPart, updateHashInSegments } from '@/lib/crypto/content';
+import { getCiphertextSize, getPartCount, getPartRange, PART_BYTES } from '@/lib/crypto/contentLayout';
+import { createItemKey } from '@/lib/crypto/itemKey';
+import { AppError } from '@/lib/errors/appError';
+import type { Platform } from '@/platform/platform';
+import type { ContentSource } from '@/services/transfer/contentSource';
+
+type PartWriter = (plaintext: Uint8Array) => Promise<void>;
+
+export function getContentDirectoryUri({ fileSystem }: Platform, isCached: boolean): string {
+  return `${fileSystem.documentDirectoryUri}${isCached ? 'cache/' : ''}files/`;
+}
+
+export function getContentUri(platform: Platform, content: StoredContent): string {
+  return getContentDirectoryUri(platform, content.isCached) + content.id;
+}
+
+/** The cache directory is emptied at launch, so an interrupted write leaves nothing behind. */
+function getStagingUri({ fileSystem }: Platform, contentId: string): string {
+  return `${fileSystem.cacheDirectoryUri}staging/${contentId}`;
+}
+
+/** Encrypts the parts that `writeParts` produces into a temporary file, for `commitContent`. */
+export async function stageContent(
+  platform: Platform,
+  sizeBytes: number,
+  writeParts: (writePart: PartWriter) => Promise<void>,
+): Promise<StoredContent> {
+  await assertFreeSpace(platform, sizeBytes);
+  const blob = { blobId: createUuid(), itemKey: createItemKey(platform.cipher), plaintextSize: sizeBytes };
+  const stagingUri = getStagingUri(platform, blob.blobId);
+  const hasher = platform.cipher.createSha256Hasher();
+  let partIndex = 0;
+  try {
+    await writeParts(async (plaintext) => {
+      await updateHashInSegments(platform, hasher, plaintext);
+      await platform.fileSystem.append(stagingUri, await encryptPart(platform, blob, partIndex++, plaintext));
+    });
+  } catch (error) {
+    await platform.fileSystem.remove(stagingUri);
+    throw error;
+  }
+  const sha256 = encodeHex(hasher.digest());
+  return { sha256, id: blob.blobId, keyBase64: encodeBase64(blob.itemKey), sizeBytes, isCached: false };
+}
+
+export function stageSource(platform: Platform, source: ContentSource): Promise<StoredContent> {
+  return stageContent(platform, source.sizeBytes, (writePart) => readParts(source, writePart));
+}
+
+/** Call it in the transaction that saves the referring node: unreferenced content is collected. */
+export async function commitContent(
+  platform: Platform,
+  transaction: QueryExecutor,
+  content: StoredContent,
+): Promise<void> {
+  const stagingUri = getStagingUri(platform, content.id);
+  const existing = await findStoredContent(transaction, content.sha256);
+  // The user can clear a cached copy, so it cannot stand in for content that is not uploaded yet.
+  if (existing && !existing.isCached && (await isIntact(platform, existing))) {
+    await platform.fileSystem.remove(stagingUri);
+    return;
+  }
+  await platform.fileSystem.move(stagingUri, getContentUri(platform, content));
+  await saveStoredContent(transaction, content);
+}
+
+/** Returns null unless this device holds the content. Each read verifies its tags. */
+export async function openStoredContent(
+  platform: Platform,
+  executor: QueryExecutor,
+  sha256: string,
+): Promise<ContentSource | null> {
+  const content = await findStoredContent(executor, sha256);
+  if (!content) return null;
+  if (!(await isIntact(platform, content))) {
+    await removeStoredContent(executor, content.id);
+    return null;
+  }
+  return {
+    sizeBytes: content.sizeBytes,
+    read: (offset, length) => readRange(platform, content, offset, length),
+  };
+}
+
+export async function readParts(source: ContentSource, onPart: PartWriter): Promise<void> {
+  for (let partIndex = 0; partIndex < getPartCount(source.sizeBytes); partIndex += 1) {
+    const { plaintextOffset, plaintextLength } = getPartRange(source.sizeBytes, partIndex);
+    await onPart(await source.read(plaintextOffset, plaintextLength));
+  }
+}
+
+export async function assertFreeSpace({ fileSystem }: Platform, sizeBytes: number): Promise<void> {
+  // Asking for the free space costs more than writing a small file.
+  if (sizeBytes < PART_BYTES) return;
+  const missingBytes = getCiphertextSize(sizeBytes) - (await fileSystem.getFreeBytes());
+  if (missingBytes <= 0) return;
+  throw new AppError('device_storage_full', `sizeBytes ${sizeBytes} exceeds the free space`, {
+    missingBytes,
+  });
+}
+
+async function isIntact(platform: Platform, content: StoredContent): Promise<boolean> {
+  const sizeOnDisk = await platform.fileSystem.getSize(getContentUri(platform, content));
+  return sizeOnDisk === getCiphertextSize(content.sizeBytes);
+}
+
+async function readRange(
+  platform: Platform,
+  content: StoredContent,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  const blob = {
+    blobId: content.id,
+    itemKey: decodeBase64(content.keyBase64),
+    plaintextSize: content.sizeBytes,
+  };
+  const endOffset = Math.min(offset + length, content.sizeBytes);
+  const segments: Uint8Array[] = [];
+  for (let partIndex = Math.floor(offset / PART_BYTES); partIndex * PART_BYTES < endOffset; partIndex += 1) {
+    const range = getPartRange(content.sizeBytes, partIndex);
+    const uri = getContentUri(platform, content);
+    const ciphertext = await platform.fileSystem.readRange(
+      uri,
+      range.ciphertextOffset,
+      range.ciphertextLength,
+    );
+    segments.push(...(await decryptPart(platform, blob, partIndex, ciphertext)));
+  }
+  const startIndex = offset % PART_BYTES;
+  return concatBytes(segments).subarray(startIndex, startIndex + length);
+}
