@@ -1,0 +1,88 @@
+import { concatBytes } from '@/lib/bytes/concatBytes';
+import { AppError, toAppError } from '@/lib/errors/appError';
+import type { Unsubscribe } from '@/platform/clock';
+import type { Platform } from '@/platform/platform';
+
+import { rejectOnAbort } from './rejectOnAbort';
+
+const IDLE_TIMEOUT_MS = 60_000;
+
+export type TransportPlatform = Pick<Platform, 'clock' | 'fetch'>;
+
+export interface HttpRequest {
+  method: string;
+  url: string;
+  headers: Headers;
+  body?: string | Uint8Array;
+  /** Added to the timeout for the response's headers, because `fetch` reports no upload progress. */
+  uploadAllowanceMs: number;
+  /** Any of them aborts the request. */
+  signals: AbortSignal[];
+}
+
+export interface HttpResponse {
+  status: number;
+  headers: Headers;
+  body: Uint8Array<ArrayBuffer>;
+}
+
+async function readBody(response: Response, onProgress: () => void): Promise<Uint8Array<ArrayBuffer>> {
+  const chunks: Uint8Array[] = [];
+  const reader = response.body?.getReader();
+  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
+    chunks.push(chunk.value);
+    onProgress();
+  }
+  const body = concatBytes(chunks);
+  // Android reports a body that ended early as complete.
+  const expectedLength = Number(response.headers.get('Content-Length'));
+  if (body.length < expectedLength && !response.headers.has('Content-Encoding')) {
+    throw new AppError('response_truncated', `Received ${body.length} of ${expectedLength} bytes`);
+  }
+  return body;
+}
+
+/**
+ * Sends one request and reads its whole response. The timeout starts again with every received chunk.
+ * Timeout and abort reject by themselves, because an aborted `fetch` can stay pending on iOS.
+ */
+export async function sendRequest(
+  { clock, fetch }: TransportPlatform,
+  request: HttpRequest,
+): Promise<HttpResponse> {
+  const { method, url, headers, body, signals } = request;
+  const controller = new AbortController();
+  let cancelTimer: Unsubscribe | undefined;
+  let rejectWithTimeout: (error: AppError) => void;
+  const timeout = new Promise<never>((_resolve, reject) => (rejectWithTimeout = reject));
+
+  function restartTimer(timeoutMs = IDLE_TIMEOUT_MS): void {
+    cancelTimer?.();
+    if (controller.signal.aborted) return;
+    cancelTimer = clock.startTimer(timeoutMs, () =>
+      rejectWithTimeout(
+        new AppError('request_timeout', `The ${method} request received nothing for ${timeoutMs} ms`),
+      ),
+    );
+  }
+
+  async function fetchResponse(): Promise<HttpResponse> {
+    restartTimer(IDLE_TIMEOUT_MS + request.uploadAllowanceMs);
+    const response = await fetch(url, { method, headers, body: body as BodyInit, signal: controller.signal });
+    restartTimer();
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await readBody(response, restartTimer),
+    };
+  }
+
+  try {
+    return await rejectOnAbort(signals, () => Promise.race([fetchResponse(), timeout]));
+  } catch (error) {
+    controller.abort();
+    throw toAppError(error, 'network_unavailable');
+  } finally {
+    cancelTimer?.();
+  }
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '@/components/sheets/ConfirmationSheet';
+import { useSignOut } from '@/state/session';
+
+import { GateSurface } from './GateSurface';
+
+/** A full-screen confirmation, because sheets render below the gate. */
+export function GateSignOut({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <GateSurface>
+      <Confirmation
+        icon="log-out-outline"
+        title={title}
+        message={t('lock.forgot.message')}
+        confirmLabel={t('settings.signOut.action')}
+        onConfirm={signOut.mutate}
+        onClose={onClose}
+        isLoading={signOut.isPending}
+        isDestructive
+      />
+    </GateSurface>
+  );
+}

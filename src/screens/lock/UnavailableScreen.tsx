@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, TextButton } from '@/components';
+import type { ErrorCode } from '@/lib/errors/errorCodes';
+import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
+import { useLaunch } from '@/state/session';
+
+import { GateSignOut } from './GateSignOut';
+import { GateSurface } from './GateSurface';
+
+export function UnavailableScreen({ errorCode }: { errorCode: ErrorCode }): ReactElement {
+  const { t } = useTranslation();
+  const launch = useLaunch();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+
+  if (isSignOutVisible) {
+    return <GateSignOut title={t('settings.signOut.title')} onClose={() => setIsSignOutVisible(false)} />;
+  }
+  return (
+    <GateSurface>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('lock.unavailable.title')}
+        message={getErrorCodeMessage(errorCode)}
+        action={{ label: t('common.tryAgain'), onPress: launch.mutate }}
+      />
+      {errorCode !== 'secure_store_locked' && (
+        <TextButton label={t('lock.unavailable.signOutTitle')} onPress={() => setIsSignOutVisible(true)} />
+      )}
+    </GateSurface>
+  );
+}

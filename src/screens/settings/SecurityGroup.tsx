@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Group, Row } from '@/components';
+import { formatCount } from '@/lib/format';
+import { useDevices } from '@/state/devices';
+import { useLockState } from '@/state/lock';
+
+export function SecurityGroup(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPasscodeEnabled = useLockState('isEnabled');
+  const deviceCount = useDevices().data?.filter((device) => device.status === 'active').length ?? 0;
+
+  return (
+    <Group title={t('settings.sections.security')}>
+      <Row
+        icon="keypad-outline"
+        title={t('lock.settings.title')}
+        value={t(isPasscodeEnabled ? 'settings.on' : 'settings.off')}
+        hasChevron
+        onPress={() => navigation.navigate('Passcode')}
+      />
+      <Row
+        icon="phone-portrait-outline"
+        title={t('devices.title')}
+        value={deviceCount > 0 ? formatCount(deviceCount) : undefined}
+        hasChevron
+        onPress={() => navigation.navigate('Devices')}
+      />
+      <Row
+        icon="key-outline"
+        title={t('settings.passphrase.title')}
+        hasChevron
+        onPress={() => navigation.navigate('ChangePassphrase')}
+      />
+    </Group>
+  );
+}

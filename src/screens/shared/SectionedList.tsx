@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getRowPosition, SectionTitle, useBottomClearance, type RowPosition } from '@/components';
+import { spacing } from '@/theme';
+
+interface ListEntry {
+  key: string;
+  /** Entries of one type share recycled cells. */
+  type: string;
+  render: () => ReactElement;
+}
+
+interface Section<Item> {
+  title: string;
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item, position: RowPosition) => ReactElement;
+  footer?: ReactElement;
+}
+
+/** Flattens a titled inset group into list entries. An empty section gives none. */
+export function createSectionEntries<Item>({
+  title,
+  items,
+  getKey,
+  renderRow,
+  footer,
+}: Section<Item>): ListEntry[] {
+  if (items.length === 0) return [];
+  return [
+    { key: `${title}:title`, type: 'title', render: () => <SectionTitle title={title} /> },
+    ...items.map((item, index) => ({
+      key: `${title}:row:${getKey(item)}`,
+      type: title,
+      render: () => renderRow(item, getRowPosition(index, items.length)),
+    })),
+    {
+      key: `${title}:footer`,
+      type: 'footer',
+      render: () => <View style={{ paddingBottom: spacing.md }}>{footer}</View>,
+    },
+  ];
+}
+
+interface SectionedListProps {
+  entries: ListEntry[];
+  header?: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+export function SectionedList({ entries, header, onEndReached }: SectionedListProps): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      renderItem={({ item: entry }) => entry.render()}
+      ListHeaderComponent={
+        header && <View style={{ gap: spacing.md, paddingBottom: spacing.md }}>{header}</View>
+      }
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
