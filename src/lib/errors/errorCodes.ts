@@ -42,6 +42,7 @@ type ClientErrorCode =
   | 'different_server'
   | 'password_equals_passphrase'
   | 'not_confirmed'
+  | 'download_too_large'
   | 'unknown';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;

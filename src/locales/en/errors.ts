@@ -82,5 +82,7 @@ export const errors = {
   different_server: 'This server does not know your account. To use it, sign out first.',
   password_equals_passphrase: 'Choose a password that differs from your passphrase.',
   not_confirmed: 'The server did not confirm this item. Try again.',
+  download_too_large:
+    'This browser can download up to 500 MB at a time. Download fewer files, or open the link in another browser, outside private browsing.',
   unknown: 'Something went wrong. Try again.',
 } as const satisfies Record<ErrorCode, string>;
