@@ -43,6 +43,7 @@ type ClientErrorCode =
   | 'password_equals_passphrase'
   | 'not_confirmed'
   | 'download_too_large'
+  | 'not_synced'
   | 'unknown';
 
 export type ErrorCode = ServerErrorCode | ClientErrorCode;

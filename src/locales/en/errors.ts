@@ -84,5 +84,6 @@ export const errors = {
   not_confirmed: 'The server did not confirm this item. Try again.',
   download_too_large:
     'This browser can download up to 500 MB at a time. Download fewer files, or open the link in another browser, outside private browsing.',
+  not_synced: 'This can be shared once it has finished syncing.',
   unknown: 'Something went wrong. Try again.',
 } as const satisfies Record<ErrorCode, string>;
