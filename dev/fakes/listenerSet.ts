@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/platform/clock';
+
+export class ListenerSet<Arguments extends unknown[] = []> {
+  private readonly listeners = new Set<(...values: Arguments) => void>();
+
+  add(listener: (...values: Arguments) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  emit(...values: Arguments): void {
+    for (const listener of [...this.listeners]) listener(...values);
+  }
+}

@@ -1,0 +1,7 @@
+import './preview/installBuffer';
+
+import { registerRootComponent } from 'expo';
+
+import { PreviewRoot } from './preview/PreviewRoot';
+
+registerRootComponent(PreviewRoot);
