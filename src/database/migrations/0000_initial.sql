@@ -178,6 +178,22 @@ CREATE TABLE `properties` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `records` (
+	`contentHash` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`summary` text NOT NULL,
+	`searchText` text NOT NULL,
+	`json` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `restoredRecords` (
+	`kind` text NOT NULL,
+	`localId` text NOT NULL,
+	`readBackHash` text NOT NULL,
+	`originalHash` text NOT NULL,
+	PRIMARY KEY(`kind`, `localId`)
+);
+--> statement-breakpoint
 CREATE TABLE `cachedRenditions` (
 	`fileName` text PRIMARY KEY NOT NULL,
 	`sizeBytes` integer NOT NULL,
