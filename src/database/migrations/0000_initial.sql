@@ -70,6 +70,7 @@ CREATE TABLE `items` (
 	`sourceLocalId` text,
 	`searchText` text NOT NULL,
 	`wallClockTimeMs` integer NOT NULL,
+	`monthIndex` integer NOT NULL,
 	`isLivePhotoVideo` integer NOT NULL,
 	`isTile` integer DEFAULT false NOT NULL
 );
@@ -77,7 +78,8 @@ CREATE TABLE `items` (
 CREATE INDEX `items_content` ON `items` (`contentHash`);--> statement-breakpoint
 CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`sourceLocalId`);--> statement-breakpoint
 CREATE INDEX `items_revision` ON `items` (`kind`,`revision`);--> statement-breakpoint
-CREATE INDEX `items_tiles` ON `items` (`wallClockTimeMs`,`id`,`kind`) WHERE "items"."isTile" = 1;--> statement-breakpoint
+CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind`) WHERE isTile = 1;--> statement-breakpoint
+CREATE INDEX `items_device_tiles` ON `items` (`deviceId`,`monthIndex`,`wallClockTimeMs`,`id`) WHERE kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0;--> statement-breakpoint
 CREATE TABLE `rejectedRows` (
 	`id` text PRIMARY KEY NOT NULL,
 	`errorCode` text NOT NULL
