@@ -5,7 +5,7 @@ import { createContact, type Contact, type ContactInput } from '@/lib/contacts/c
 import { fromNativeContact, toNativeContact } from '@/lib/contacts/nativeContact';
 import { AppError } from '@/lib/errors/appError';
 import { readLocalRecord } from '@/lib/records/localRecord';
-import type { UnsupportedField } from '@/lib/records/unsupportedField';
+import type { CreatedRecord } from '@/lib/records/createdRecord';
 import type { ContactListing, ContactStore } from '@/platform/contacts';
 import type { DeviceInfo } from '@/platform/deviceInfo';
 import type { PermissionStatus } from '@/platform/permissions';
@@ -82,7 +82,7 @@ export class FakeContactStore implements ContactStore {
     return this.contacts.get(localId)?.photo;
   }
 
-  async createContact(contact: Contact): Promise<UnsupportedField[]> {
+  async createContact(contact: Contact): Promise<CreatedRecord> {
     this.assertAllowed();
     await this.onCreate(contact);
     const { record, unsupportedFields } = toNativeContact(contact, this.phone.deviceInfo.operatingSystem);
@@ -91,8 +91,10 @@ export class FakeContactStore implements ContactStore {
       record.givenName = record.givenName?.replace(/^(\w+)\.(?=\w)/, '$1 ');
     }
     const storedRecord = this.omitGuardedNote(record);
-    this.contacts.set(createUuid(), { record: storedRecord, photo: contact.photo, isShared: true });
-    return storedRecord.note === record.note ? unsupportedFields : [...unsupportedFields, 'note'];
+    if (storedRecord.note !== record.note) unsupportedFields.push('note');
+    const localId = createUuid();
+    this.contacts.set(localId, { record: storedRecord, photo: contact.photo, isShared: true });
+    return { localId, unsupportedFields };
   }
 
   /** On iOS, only an app with Apple's entitlement reads or writes notes. */

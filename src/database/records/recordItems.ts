@@ -1,0 +1,93 @@
+import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+
+import type { RecordKind, RecordSummary } from '@/lib/records/recordSummary';
+
+import type { QueryExecutor } from '../database';
+import { items, type Item } from '../schema/items';
+import { records } from '../schema/records';
+
+function isLiveRecord(kind: RecordKind): SQL | undefined {
+  return and(eq(items.kind, kind), isNull(items.deletedAtMs));
+}
+
+/** The most recently written come first. */
+export function listDeviceItems(
+  executor: QueryExecutor,
+  kind: RecordKind,
+  deviceId: string,
+): Promise<Item[]> {
+  return executor
+    .select()
+    .from(items)
+    .where(and(isLiveRecord(kind), eq(items.deviceId, deviceId)))
+    .orderBy(desc(items.revision));
+}
+
+export function listHoldingDevices(
+  executor: QueryExecutor,
+  kind: RecordKind,
+): Promise<Pick<Item, 'contentHash' | 'deviceId'>[]> {
+  return executor
+    .select({ contentHash: items.contentHash, deviceId: items.deviceId })
+    .from(items)
+    .where(isLiveRecord(kind));
+}
+
+/** One item for each content. */
+export function listDistinctItems(executor: QueryExecutor, kind: RecordKind): Promise<Item[]> {
+  return executor
+    .select()
+    .from(items)
+    .where(isLiveRecord(kind))
+    .groupBy(items.contentHash)
+    .orderBy(items.searchText);
+}
+
+/** One item for each content that the index does not hold yet. */
+export function listUnindexedItems(executor: QueryExecutor, kind: RecordKind): Promise<Item[]> {
+  return executor
+    .select()
+    .from(items)
+    .where(and(isLiveRecord(kind), sql`${items.contentHash} not in (select contentHash from ${records})`))
+    .groupBy(items.contentHash);
+}
+
+export function getRecordItem(executor: QueryExecutor, itemId: string): Promise<Item | undefined> {
+  return executor.select().from(items).where(eq(items.id, itemId)).get();
+}
+
+export interface RecordListRow {
+  itemId: string;
+  contentHash: string;
+  name: string;
+  sortKey: string;
+  /** The start of an event, with dates and floating times read as UTC. */
+  timeMs: number;
+  /** Null until the content has been downloaded. */
+  summary: RecordSummary | null;
+}
+
+/** Lists each content once, by name. A row must contain each of `searchWords`. */
+export function listRecordRows(
+  executor: QueryExecutor,
+  kind: RecordKind,
+  searchWords: string[],
+): Promise<RecordListRow[]> {
+  const matches = searchWords.map((word) =>
+    or(sql`instr(${items.searchText}, ${word}) > 0`, sql`instr(${records.searchText}, ${word}) > 0`),
+  );
+  return executor
+    .select({
+      itemId: items.id,
+      contentHash: items.contentHash,
+      name: items.name,
+      sortKey: items.searchText,
+      timeMs: items.wallClockTimeMs,
+      summary: records.summary,
+    })
+    .from(items)
+    .leftJoin(records, eq(records.contentHash, items.contentHash))
+    .where(and(isLiveRecord(kind), ...matches))
+    .groupBy(items.contentHash)
+    .orderBy(items.searchText);
+}

@@ -1,0 +1,104 @@
+import { difference, uniq } from 'es-toolkit';
+
+import type { Recurrence, RecurrenceRule } from './calendarEvent';
+import { parseEventTime, type EventTime, type TimeRange } from './eventTime';
+import { expandRule, getWallClockStart, WEEKDAYS, type SeriesStart } from './expandRule';
+import { COMMON_TIME_ZONES, DAY_MS } from './timeZones';
+
+type RuleFit = Omit<Recurrence, 'overrides'>;
+
+export function isInRange(time: EventTime, range: TimeRange): boolean {
+  const timeMs = parseEventTime(time);
+  return timeMs >= range.startMs && timeMs < range.endMs;
+}
+
+/**
+ * iOS does not name the zone of a series. Returns a zone in which all of its `starts` have one time of
+ * day, preferably the phone's own.
+ */
+export function inferTimeZone(starts: EventTime[], phoneTimeZone: string): string {
+  const hasOneTimeOfDay = (timeZone: string): boolean => {
+    const getTimeOfDayMs = (start: EventTime): number =>
+      ((getWallClockStart({ start, timeZone }).getTime() % DAY_MS) + DAY_MS) % DAY_MS;
+    const expectedMs = getTimeOfDayMs(starts[0] ?? '');
+    return starts.every((start) => getTimeOfDayMs(start) === expectedMs);
+  };
+  return [phoneTimeZone, ...COMMON_TIME_ZONES].find(hasOneTimeOfDay) ?? phoneTimeZone;
+}
+
+/** Android reports a rule without its days. Returns the usual rules that it could have been. */
+function listCandidateRules(
+  series: SeriesStart,
+  rule: RecurrenceRule,
+  observedStarts: EventTime[],
+): RecurrenceRule[] {
+  const dates = observedStarts.map((start) => getWallClockStart({ start, timeZone: series.timeZone }));
+  const firstDate = getWallClockStart(series);
+  const weekday = WEEKDAYS[firstDate.getUTCDay()];
+  const numberedWeekdays = [`${Math.ceil(firstDate.getUTCDate() / 7)}${weekday}`, `-1${weekday}`];
+  const weekdays = WEEKDAYS.filter((_, dayIndex) => dates.some((date) => date.getUTCDay() === dayIndex));
+  switch (rule.frequency) {
+    case 'daily':
+      return rule.interval === 1 ? [{ ...rule, frequency: 'weekly', weekdays }] : [];
+    case 'weekly':
+      return [
+        { ...rule, weekdays },
+        { ...rule, weekdays, weekStart: 'SU' },
+      ];
+    case 'monthly':
+      return [
+        ...numberedWeekdays.map((day) => ({ ...rule, weekdays: [day] })),
+        { ...rule, monthDays: [-1] },
+        {
+          ...rule,
+          monthDays: uniq(dates.map((date) => date.getUTCDate())).sort((first, second) => first - second),
+        },
+      ];
+    case 'yearly':
+      return numberedWeekdays.map((day) => ({
+        ...rule,
+        months: [firstDate.getUTCMonth() + 1],
+        weekdays: [day],
+      }));
+  }
+}
+
+function fitRule(
+  series: SeriesStart,
+  rule: RecurrenceRule | undefined,
+  observedStarts: EventTime[],
+  range: TimeRange,
+): RuleFit {
+  const ruleStarts = rule ? expandRule(series, rule, range.endMs) : [series.start];
+  const expectedStarts = ruleStarts.filter((start) => isInRange(start, range));
+  return {
+    rule,
+    additionalStarts: difference(observedStarts, expectedStarts),
+    excludedStarts: difference(expectedStarts, observedStarts),
+  };
+}
+
+function countMismatches({ additionalStarts, excludedStarts }: RuleFit): number {
+  return additionalStarts.length + excludedStarts.length;
+}
+
+/**
+ * Phones list occurrences, and neither deleted ones nor the whole rule. Returns the rule that comes
+ * closest to `observedStarts`, and the differences with which it gives exactly those within `range`.
+ */
+export function inferRecurrence(
+  series: SeriesStart,
+  reportedRule: RecurrenceRule | undefined,
+  observedStarts: EventTime[],
+  range: TimeRange,
+): RuleFit {
+  const reportedFit = fitRule(series, reportedRule, observedStarts, range);
+  // Deleted occurrences alone do not make a rule wrong, unless they are the days that a daily rule leaves out.
+  const isRuleDoubtful =
+    reportedFit.additionalStarts.length > 0 ||
+    (reportedRule?.frequency === 'daily' && reportedFit.excludedStarts.length > 7);
+  if (!reportedRule || reportedRule.weekdays || reportedRule.monthDays || !isRuleDoubtful) return reportedFit;
+  return listCandidateRules(series, reportedRule, observedStarts)
+    .map((rule) => fitRule(series, rule, observedStarts, range))
+    .reduce((best, fit) => (countMismatches(fit) < countMismatches(best) ? fit : best), reportedFit);
+}

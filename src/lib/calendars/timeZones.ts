@@ -1,0 +1,85 @@
+import { memoize } from 'es-toolkit';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Shorter than the time between two clock changes in any zone. */
+const OFFSET_CACHE_INTERVAL_MS = 14 * DAY_MS;
+
+/** One zone for each widely used combination of offset and clock-change dates. */
+export const COMMON_TIME_ZONES = [
+  'UTC',
+  'America/New_York',
+  'America/Chicago',
+  'America/Denver',
+  'America/Los_Angeles',
+  'America/Anchorage',
+  'America/Halifax',
+  'America/Santiago',
+  'Europe/London',
+  'Europe/Berlin',
+  'Europe/Athens',
+  'Africa/Cairo',
+  'Asia/Jerusalem',
+  'Australia/Adelaide',
+  'Australia/Sydney',
+  'Pacific/Auckland',
+];
+
+// Intl calls cross into native code on Hermes, and a long series needs thousands of offsets.
+const getFormatter = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    }),
+);
+
+function computeOffsetMs(timeZone: string, epochMs: number): number {
+  const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g)?.map(Number) ?? [];
+  const [month = 0, day = 0, year = 0, hour = 0, minute = 0, second = 0] = fields;
+  // Some engines write midnight as hour 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second) - Math.floor(epochMs / 1_000) * 1_000;
+}
+
+const getIntervalOffsetReader = memoize((timeZone: string) =>
+  memoize((intervalIndex: number) => computeOffsetMs(timeZone, intervalIndex * OFFSET_CACHE_INTERVAL_MS)),
+);
+
+export function getOffsetMs(timeZone: string, epochMs: number): number {
+  const getIntervalOffsetMs = getIntervalOffsetReader(timeZone);
+  const intervalIndex = Math.floor(epochMs / OFFSET_CACHE_INTERVAL_MS);
+  const offsetMs = getIntervalOffsetMs(intervalIndex);
+  return offsetMs === getIntervalOffsetMs(intervalIndex + 1) ? offsetMs : computeOffsetMs(timeZone, epochMs);
+}
+
+/** Returns the time whose UTC fields equal what a clock in `timeZone` shows at `epochMs`. */
+export function toWallClockMs(epochMs: number, timeZone: string): number {
+  return epochMs + getOffsetMs(timeZone, epochMs);
+}
+
+/** As in RFC 5545, a repeated time means its first instance, and a skipped one uses the offset before the gap. */
+export function fromWallClockMs(wallClockMs: number, timeZone: string): number {
+  const earlierMs = wallClockMs - getOffsetMs(timeZone, wallClockMs - DAY_MS);
+  const laterMs = wallClockMs - getOffsetMs(timeZone, wallClockMs + DAY_MS);
+  if (toWallClockMs(earlierMs, timeZone) === wallClockMs) return earlierMs;
+  return toWallClockMs(laterMs, timeZone) === wallClockMs ? laterMs : earlierMs;
+}
+
+/** Rejects abbreviations such as `EST`, which Intl accepts as zones without clock changes. */
+export const isIanaTimeZone = memoize((name: string): boolean => {
+  if (name !== 'UTC' && !name.includes('/')) return false;
+  try {
+    getFormatter(name);
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+});

@@ -1,0 +1,13 @@
+import type { CategoryRun } from '@/services/jobs/categoryHandler';
+
+const TAKE_COUNT = 5_000;
+
+/** Records are planned as a whole, because whether one is a duplicate depends on the others. */
+export async function takeAllItems<Input>(
+  run: Pick<CategoryRun<Input, never>, 'takeBatch'>,
+): Promise<Input[]> {
+  const batches: Input[][] = [];
+  do batches.push(await run.takeBatch(TAKE_COUNT));
+  while (batches.at(-1)?.length);
+  return batches.flat();
+}
