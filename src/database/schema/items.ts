@@ -36,6 +36,7 @@ export const items = sqliteTable(
     sourceLocalId: text(),
     searchText: text().notNull(),
     wallClockTimeMs: integer().notNull(),
+    monthIndex: integer().notNull(),
     isLivePhotoVideo: integer({ mode: 'boolean' }).notNull(),
     /** True for exactly one of the live photo or video items that share a `contentHash`. */
     isTile: integer({ mode: 'boolean' }).notNull().default(false),
@@ -45,8 +46,11 @@ export const items = sqliteTable(
     index('items_source').on(table.kind, table.deviceId, table.sourceLocalId),
     index('items_revision').on(table.kind, table.revision),
     index('items_tiles')
-      .on(table.wallClockTimeMs, table.id, table.kind)
-      .where(sql`${table.isTile} = 1`),
+      .on(table.monthIndex, table.wallClockTimeMs, table.id, table.kind)
+      .where(sql`isTile = 1`),
+    index('items_device_tiles')
+      .on(table.deviceId, table.monthIndex, table.wallClockTimeMs, table.id)
+      .where(sql`kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0`),
   ],
 );
 

@@ -21,8 +21,3 @@ export const itemMetadataSchema = z.looseObject({
 });
 
 export type ItemMetadata = z.infer<typeof itemMetadataSchema>;
-
-/** Returns the time whose UTC fields equal what a clock showed where the item was taken. */
-export function getWallClockTimeMs(metadata: ItemMetadata): number {
-  return (metadata.takenAtMs ?? metadata.modifiedAtMs) + (metadata.utcOffsetMinutes ?? 0) * 60_000;
-}

@@ -9,7 +9,8 @@ import {
 } from '@/lib/crypto/accountMessages';
 import { AppError } from '@/lib/errors/appError';
 import { getSearchKey } from '@/lib/files/sortKey';
-import { getWallClockTimeMs, itemMetadataSchema } from '@/lib/items/itemMetadata';
+import { itemMetadataSchema } from '@/lib/items/itemMetadata';
+import { getMonthIndex, getWallClockTimeMs } from '@/lib/items/wallClock';
 import type { AccountContext } from '@/services/account/accountContext';
 
 function getDeletedAtMs(row: api.Item | api.Folder): number | null {
@@ -23,6 +24,7 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
   );
   if (!parsed.success) throw new AppError('unsupported_format', `The metadata of item ${row.id} is invalid`);
   const metadata = parsed.data;
+  const wallClockTimeMs = getWallClockTimeMs(metadata);
   return {
     id: row.id,
     kind: row.kind,
@@ -44,7 +46,8 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
     sizeBytes: metadata.sizeBytes,
     sourceLocalId: metadata.sourceLocalId ?? null,
     searchText: getSearchKey(name),
-    wallClockTimeMs: getWallClockTimeMs(metadata),
+    wallClockTimeMs,
+    monthIndex: getMonthIndex(wallClockTimeMs),
     isLivePhotoVideo: row.kind === 'video' && metadata.pairedItemId !== undefined,
     isTile: false,
   };

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { feedCursor, isFeedComplete } from '@/database/items/feedProperties';
@@ -6,6 +5,7 @@ import { resetMirror } from '@/database/items/mirrorWrites';
 import { getFeed, type FeedPage } from '@/lib/api/generated';
 import { AppError, getErrorCode, hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import type { ErrorCode } from '@/lib/errors/errorCodes';
+import { createSerialTask } from '@/lib/time/serialTask';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { applyFeedPage } from './applyFeedPage';
@@ -50,8 +50,6 @@ async function readToEnd(context: AccountContext): Promise<void> {
 
 export function createFeedReader(context: AccountContext): FeedReader {
   const state = createStore<FeedState>(() => ({ isPulling: false, hasLoaded: false, errorCode: null }));
-  const mutex = new Mutex();
-  let queuedPull: Promise<void> | null = null;
 
   async function readOrRebuild(): Promise<void> {
     try {
@@ -66,7 +64,6 @@ export function createFeedReader(context: AccountContext): FeedReader {
   }
 
   async function runPull(): Promise<void> {
-    queuedPull = null;
     throwIfAborted(context.signal);
     try {
       const hasLoaded = state.getState().hasLoaded || (await isFeedComplete.get(context.database)) === true;
@@ -79,9 +76,6 @@ export function createFeedReader(context: AccountContext): FeedReader {
     }
   }
 
-  return {
-    state,
-    pull: () => (queuedPull ??= mutex.runExclusive(runPull)),
-    stop: () => mutex.waitForUnlock(),
-  };
+  const pullTask = createSerialTask(runPull);
+  return { state, pull: pullTask.run, stop: pullTask.waitUntilIdle };
 }

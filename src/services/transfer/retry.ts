@@ -1,6 +1,7 @@
 import { throwIfAborted, toAppError } from '@/lib/errors/appError';
 import { waitForDelay } from '@/lib/time/timers';
-import type { AccountContext } from '@/services/account/accountContext';
+import type { Clock } from '@/platform/clock';
+import type { Network } from '@/platform/network';
 
 import { isTransientError, type TransferOptions } from './transferOptions';
 
@@ -8,7 +9,7 @@ const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
 
 /** Runs `sendRequest`, and again after each transient error while a retry remains and the phone is online. */
 export async function runWithRetry<Result>(
-  { platform }: AccountContext,
+  { platform }: { platform: { clock: Clock; network: Pick<Network, 'getConnectionType'> } },
   options: TransferOptions,
   sendRequest: () => Promise<Result>,
 ): Promise<Result> {
