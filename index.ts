@@ -17,6 +17,6 @@ function Root(): ReactElement {
   return createElement(SafeAreaProvider, { initialMetrics: initialWindowMetrics }, app);
 }
 
-defineBackgroundTask(() => runBackgroundTask(nativePlatform));
+defineBackgroundTask(() => runBackgroundTask(getAppServices(nativePlatform)));
 preventAutoHideAsync().catch(nativePlatform.reportError);
 registerRootComponent(Root);
