@@ -1,5 +1,6 @@
 export { CopalMark } from './brand/CopalMark';
 export { Button } from './buttons/Button';
+export { ButtonRow } from './buttons/ButtonRow';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './buttons/FloatingButton';
 export { IconButton } from './buttons/IconButton';
 export { TextButton } from './buttons/TextButton';

@@ -7,23 +7,28 @@ import { i18n } from '@/locales';
 const JUST_NOW_MS = 60_000;
 
 /** "09:38" */
-export function formatTime(timeMs: number): string {
-  return format(timeMs, 'HH:mm');
+export function formatTime(time: number | Date): string {
+  return format(time, 'HH:mm');
 }
 
 /** "2 Jan", or "2 Jan 2025" outside the year of `nowMs`. */
-export function formatShortDate(timeMs: number, nowMs: number): string {
-  return format(timeMs, isSameYear(timeMs, nowMs) ? 'd MMM' : 'd MMM yyyy');
+export function formatShortDate(time: number | Date, nowMs: number): string {
+  return format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** "Saturday, 9 January", with the year outside the year of `nowMs`. */
-export function formatLongDate(timeMs: number, nowMs: number): string {
-  return format(timeMs, isSameYear(timeMs, nowMs) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy');
+export function formatLongDate(time: number | Date, nowMs: number): string {
+  return format(time, isSameYear(time, nowMs) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy');
 }
 
 /** "January 2027" */
-export function formatMonth(timeMs: number): string {
-  return format(timeMs, 'MMMM yyyy');
+export function formatMonth(time: number | Date): string {
+  return format(time, 'MMMM yyyy');
+}
+
+/** "Jan 2027" */
+export function formatShortMonth(time: number | Date): string {
+  return format(time, 'MMM yyyy');
 }
 
 /** "Just now", "Today, 09:38", "Yesterday, 21:04", and a short date for any other day. */

@@ -19,6 +19,13 @@ export const common = {
   crashMessage: 'Your backup is not affected.',
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
+  categories: {
+    photo: 'Photos',
+    video: 'Videos',
+    contact: 'Contacts',
+    calendarEvent: 'Calendars',
+    file: 'Files',
+  },
   tabs: { Home: 'Home', Files: 'Files', Gallery: 'Gallery', People: 'People', Settings: 'Settings' },
   storage: { photos: 'Photos', videos: 'Videos', files: 'Files', other: 'Other' },
   time: {

@@ -1,1 +1,28 @@
-export const freeSpace = {} as const;
+export const freeSpace = {
+  title: 'Free up space',
+  olderThan: 'Older than',
+  ages: { days0: 'Any age', days30: '1 month', days180: '6 months', days365: '1 year' },
+  total: '{{size}} can be freed',
+  totalDetail_one: '{{count, number}} item passed the full check. It stays in your Gallery.',
+  totalDetail_other: '{{count, number}} items passed the full check. They stay in your Gallery.',
+  unverified_one: '{{count, number}} item can be offered once it has passed a full check.',
+  unverified_other: '{{count, number}} items can be offered once they have passed a full check.',
+  runFullCheck: 'Run full check',
+  partial_one:
+    '{{count, number}} item stays, because the backup may not hold all of it, such as the original under an edit, or an iPhone video’s edits.',
+  partial_other:
+    '{{count, number}} items stay, because the backup may not hold all of them, such as the original under an edit, or an iPhone video’s edits.',
+  listTitle: 'Tap one to keep it',
+  empty: 'Nothing to remove',
+  emptyHint: 'Photos and videos of this age show here once they are backed up and have passed a full check.',
+  remove_one: 'Remove {{count, number}} item',
+  remove_other: 'Remove {{count, number}} items',
+  nothingSelected: 'Nothing selected',
+  checking: 'Comparing {{checked, number}} of {{total, number}}',
+  removed_one:
+    'Removed {{count, number}} item ({{size}}). The space returns when your photo app empties its trash.',
+  removed_other:
+    'Removed {{count, number}} items ({{size}}). The space returns when your photo app empties its trash.',
+  kept_one: '{{count, number}} item stayed on this phone, because it no longer matches its backup.',
+  kept_other: '{{count, number}} items stayed on this phone, because they no longer match their backup.',
+} as const;

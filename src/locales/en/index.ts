@@ -7,11 +7,13 @@ import { files } from './files';
 import { freeSpace } from './freeSpace';
 import { gallery } from './gallery';
 import { home } from './home';
+import { jobs } from './jobs';
 import { lock } from './lock';
 import { onboarding } from './onboarding';
 import { people } from './people';
 import { records } from './records';
 import { restore } from './restore';
+import { selection } from './selection';
 import { settings } from './settings';
 import { sharing } from './sharing';
 import { trash } from './trash';
@@ -27,11 +29,13 @@ export const en = {
   freeSpace,
   gallery,
   home,
+  jobs,
   lock,
   onboarding,
   people,
   records,
   restore,
+  selection,
   settings,
   sharing,
   trash,

@@ -1,1 +1,27 @@
-export const restore = {} as const;
+export const restore = {
+  title: 'Restore',
+  from: 'From',
+  what: 'What',
+  allDevices: 'All devices',
+  allDevicesDetail: 'Everything in your account, each item once',
+  unnamedDevice: 'Another device',
+  thisDevice: 'This device',
+  unlinked: 'Unlinked',
+  lastBackup: 'last backup {{date}}',
+  hint: 'Nothing on this phone is replaced or removed.',
+  start_one: 'Restore {{count, number}} item',
+  start_other: 'Restore {{count, number}} items',
+  nothingSelected: 'Nothing selected',
+  empty: 'Nothing to restore yet',
+  emptyHint: 'Back up this phone or another one first. Its backup then shows here.',
+  confirmation: {
+    title_one: 'Restore {{count, number}} item?',
+    title_other: 'Restore {{count, number}} items?',
+    message: 'Contacts will be merged, duplicates skipped.',
+    space: 'Needs {{required}} of the {{free}} free.',
+    confirm: 'Restore',
+    notEnoughSpace: 'Not enough space.',
+    notEnoughSpaceDetail:
+      'This needs {{required}}, and the phone has {{free}} free. Choose fewer items or make room.',
+  },
+} as const;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Thumbnail, type ThumbnailFrameProps } from '@/components';
-import { useRendition } from '@/state/renditions';
+import { useRendition, type RenditionItem } from '@/state/renditions';
 
 interface ItemThumbnailProps extends ThumbnailFrameProps {
-  item: Parameters<typeof useRendition>[0];
+  item: RenditionItem | null | undefined;
 }
 
 /** The thumbnail of a backed-up photo or video. */
@@ -14,7 +14,7 @@ export function ItemThumbnail({ item, ...frameProps }: ItemThumbnailProps): Reac
     <Thumbnail
       {...frameProps}
       uri={uri}
-      recyclingKey={item.id}
+      recyclingKey={item?.blobId ?? ''}
       fallbackIcon={isError ? 'image-outline' : undefined}
     />
   );
