@@ -5,7 +5,6 @@ export const settings = {
   usage: '{{used}} of {{quota}} used',
   sections: { backup: 'Backup', security: 'Security', device: 'This device', about: 'About' },
   rows: {
-    activity: 'Activity',
     recentlyDeleted: 'Recently deleted',
     myLinks: 'My links',
     activeLinks: '{{count, number}} active',

@@ -26,9 +26,7 @@ export function UnavailableScreen({ errorCode }: { errorCode: ErrorCode }): Reac
         message={getErrorCodeMessage(errorCode)}
         action={{ label: t('common.tryAgain'), onPress: launch.mutate }}
       />
-      {errorCode !== 'secure_store_locked' && (
-        <TextButton label={t('lock.unavailable.signOutTitle')} onPress={() => setIsSignOutVisible(true)} />
-      )}
+      <TextButton label={t('lock.unavailable.signOutTitle')} onPress={() => setIsSignOutVisible(true)} />
     </GateSurface>
   );
 }

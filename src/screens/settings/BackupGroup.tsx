@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row, Sheet, SheetHeader } from '@/components';
+import { FreeUpSpaceRow } from '@/screens/freeSpace/FreeUpSpaceRow';
+import { VerifyBackupRow } from '@/screens/verify/VerifyBackupRow';
 import { useSetting } from '@/state/settings';
 
 import { AutoUploadSwitch, IncludeExistingQuestion, NetworkChoice } from './autoUploadControls';
@@ -24,6 +26,14 @@ export function BackupGroup(): ReactElement {
         hasChevron
         onPress={() => setOpenSheet('network')}
       />
+      <Row
+        icon="pulse-outline"
+        title={t('home.activity')}
+        hasChevron
+        onPress={() => navigation.navigate('Activity')}
+      />
+      <VerifyBackupRow />
+      <FreeUpSpaceRow />
       <Row
         icon="pie-chart-outline"
         title={t('settings.storage.title')}

@@ -1,25 +1,26 @@
-import type { FileSystem } from '@/platform/fileSystem';
 import type { Platform } from '@/platform/platform';
 import type { SettingsStore } from '@/services/settings/settingsStore';
 
 import { removeAllSecrets } from './secretStorage';
 
-/** Keeps the directory itself, which belongs to the operating system. */
-async function emptyDirectory(fileSystem: FileSystem, directoryUri: string): Promise<void> {
-  for (const entry of await fileSystem.listDirectory(directoryUri)) await fileSystem.remove(entry.uri);
-}
-
-export function erasePlaintextFiles({ fileSystem }: Platform): Promise<void> {
-  return emptyDirectory(fileSystem, fileSystem.cacheDirectoryUri);
+/** The operating system keeps entries of its own in the cache directory, and can refuse their removal. */
+export async function erasePlaintextFiles({ fileSystem, reportError }: Platform): Promise<void> {
+  for (const entry of await fileSystem.listDirectory(fileSystem.cacheDirectoryUri)) {
+    await fileSystem.remove(entry.uri).catch(reportError);
+  }
 }
 
 /** Removes everything that the device holds for an account. Idempotent. The index must be closed. */
 export async function eraseStores(platform: Platform, settings: SettingsStore): Promise<void> {
-  await removeAllSecrets(platform.secureStore);
+  const { backgroundScheduler, fileSystem, secureStore, sqlite, systemUi } = platform;
+  await removeAllSecrets(secureStore);
   await erasePlaintextFiles(platform);
-  await platform.systemUi.clearImageCache();
-  await platform.sqlite.remove();
-  await emptyDirectory(platform.fileSystem, platform.fileSystem.documentDirectoryUri);
+  await systemUi.clearImageCache();
+  await sqlite.remove();
+  for (const entry of await fileSystem.listDirectory(fileSystem.documentDirectoryUri)) {
+    await fileSystem.remove(entry.uri);
+  }
   await settings.resetAccountSettings();
-  await platform.backgroundScheduler.setEnabled(false);
+  // A task that stays scheduled finds no account, and does nothing.
+  await backgroundScheduler.setEnabled(false).catch(platform.reportError);
 }

@@ -72,10 +72,11 @@ export function createSessionService(lifecycle: SessionLifecycle): SessionServic
     let revocation: Promise<void> | undefined;
     await mutex.runExclusive(() =>
       lifecycle.runStoreTransition(async () => {
-        const link = await deviceLinkSecret.get(platform.secureStore);
+        // Signing out is the way out of an unreadable store, so a failed read does not stop it.
+        const link = await deviceLinkSecret.get(platform.secureStore).catch(platform.reportError);
         await lifecycle.erase(null);
         await lifecycle.publishSignedOut();
-        if (link !== null) revocation = revokeRefreshToken(platform, link).catch(rethrowUnlessInterruption);
+        if (link) revocation = revokeRefreshToken(platform, link).catch(rethrowUnlessInterruption);
       }),
     );
     await revocation;

@@ -71,7 +71,7 @@ export function createSignInFlow(lifecycle: SessionLifecycle): SignInFlow {
   async function createLink(pending: PendingSignIn, key: VerifiedKey): Promise<void> {
     const registration = await registerThisDevice(platform, pending, key);
     await lifecycle.runStoreTransition(async () => {
-      if ((await deviceLinkSecret.get(platform.secureStore)) !== null) await lifecycle.erase(null);
+      await lifecycle.erase(null);
       await storeLinkedAccount(platform, registration);
       await lifecycle.connect(registration, registration.accessToken);
     });
