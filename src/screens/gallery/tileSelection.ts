@@ -1,0 +1,33 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Item } from '@/database/schema/items';
+
+export type SelectedTile = Pick<Item, 'id' | 'kind'>;
+
+export interface TileSelection {
+  /** Null while the user is not selecting. */
+  tilesById: ReadonlyMap<string, SelectedTile> | null;
+  begin: () => void;
+  end: () => void;
+  /** Selects `tiles`, or deselects them if all of them are selected. */
+  toggle: (tiles: SelectedTile[]) => void;
+}
+
+export function useTileSelection(): TileSelection {
+  const [tilesById, setTilesById] = useState<TileSelection['tilesById']>(null);
+  const toggle = useCallback((tiles: SelectedTile[]) => {
+    setTilesById((previous) => {
+      const next = new Map(previous);
+      const areAllSelected = tiles.every(({ id }) => next.has(id));
+      for (const { id, kind } of tiles) {
+        if (areAllSelected) next.delete(id);
+        else next.set(id, { id, kind });
+      }
+      return next;
+    });
+  }, []);
+  return useMemo(
+    () => ({ tilesById, toggle, begin: () => setTilesById(new Map()), end: () => setTilesById(null) }),
+    [tilesById, toggle],
+  );
+}

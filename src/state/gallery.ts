@@ -1,0 +1,82 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  filterDevicesWithTiles,
+  listMonths,
+  listMonthTiles,
+  listTilePage,
+  listTilesAround,
+} from '@/database/gallery/tileQueries';
+import type { Item } from '@/database/schema/items';
+import type { Device } from '@/lib/api/generated';
+import type { MonthSummary, TileScope } from '@/lib/gallery/tileScope';
+import type { Job } from '@/lib/jobs/jobTypes';
+import { getCachedDevices } from '@/services/devices/deviceList';
+import { waitForSave } from '@/services/gallery/waitForSave';
+
+import { useAccountServices } from './services';
+
+/** Pages that scrolled out of view are dropped soon, which bounds memory in a large library. */
+const UNUSED_PAGE_LIFETIME_MS = 5_000;
+const NEIGHBOR_RADIUS = 12;
+
+export function useMonths(scope: TileScope): UseQueryResult<MonthSummary[]> {
+  const { database } = useAccountServices().context;
+  return useQuery({ queryKey: ['items', 'months', scope], queryFn: () => listMonths(database, scope) });
+}
+
+export function useTilePage(scope: TileScope, monthIndex: number, pageIndex: number): UseQueryResult<Item[]> {
+  const { database } = useAccountServices().context;
+  return useQuery({
+    queryKey: ['items', 'tilePage', scope, monthIndex, pageIndex],
+    queryFn: () => listTilePage(database, scope, monthIndex, pageIndex),
+    staleTime: Infinity,
+    gcTime: UNUSED_PAGE_LIFETIME_MS,
+  });
+}
+
+/** While the tiles around a new anchor load, the data is that of the previous anchor. */
+export function useTilesAround(scope: TileScope, anchor: Item): UseQueryResult<Item[]> {
+  const { database } = useAccountServices().context;
+  return useQuery({
+    queryKey: ['items', 'tilesAround', scope, anchor.id],
+    queryFn: () => listTilesAround(database, scope, anchor, NEIGHBOR_RADIUS),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useListMonthTiles(
+  scope: TileScope,
+): UseMutationResult<Pick<Item, 'id' | 'kind'>[], Error, number> {
+  const { database } = useAccountServices().context;
+  return useMutation({ mutationFn: (monthIndex: number) => listMonthTiles(database, scope, monthIndex) });
+}
+
+/** The devices, unlinked ones too, that have backed up a photo or video. */
+export function useGalleryDevices(): UseQueryResult<Device[]> {
+  const { database } = useAccountServices().context;
+  return useQuery({
+    queryKey: ['items', 'galleryDevices'],
+    meta: { topics: ['devices'] },
+    async queryFn() {
+      const devices = await getCachedDevices(database);
+      const deviceIds = await filterDevicesWithTiles(
+        database,
+        devices.map(({ id }) => id),
+      );
+      return devices.filter(({ id }) => deviceIds.includes(id));
+    },
+  });
+}
+
+export function useWaitForSave(): (jobId: string) => Promise<Job> {
+  const { context, jobs } = useAccountServices();
+  return (jobId) => waitForSave(context, jobs, jobId);
+}
