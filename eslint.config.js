@@ -59,6 +59,7 @@ module.exports = defineConfig(
   globalIgnores([
     '**/dist',
     '**/.expo',
+    'dev/public',
     '.data',
     'artifacts',
     'server',
