@@ -1,0 +1,59 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { isManualJob } from '@/lib/jobs/jobPolicy';
+import type { Unsubscribe } from '@/platform/clock';
+import type { AccountContext } from '@/services/account/accountContext';
+
+import type { JobsState } from './jobStore';
+
+/** An operator can raise the quota, which no feed entry announces. */
+const QUOTA_CHECK_INTERVAL_MS = 60_000;
+
+interface JobActions {
+  wake(): Promise<void>;
+  retryNow(): Promise<void>;
+  resumeIfRoomGained(): Promise<void>;
+}
+
+function isManualJobRunning({ currentJob }: JobsState): boolean {
+  return currentJob?.state === 'running' && isManualJob(currentJob.type);
+}
+
+/** Reacts to everything that lets a job start or forces it to stop, until the session ends. */
+export function watchJobConditions(
+  context: AccountContext,
+  state: StoreApi<JobsState>,
+  actions: JobActions,
+): void {
+  const { platform, settings, changes, signal } = context;
+  let cancelQuotaTimer: Unsubscribe;
+
+  function run(action: () => Promise<void>): void {
+    action().catch((error: unknown) => signal.aborted || platform.reportError(error));
+  }
+
+  function startQuotaTimer(): void {
+    cancelQuotaTimer = platform.clock.startTimer(QUOTA_CHECK_INTERVAL_MS, () => {
+      run(actions.resumeIfRoomGained);
+      startQuotaTimer();
+    });
+  }
+
+  const subscriptions = [
+    platform.network.addChangeListener(() => run(actions.retryNow)),
+    platform.appLifecycle.addChangeListener((appState) => appState === 'active' && run(actions.wake)),
+    settings.subscribe((current, previous) => current.network !== previous.network && run(actions.retryNow)),
+    changes.subscribe((topic) => topic === 'items' && run(actions.resumeIfRoomGained)),
+    state.subscribe((current, previous) => {
+      const isAwake = isManualJobRunning(current);
+      if (isAwake !== isManualJobRunning(previous)) run(() => platform.power.setKeepAwake(isAwake));
+    }),
+  ];
+  signal.addEventListener('abort', () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    cancelQuotaTimer();
+    platform.power.setKeepAwake(false).catch(platform.reportError);
+  });
+  startQuotaTimer();
+  run(actions.wake);
+}

@@ -1,0 +1,100 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  listMatchingIds,
+  listSelectionRows,
+  type SelectionList,
+} from '@/database/localItems/selectionQueries';
+import { getSearchKey } from '@/lib/files/sortKey';
+import { CATEGORIES, type Category } from '@/lib/jobs/categories';
+import type { Selection, SelectionScope } from '@/lib/jobs/selection';
+import type { SelectionRow, SelectionSummary } from '@/lib/jobs/viewTypes';
+import { measureSizes } from '@/services/backup/measureSizes';
+import type { ScanResult } from '@/services/jobs/scanLibrary';
+import { getSelectionSummary } from '@/services/jobs/selectionSummary';
+
+import { usePagedQuery } from './pagedQuery';
+import { useAccountServices } from './services';
+
+export type { SelectionScope };
+
+const MAX_SEARCH_TERM_COUNT = 20;
+
+interface SelectionSearch {
+  scope: SelectionScope;
+  category: Category;
+  searchText: string;
+}
+
+function toSelectionList({ scope, category, searchText }: SelectionSearch): SelectionList {
+  const searchTerms = getSearchKey(searchText).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  return { scope, category, searchTerms };
+}
+
+export function useSelectionRows(
+  scope: SelectionScope,
+  category: Category,
+  searchText: string,
+): UseInfiniteQueryResult<SelectionRow[]> {
+  const { database } = useAccountServices().context;
+  const list = toSelectionList({ scope, category, searchText });
+  return usePagedQuery({
+    queryKey: ['localItems', 'selectionRows', list],
+    topics: ['items'],
+    listRows: (page) => listSelectionRows(database, list, page),
+  });
+}
+
+export function useSelectionSummary(
+  scope: SelectionScope,
+  selection: Selection,
+): UseQueryResult<SelectionSummary> {
+  const { database } = useAccountServices().context;
+  return useQuery({
+    queryKey: ['localItems', 'selectionSummary', scope, selection],
+    meta: { topics: ['items'] },
+    queryFn: () => getSelectionSummary(database, scope, selection),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+/** Returns the id of every row that matches, including those of pages that are not loaded. */
+export function useMatchingIds(): UseMutationResult<string[], Error, SelectionSearch> {
+  const { database } = useAccountServices().context;
+  return useMutation({ mutationFn: (search) => listMatchingIds(database, toSelectionList(search)) });
+}
+
+/** Scans the permitted categories on mount. Sizes arrive later, as a change to the rows. */
+export function useLibraryScan(): UseQueryResult<ScanResult> {
+  const { context, jobs } = useAccountServices();
+  const scan = useQuery({ queryKey: ['libraryScan'], queryFn: () => jobs.scan(CATEGORIES), gcTime: 0 });
+  useQuery({
+    queryKey: ['libraryScan', 'sizes'],
+    enabled: scan.isSuccess,
+    gcTime: 0,
+    async queryFn({ signal }) {
+      await measureSizes(context, signal);
+      context.changes.notify('localItems');
+      return null;
+    },
+  });
+  return scan;
+}
+
+export function useLocalAssetUri(localId: string): UseQueryResult<string> {
+  const { mediaLibrary } = useAccountServices().context.platform;
+  return useQuery({
+    queryKey: ['localAssetUri', localId],
+    queryFn: () => mediaLibrary.getDisplayUri(localId),
+    staleTime: Infinity,
+    gcTime: 10_000,
+  });
+}
