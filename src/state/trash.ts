@@ -1,28 +1,21 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { listTrashEntries, type TrashCategory, type TrashEntry } from '@/database/files/trashEntries';
 import { undeleteNodes } from '@/services/files/treeOperations';
 import { deleteMedia, undeleteMedia } from '@/services/trash/mediaTrash';
 import { purgeTrash } from '@/services/trash/purgeTrash';
 
+import { usePagedQuery } from './pagedQuery';
 import { useAccountServices } from './services';
 
-const PAGE_SIZE = 200;
 const ALL_ROWS = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 export function useTrashEntries(category: TrashCategory): UseInfiniteQueryResult<TrashEntry[]> {
   const { database } = useAccountServices().context;
-  return useInfiniteQuery({
-    queryKey: [category === 'files' ? 'files' : 'items', 'trash'],
-    queryFn: ({ pageParam }) => listTrashEntries(database, category, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
-    select: ({ pages }) => pages.flat(),
+  return usePagedQuery({
+    queryKey: ['files', 'trash', category],
+    topics: category === 'media' ? ['items'] : [],
+    listRows: (page) => listTrashEntries(database, category, page),
   });
 }
 

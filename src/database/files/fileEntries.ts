@@ -1,14 +1,18 @@
 import { and, asc, count, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 
-import type { EntryQuery, FileEntry, SortOrder } from '@/lib/files/fileEntry';
+import type { Breadcrumb, EntryQuery, FileEntry, SortOrder } from '@/lib/files/fileEntry';
 import { normalizeName } from '@/lib/files/fileNames';
 import { getSearchKey } from '@/lib/files/sortKey';
 import { type FolderMap, getFolderChain } from '@/lib/sync/folderTree';
+import { isLive } from '@/lib/sync/syncNode';
 
 import { isInList } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
+import { defineProperty } from '../properties';
 import { storedContents, syncNodes } from '../schema/files';
 import { getFolderMap, hasParent, isLiveRow, isPendingRow } from './syncNodes';
+
+export const fileSortOrder = defineProperty<SortOrder>('fileSortOrder');
 
 const ORDER_TERMS: Record<SortOrder, SQL[]> = {
   name: [],
@@ -61,10 +65,25 @@ export async function listEntryIds(executor: QueryExecutor, query: EntryQuery): 
   return rows.map(({ id }) => id);
 }
 
-function getQueryCondition({ folderId, searchText }: EntryQuery): SQL | undefined {
+/** Returns the folders from the top level down to `folderId`, or null unless that folder is live. */
+export async function getBreadcrumbs(
+  executor: QueryExecutor,
+  folderId: string | null,
+): Promise<Breadcrumb[] | null> {
+  if (folderId === null) return [];
+  const chain = getFolderChain(await getFolderMap(executor), folderId);
+  if (chain.length === 0 || !chain.every(isLive)) return null;
+  return chain.reverse().map(({ id, local }) => ({ id, name: local.name }));
+}
+
+function getQueryCondition({ folderId, searchText, kind }: EntryQuery): SQL | undefined {
   const terms = getSearchKey(normalizeName(searchText)).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) return and(hasParent(folderId), isLiveRow);
-  return and(isLiveRow, ...terms.map((term) => sql`instr(${syncNodes.searchKey}, ${term}) > 0`));
+  const matchesTerms = terms.map((term) => sql`instr(${syncNodes.searchKey}, ${term}) > 0`);
+  return and(
+    isLiveRow,
+    kind && eq(syncNodes.kind, kind),
+    terms.length > 0 ? and(...matchesTerms) : hasParent(folderId),
+  );
 }
 
 async function countChildren(

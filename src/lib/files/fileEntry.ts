@@ -31,6 +31,8 @@ export interface EntryQuery {
   /** Unless it is blank, the query covers the whole tree instead of `folderId`. */
   searchText: string;
   sortOrder: SortOrder;
+  /** By default, both kinds. */
+  kind?: NodeKind;
 }
 
 export interface Breadcrumb {

@@ -1,1 +1,26 @@
-export const trash = {} as const;
+export const trash = {
+  title: 'Recently deleted',
+  category: 'Show',
+  files: 'Files',
+  media: 'Photos and videos',
+  explanation: 'Items stay here for {{dayCount}} days and count towards your storage.',
+  daysLeft_one: '{{count, number}} day left',
+  daysLeft_other: '{{count, number}} days left',
+  folder: 'Folder',
+  emptyTitle: 'Nothing here',
+  emptyMessage: {
+    files: 'Files and folders that you delete stay here for {{dayCount}} days.',
+    media: 'Photos and videos that you delete from the gallery stay here for {{dayCount}} days.',
+  },
+  restore: 'Restore',
+  restored_one: '{{count, number}} item restored',
+  restored_other: '{{count, number}} items restored',
+  purge: 'Delete for good',
+  purgeTitle_one: 'Delete {{count, number}} item for good?',
+  purgeTitle_other: 'Delete {{count, number}} items for good?',
+  purgeMessage: 'This can’t be undone, on any of your devices. Enter your account password to confirm.',
+  password: 'Account password',
+  passwordRequired: 'Enter your account password.',
+  purged_one: '{{count, number}} item deleted for good',
+  purged_other: '{{count, number}} items deleted for good',
+} as const;

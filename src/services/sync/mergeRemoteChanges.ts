@@ -2,10 +2,12 @@ import { v4 as createUuid } from 'uuid';
 
 import type { QueryExecutor } from '@/database/database';
 import { getRemoteChanges, mergePosition, type RemoteChanges } from '@/database/files/remoteNodes';
+import { findStoredContent } from '@/database/files/storedContents';
 import { getAllNodes, getNodes, removeNodes, saveNodes } from '@/database/files/syncNodes';
 import { feedGeneration, isFeedComplete } from '@/database/items/feedProperties';
 import { indexById } from '@/lib/sync/folderTree';
 import { planMerge, planMergeAfterRestore, planPurge } from '@/lib/sync/planMerge';
+import type { SyncNode } from '@/lib/sync/syncNode';
 import type { AccountContext } from '@/services/account/accountContext';
 import { getDeviceName } from '@/services/files/editTree';
 
@@ -38,10 +40,8 @@ async function mergeMirror(transaction: QueryExecutor): Promise<number> {
   );
   const lostCount = isServerRestored ? await markLostNodes(transaction, changes) : 0;
   const planNode = isServerRestored ? planMergeAfterRestore : planMerge;
-  await saveNodes(
-    transaction,
-    changes.nodes.flatMap((remote) => planNode(nodes.get(remote.id), remote, createUuid)),
-  );
+  const mergedNodes = changes.nodes.flatMap((remote) => planNode(nodes.get(remote.id), remote, createUuid));
+  await saveNodes(transaction, await dropEmptyCopies(transaction, mergedNodes));
   const purgedCount = await applyPurges(transaction, changes.purgedIds);
   await mergePosition.set(transaction, { generation, revision: changes.revision });
   return lostCount + changes.nodes.length + purgedCount;
@@ -56,6 +56,16 @@ async function markLostNodes(transaction: QueryExecutor, changes: RemoteChanges)
     lostNodes.map((node) => ({ ...node, base: null, sent: null })),
   );
   return lostNodes.length;
+}
+
+/** After a restore, a conflict can involve a version that only another device holds. That one makes the copy. */
+async function dropEmptyCopies(transaction: QueryExecutor, nodes: SyncNode[]): Promise<SyncNode[]> {
+  const keptNodes: SyncNode[] = [];
+  for (const node of nodes) {
+    const copiedContent = node.base === null ? node.local.content : null;
+    if (!copiedContent || (await findStoredContent(transaction, copiedContent.sha256))) keptNodes.push(node);
+  }
+  return keptNodes;
 }
 
 async function applyPurges(transaction: QueryExecutor, purgedIds: string[]): Promise<number> {

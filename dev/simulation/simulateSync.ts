@@ -1,0 +1,33 @@
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { simulateSync } from './syncSimulation';
+
+const optionsSchema = z.object({
+  seed: z.coerce.number().int().nonnegative().default(1),
+  'run-count': z.coerce.number().int().positive().default(50),
+});
+
+async function main(): Promise<void> {
+  const { values } = parseArgs({ options: { seed: { type: 'string' }, 'run-count': { type: 'string' } } });
+  const options = optionsSchema.safeParse(values);
+  if (!options.success) throw new Error(z.prettifyError(options.error));
+  const { seed: firstSeed, 'run-count': runCount } = options.data;
+
+  const summary = { runCount, failedSeeds: [] as number[], checkedEditCount: 0, conflictCopyCount: 0 };
+  for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {
+    const { error, trace, checkedEditCount, conflictCopyCount } = await simulateSync(seed);
+    summary.checkedEditCount += checkedEditCount;
+    summary.conflictCopyCount += conflictCopyCount;
+    if (error === null) continue;
+    summary.failedSeeds.push(seed);
+    console.error(`Seed ${seed} failed:\n${trace.join('\n')}\n`, error);
+  }
+  console.log(JSON.stringify(summary));
+  process.exitCode = summary.failedSeeds.length === 0 ? 0 : 1;
+}
+
+// A run that stalls empties the event loop, which must not look like success.
+process.exitCode = 1;
+main().catch((error: unknown) => console.error(error instanceof Error ? error.message : error));
