@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+
+import type { Platform } from '@/platform/platform';
+
+import { AdjustableClock } from '../fakes/adjustableClock';
+import { FakeDeviceInfo } from '../fakes/fakeDeviceInfo';
+import type { FakeNetwork } from '../fakes/fakeNetwork';
+import { createFakePhone } from '../fakes/fakePhone';
+import { createDirectoryCalendarStore } from '../node/directoryCalendarStore';
+import { createDirectoryContactStore } from '../node/directoryContactStore';
+import { nodeCipher } from '../node/nodeCipher';
+import { createNodeFileSystem } from '../node/nodeFileSystem';
+import { createNodeSqlite } from '../node/nodeSqlite';
+import { sharpRenditionRenderer } from '../node/sharpRenditionRenderer';
+import { DirectoryMediaLibrary } from './directoryMediaLibrary';
+import { createJsonFileStore } from './jsonFileStore';
+
+export interface CliPlatform extends Platform {
+  network: FakeNetwork;
+}
+
+/** A phone whose app data is in `stateDirectory`, and whose photos and records are in `libraryDirectory`. */
+export function createCliPlatform(stateDirectory: string, libraryDirectory: string): CliPlatform {
+  const clock = new AdjustableClock(() => setImmediate());
+  const deviceInfo = new FakeDeviceInfo('ios', path.basename(stateDirectory), null);
+  deviceInfo.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const phone = createFakePhone({ clock, deviceInfo, serverFetch: fetch });
+
+  return {
+    ...phone,
+    calendars: createDirectoryCalendarStore(path.join(libraryDirectory, 'calendars')),
+    cipher: nodeCipher,
+    clock,
+    contacts: createDirectoryContactStore(path.join(libraryDirectory, 'contacts')),
+    fileSystem: createNodeFileSystem(stateDirectory),
+    mediaLibrary: new DirectoryMediaLibrary(path.join(libraryDirectory, 'media')),
+    preferences: createJsonFileStore(path.join(stateDirectory, 'preferences.json')),
+    renditionRenderer: sharpRenditionRenderer,
+    reportError: console.error,
+    secureStore: createJsonFileStore(path.join(stateDirectory, 'secrets.json')),
+    sqlite: createNodeSqlite(path.join(stateDirectory, 'index')),
+    VideoView: () => null,
+  };
+}

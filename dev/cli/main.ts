@@ -1,0 +1,39 @@
+import { getErrorCode } from '@/lib/errors/appError';
+import { createAppServices } from '@/services/appServices';
+
+import { createCliPlatform } from './cliPlatform';
+import type { CommandResult } from './commands';
+import { parseArguments } from './parseArguments';
+import { lockStateDirectory } from './stateDirectoryLock';
+
+async function runCommand(): Promise<CommandResult> {
+  const { command, values, stateDirectory, libraryDirectory } = parseArguments(process.argv.slice(2));
+  lockStateDirectory(stateDirectory);
+  const platform = createCliPlatform(stateDirectory, libraryDirectory);
+  const app = createAppServices(platform);
+  try {
+    await app.launch();
+    const { isSuccess, output } = await command.run(app, values);
+    const usage = {
+      requestCount: platform.network.requests.length,
+      peakMemoryBytes: process.resourceUsage().maxRSS * 1024,
+    };
+    return { isSuccess, output: { ...output, ...usage } };
+  } finally {
+    await app.session.waitUntilIdle();
+    await app.close();
+  }
+}
+
+function toFailure(error: unknown): CommandResult {
+  const message = error instanceof Error ? error.message : String(error);
+  console.error(message);
+  return { isSuccess: false, output: { state: 'failed', errorCode: getErrorCode(error), message } };
+}
+
+void runCommand()
+  .catch(toFailure)
+  .then(({ isSuccess, output }) => {
+    console.log(JSON.stringify(output));
+    process.exitCode = isSuccess ? 0 : 1;
+  });

@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+
+import { once } from 'es-toolkit';
+
+import type { RenditionRenderer } from '@/platform/renditionRenderer';
+import { getPreviewSize, getThumbnailSize, RENDITION_JPEG_QUALITY } from '@/platform/renditionSizes';
+
+/** Loaded on first use, so that a command without new photos starts sooner. */
+const loadSharp = once(async () => {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.concurrency(1);
+  return sharp;
+});
+
+/** Renders photos only: sharp decodes neither video nor HEVC. */
+export const sharpRenditionRenderer: RenditionRenderer = {
+  async render({ kind, fileUri }) {
+    if (kind === 'video') throw new Error('the command-line device cannot decode kind=video');
+    const sharp = await loadSharp();
+    const jpegOptions = { quality: RENDITION_JPEG_QUALITY * 100 };
+    const image = sharp(fileURLToPath(fileUri), { autoOrient: true });
+    const { autoOrient: size } = await image.metadata();
+    const preview = await image.resize(getPreviewSize(size)).jpeg(jpegOptions).toBuffer();
+    return {
+      preview,
+      thumbnail: await sharp(preview).resize(getThumbnailSize(size)).jpeg(jpegOptions).toBuffer(),
+    };
+  },
+};
