@@ -1,7 +1,10 @@
+import { useCallback } from 'react';
+
 import type { SystemUi } from '@/platform/systemUi';
 
 import { useAppServices } from './services';
 
 export function usePlayHaptic(): SystemUi['playHaptic'] {
-  return useAppServices().platform.systemUi.playHaptic;
+  const { systemUi } = useAppServices().platform;
+  return useCallback((feedback) => systemUi.playHaptic(feedback), [systemUi]);
 }
