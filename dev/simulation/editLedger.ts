@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export function hashText(text: string): string {
+function hashText(text: string): string {
   return createHash('sha256').update(text).digest('hex');
 }
 

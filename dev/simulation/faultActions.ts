@@ -1,6 +1,4 @@
-import { getErrorCode } from '@/lib/errors/appError';
 import type { Unsubscribe } from '@/platform/clock';
-import { isInterruption } from '@/services/transfer/transferOptions';
 
 import type { TestDevice } from '../testing/testDevice';
 import type { SeededRandom } from './seededRandom';
@@ -25,10 +23,8 @@ export function degradeNetwork({ server, clock }: TestDevice, random: SeededRand
 }
 
 /** The sync goes on during the following steps. */
-const startSync: Action = async ({ device: { device } }) => {
-  device.services.fileSync.syncAll().catch((error: unknown) => {
-    if (!isInterruption(error)) device.phone.reportError(new Error(getErrorCode(error), { cause: error }));
-  });
+const startSync: Action = async ({ device }) => {
+  device.runInBackground(device.device.services.fileSync.syncAll());
   return 'starts a sync';
 };
 

@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 import { simulateSync } from './syncSimulation';
 
+const PROGRESS_INTERVAL = 100;
+
 const optionsSchema = z.object({
   seed: z.coerce.number().int().nonnegative().default(1),
   'run-count': z.coerce.number().int().positive().default(50),
@@ -20,6 +22,8 @@ async function main(): Promise<void> {
     const { error, trace, checkedEditCount, conflictCopyCount } = await simulateSync(seed);
     summary.checkedEditCount += checkedEditCount;
     summary.conflictCopyCount += conflictCopyCount;
+    const doneCount = seed - firstSeed + 1;
+    if (doneCount % PROGRESS_INTERVAL === 0) console.error(`${doneCount} of ${runCount} seeds done`);
     if (error === null) continue;
     summary.failedSeeds.push(seed);
     console.error(`Seed ${seed} failed:\n${trace.join('\n')}\n`, error);

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/platform/clock';
 import type { FileVersion } from '@/services/files/writeFiles';
+import { isInterruption } from '@/services/transfer/transferOptions';
 
 import { FileDriver } from '../testing/fileDriver';
 
@@ -40,6 +41,13 @@ export class SimulatedDevice extends FileDriver {
     if (!this.isKilled) return;
     this.isKilled = false;
     await this.device.restart();
+  }
+
+  /** Network faults may interrupt `task`. Any other error fails the run. */
+  runInBackground(task: Promise<void>): void {
+    task.catch((error: unknown) => {
+      if (!isInterruption(error)) this.device.phone.reportError(error);
+    });
   }
 
   /** Settles like `operation`, or resolves to null when a kill leaves it unfinished. */

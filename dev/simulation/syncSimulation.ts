@@ -4,7 +4,9 @@ import { v4 as createUuid } from 'uuid';
 
 import { getAllNodes } from '@/database/files/syncNodes';
 import { hasErrorCode } from '@/lib/errors/appError';
+import type { Cipher } from '@/platform/cipher';
 
+import { nodeCipher } from '../node/nodeCipher';
 import { createTestDevice } from '../testing/createTestDevice';
 import { syncInOrder } from '../testing/fileDriver';
 import { EditLedger } from './editLedger';
@@ -20,7 +22,15 @@ const ACTIONS = [...USER_ACTIONS, ...FAULT_ACTIONS].flatMap(([action, weight]) =
   Array<Action>(weight).fill(action),
 );
 
-export interface SimulationResult {
+const WRITE_OPERATIONS: unknown[] = ['writeItems', 'writeFolders', 'deleteTargets', 'undeleteTargets'];
+
+/** Key stretching plays no part in sync, and would take a fifth of each run. */
+const cipher: Cipher = {
+  ...nodeCipher,
+  derivePbkdf2Key: (password, salt) => nodeCipher.computeHmacSha256(salt, password),
+};
+
+interface SimulationResult {
   /** Null if the devices converged and no edit was lost. */
   error: unknown;
   trace: string[];
@@ -36,7 +46,7 @@ export async function simulateSync(seed: number): Promise<SimulationResult> {
   // Ids break ties, so a run repeats only if they do.
   const { randomUUID } = crypto;
   crypto.randomUUID = () => createUuid({ random: random.getBytes(16) }) as ReturnType<typeof randomUUID>;
-  const devices = await createDevices();
+  const devices = await createDevices(random);
   try {
     await runSteps(devices, random, ledger, result.trace);
     const tree = await settle(devices);
@@ -58,9 +68,15 @@ export async function simulateSync(seed: number): Promise<SimulationResult> {
   return result;
 }
 
-async function createDevices(): Promise<SimulatedDevice[]> {
-  const first = await createTestDevice({ name: 'A' });
-  const devices = [first, await first.linkDevice({ name: 'B' }), await first.linkDevice({ name: 'C' })];
+async function createDevices(random: SeededRandom): Promise<SimulatedDevice[]> {
+  const first = await createTestDevice({ name: 'A', cipher });
+  // In some runs C also syncs by itself, as an app in the foreground does.
+  const isStarted = random.isBelow(0.25);
+  const devices = [
+    first,
+    await first.linkDevice({ name: 'B', cipher }),
+    await first.linkDevice({ name: 'C', cipher, isStarted }),
+  ];
   return devices.map((device) => new SimulatedDevice(device));
 }
 
@@ -104,7 +120,7 @@ async function settle(devices: SimulatedDevice[]): Promise<Record<string, string
   }
   const [first] = devices as [SimulatedDevice];
   const countWrites = (): number =>
-    first.device.server.requests.filter(({ method }) => method === 'POST').length;
+    first.device.server.requests.filter(({ operation }) => WRITE_OPERATIONS.includes(operation)).length;
   for (let roundIndex = 0, writeCount = -1; writeCount !== countWrites(); roundIndex += 1) {
     assert.ok(roundIndex <= MAX_SETTLE_ROUND_COUNT, 'The devices keep writing');
     writeCount = countWrites();

@@ -12,8 +12,9 @@ import {
 } from '@/services/files/treeOperations';
 import { addFile, saveFile } from '@/services/files/writeFiles';
 import { createBytesSource } from '@/services/transfer/contentSource';
+import { purgeTrash } from '@/services/trash/purgeTrash';
 
-import { type EditLedger, hashText } from './editLedger';
+import type { EditLedger } from './editLedger';
 import type { SeededRandom } from './seededRandom';
 import type { SimulatedDevice } from './simulatedDevice';
 
@@ -22,7 +23,7 @@ const FILE_NAMES = ['a.txt', 'A.TXT', 'b.txt', 'caf\u00e9.txt', 'cafe\u0301.txt'
 const FOLDER_NAMES = ['docs', 'Docs', 'x', 'y'];
 const SHARED_TEXT = 'text that several devices write';
 
-export interface ActionInput {
+interface ActionInput {
   device: SimulatedDevice;
   random: SeededRandom;
   ledger: EditLedger;
@@ -38,6 +39,10 @@ export type Action = (input: ActionInput) => Promise<string>;
 function pickFolderId({ nodes, random }: ActionInput): string | null {
   const folderIds = nodes.filter((node) => isLive(node) && node.kind === 'folder').map(({ id }) => id);
   return random.pick([null, ...folderIds]) ?? null;
+}
+
+function pickDeletedNode({ nodes, random }: ActionInput): SyncNode | undefined {
+  return random.pick(nodes.filter(({ local }) => local.deletion && local.deletion.deletedAtMs > 0));
 }
 
 async function getSubtreeHashes({ device }: ActionInput, root: SyncNode): Promise<string[]> {
@@ -76,7 +81,7 @@ const editFile: Action = async (input) => {
   ledger.recordDiscard(version.sha256);
   const { id } = await saveFile(device.device.context, version, encodeUtf8(uniqueText));
   ledger.recordSave(uniqueText);
-  return `saves "${uniqueText}" (${hashText(uniqueText).slice(0, 4)}) to ${version.name} [${id.slice(0, 4)}]`;
+  return `saves "${uniqueText}"  to ${version.name} [${id.slice(0, 4)}]`;
 };
 
 const addFolder: Action = async (input) => {
@@ -111,13 +116,25 @@ const deleteEntry: Action = async (input) => {
 };
 
 const undeleteEntry: Action = async (input) => {
-  const { device, nodes, random, ledger } = input;
-  const node = random.pick(nodes.filter(({ local }) => local.deletion && local.deletion.deletedAtMs > 0));
+  const { device, ledger } = input;
+  const node = pickDeletedNode(input);
   if (!node) return 'has nothing to undelete';
   const hashes = await getSubtreeHashes(input, node);
   await undeleteNodes(device.device.context, [node.id]);
   for (const sha256 of hashes) ledger.recordUndelete(sha256, device.name);
   return `undeletes ${describeNode(node)}`;
+};
+
+/** The request goes on during the following steps. */
+const purgeEntry: Action = async (input) => {
+  const { device } = input.device;
+  const node = pickDeletedNode(input);
+  if (!node) return 'has nothing to delete for good';
+  for (const sha256 of await getSubtreeHashes(input, node)) input.ledger.recordDiscard(sha256);
+  input.device.runInBackground(
+    purgeTrash(device.context, device.services.fileSync, [node.id], device.login.password),
+  );
+  return `deletes ${describeNode(node)} for good`;
 };
 
 const chooseConflictVersion: Action = async (input) => {
@@ -146,5 +163,6 @@ export const USER_ACTIONS: [Action, number][] = [
   [moveEntry, 4],
   [deleteEntry, 3],
   [undeleteEntry, 2],
+  [purgeEntry, 1],
   [chooseConflictVersion, 1],
 ];

@@ -21,6 +21,7 @@ export interface TestPhoneOptions {
   permission?: PermissionStatus;
   photoCount?: number;
   videoCount?: number;
+  cipher?: Platform['cipher'];
 }
 
 export interface TestPhone extends FakePhone, Omit<Platform, keyof FakePhone> {
@@ -47,7 +48,7 @@ export function createTestPhone(
 
   return {
     ...phone,
-    cipher: testCipher,
+    cipher: options.cipher ?? testCipher,
     clock,
     renditionRenderer: new FakeRenditionRenderer(phone.fileSystem),
     reportedErrors,

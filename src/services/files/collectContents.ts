@@ -4,9 +4,18 @@ import {
   removeUnreferencedContents,
   saveStoredContent,
 } from '@/database/files/storedContents';
+import { removeExpiredLeaves } from '@/database/files/syncNodes';
+import { TRASH_RETENTION_MS } from '@/lib/sync/syncLimits';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { getContentDirectoryUri, getContentUri } from './contentStore';
+
+/** Removes the deleted nodes that the server lacks, and so cannot expire, once their 30 days are over. */
+export async function removeExpiredNodes({ changes, database, platform }: AccountContext): Promise<void> {
+  const cutoffMs = platform.clock.getTimeMs() - TRASH_RETENTION_MS;
+  // Removing a leaf can make its folder a leaf.
+  while ((await removeExpiredLeaves(database, cutoffMs)) > 0) changes.notify('files');
+}
 
 /** Removes the contents that no node refers to, and makes large uploaded ones clearable. */
 export async function collectContents({ database, platform }: AccountContext): Promise<void> {

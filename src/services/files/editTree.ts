@@ -43,7 +43,10 @@ export async function requireFreeName(
   return normalizedName;
 }
 
-export async function getDeviceName({ database, deviceId, platform }: AccountContext): Promise<string> {
-  const devices = await getCachedDevices(database);
+export async function getDeviceName(
+  { deviceId, platform }: AccountContext,
+  executor: QueryExecutor,
+): Promise<string> {
+  const devices = await getCachedDevices(executor);
   return devices.find(({ id }) => id === deviceId)?.name ?? platform.deviceInfo.defaultName;
 }

@@ -83,7 +83,7 @@ async function writeFile(
     sha256,
     sizeBytes,
     modifiedAtMs: platform.clock.getTimeMs(),
-    modifiedBy: await getDeviceName(context),
+    modifiedBy: await getDeviceName(context, context.database),
     editId: createUuid(),
   };
   return editTree(context, async (transaction) => {

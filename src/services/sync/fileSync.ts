@@ -8,7 +8,7 @@ import { createSerialTask, type SerialTask } from '@/lib/time/serialTask';
 import type { Unsubscribe } from '@/platform/clock';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { FeedReader } from '@/services/feed/feedReader';
-import { collectContents, removeOrphanedFiles } from '@/services/files/collectContents';
+import { collectContents, removeExpiredNodes, removeOrphanedFiles } from '@/services/files/collectContents';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
 import { downloadMissingFiles } from './downloadFiles';
@@ -50,6 +50,7 @@ export function createFileSync(context: AccountContext, { feed }: { feed: FeedRe
   });
   const changeTask = createTransferTask(async (run) => {
     const isDone = await pushChanges(run, refreshTree);
+    await removeExpiredNodes(context);
     await collectContents(context);
     return isDone;
   });
@@ -113,7 +114,7 @@ export function createFileSync(context: AccountContext, { feed }: { feed: FeedRe
     state,
     syncTree,
     async syncAll() {
-      await syncTree();
+      await refreshTree();
       await runTransfers();
     },
     start() {

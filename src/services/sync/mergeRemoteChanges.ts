@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { QueryExecutor } from '@/database/database';
 import { getRemoteChanges, mergePosition, type RemoteChanges } from '@/database/files/remoteNodes';
 import { findStoredContent } from '@/database/files/storedContents';
-import { getAllNodes, getNodes, removeNodes, saveNodes } from '@/database/files/syncNodes';
+import { countPendingNodes, getAllNodes, getNodes, removeNodes, saveNodes } from '@/database/files/syncNodes';
 import { feedGeneration, isFeedComplete } from '@/database/items/feedProperties';
 import { indexById } from '@/lib/sync/folderTree';
 import { planMerge, planMergeAfterRestore, planPurge } from '@/lib/sync/planMerge';
@@ -15,11 +15,14 @@ import { moveChildren, repairTree } from './repairTree';
 
 /** Merges what the feed mirror gained into the local tree, in one transaction and without the network. */
 export async function mergeRemoteChanges(context: AccountContext): Promise<void> {
-  const environment = { deviceName: await getDeviceName(context), nowMs: context.platform.clock.getTimeMs() };
   const changeCount = await context.database.transaction(async (transaction) => {
     // Between two pages the mirror can hold a child without its folder, or half of a change.
     const mergedCount = (await isFeedComplete.get(transaction)) ? await mergeMirror(transaction) : 0;
-    return mergedCount + (await repairTree(transaction, environment));
+    if (mergedCount === 0 && (await countPendingNodes(transaction)) === 0) return 0;
+    const deviceName = await getDeviceName(context, transaction);
+    return (
+      mergedCount + (await repairTree(transaction, { deviceName, nowMs: context.platform.clock.getTimeMs() }))
+    );
   });
   if (changeCount > 0) context.changes.notify('files');
 }
@@ -58,7 +61,7 @@ async function markLostNodes(transaction: QueryExecutor, changes: RemoteChanges)
   return lostNodes.length;
 }
 
-/** After a restore, a conflict can involve a version that only another device holds. That one makes the copy. */
+/** Leaves out new files whose content this device never downloaded: it has nothing to preserve. */
 async function dropEmptyCopies(transaction: QueryExecutor, nodes: SyncNode[]): Promise<SyncNode[]> {
   const keptNodes: SyncNode[] = [];
   for (const node of nodes) {
@@ -69,6 +72,7 @@ async function dropEmptyCopies(transaction: QueryExecutor, nodes: SyncNode[]): P
 }
 
 async function applyPurges(transaction: QueryExecutor, purgedIds: string[]): Promise<number> {
+  if (purgedIds.length === 0) return 0;
   const purgedNodes = await getNodes(transaction, purgedIds);
   const remnants = purgedNodes.flatMap((node) => {
     const remnant = planPurge(node, createUuid);
@@ -77,7 +81,10 @@ async function applyPurges(transaction: QueryExecutor, purgedIds: string[]): Pro
   await removeNodes(transaction, purgedIds);
   await saveNodes(
     transaction,
-    remnants.map(({ remnant }) => remnant),
+    await dropEmptyCopies(
+      transaction,
+      remnants.map(({ remnant }) => remnant),
+    ),
   );
   for (const { purgedId, remnant } of remnants) await moveChildren(transaction, purgedId, remnant.id);
   return purgedNodes.length;

@@ -1,7 +1,7 @@
 import { getPendingNodes } from '@/database/files/syncNodes';
 import { getUploadBytes, isLargeUpload, planFileWrites } from '@/lib/sync/planPush';
 import { MAX_BATCH_BYTES } from '@/lib/sync/syncLimits';
-import { needsUndelete, type SyncNode } from '@/lib/sync/syncNode';
+import { needsDelete, needsUndelete, type SyncNode } from '@/lib/sync/syncNode';
 import { splitIntoBatches } from '@/services/transfer/splitIntoBatches';
 
 import { pushDeletes, pushUndeletes } from './pushDeletions';
@@ -17,32 +17,33 @@ const MAX_ROUND_COUNT = 5;
  * A change stays pending until the feed shows it. Returns false if changes remain to be tried.
  */
 export async function pushChanges(run: PushRun, refreshTree: () => Promise<void>): Promise<boolean> {
-  if (!(await hasWork(run))) return true;
-  await refreshTree();
-  for (let roundIndex = 0; await hasWork(run); roundIndex += 1) {
-    if (roundIndex === MAX_ROUND_COUNT) return false;
-    // Deletes come first, because they free names and quota for the writes.
-    await pushDeletes(run);
-    await pushUndeletes(run);
-    await pushFolders(run);
-    await pushSmallFiles(run);
+  if ((await findWork(run)).length === 0) return true;
+  for (let roundIndex = 0; ; roundIndex += 1) {
     await refreshTree();
+    const nodes = await findWork(run);
+    if (nodes.length === 0 || roundIndex === MAX_ROUND_COUNT) return nodes.length === 0;
+    // Deletes come first, because they free names and quota for the writes.
+    if (nodes.some(needsDelete)) await pushDeletes(run);
+    if (nodes.some(needsUndelete)) await pushUndeletes(run);
+    if (nodes.some(({ kind }) => kind === 'folder')) await pushFolders(run);
+    await pushSmallFiles(run, nodes);
   }
-  return true;
 }
 
-async function hasWork({ context, failures }: PushRun): Promise<boolean> {
+async function findWork({ context, failures }: PushRun): Promise<SyncNode[]> {
   const pendingNodes = await getPendingNodes(context.database);
-  return pendingNodes.some((node) => !failures.has(node.id) && (needsUndelete(node) || !isLargeUpload(node)));
+  return pendingNodes.filter(
+    (node) => !failures.has(node.id) && (needsUndelete(node) || !isLargeUpload(node)),
+  );
 }
 
-async function pushSmallFiles(run: PushRun): Promise<void> {
-  const planSmallWrites = (nodes: SyncNode[]): SyncNode[] =>
-    planFileWrites(nodes).filter((file) => !isLargeUpload(file) && !run.failures.has(file.id));
-  const files = planSmallWrites(await getPendingNodes(run.context.database));
-  for (const batch of splitIntoBatches(files, MAX_BATCH_BYTES, getUploadBytes)) {
+function planSmallWrites(nodes: SyncNode[]): SyncNode[] {
+  return planFileWrites(nodes).filter((file) => !isLargeUpload(file));
+}
+
+async function pushSmallFiles(run: PushRun, nodes: SyncNode[]): Promise<void> {
+  for (const batch of splitIntoBatches(planSmallWrites(nodes), MAX_BATCH_BYTES, getUploadBytes)) {
     const ids = batch.map(({ id }) => id);
-    const { nodes } = await claimNodes(run, 'write', planSmallWrites, ids);
-    await pushFiles(run, nodes);
+    await pushFiles(run, (await claimNodes(run, 'write', planSmallWrites, ids)).nodes);
   }
 }

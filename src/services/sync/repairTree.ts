@@ -6,14 +6,13 @@ import {
   getFolderMap,
   getLiveNodesByNameKey,
   getUsedNameKeys,
-  removeExpiredLeaves,
   removeNodes,
   saveNodes,
 } from '@/database/files/syncNodes';
 import { getNameKey } from '@/lib/files/fileNames';
 import { type CollisionEnvironment, planNameCollision } from '@/lib/sync/planNameCollision';
 import { planAncestorUndeletes, planCycleRepairs } from '@/lib/sync/planTreeRepairs';
-import { TRASH_RETENTION_MS } from '@/lib/sync/syncLimits';
+
 import { updateLocalState } from '@/lib/sync/syncNode';
 
 type RepairEnvironment = Omit<CollisionEnvironment, 'usedNameKeys'>;
@@ -37,11 +36,13 @@ export async function repairTree(
   );
   await saveNodes(transaction, undeletedFolders);
 
-  // Merging two folders can make their children collide, and removing a leaf can make its folder a leaf.
-  const collisionCount = await repeatUntilZero(() => resolveNameCollisions(transaction, environment));
-  const cutoffMs = environment.nowMs - TRASH_RETENTION_MS;
-  const expiredCount = await repeatUntilZero(() => removeExpiredLeaves(transaction, cutoffMs));
-  return movedFolders.length + undeletedFolders.length + collisionCount + expiredCount;
+  let repairCount = movedFolders.length + undeletedFolders.length;
+  // Merging two folders can make their children collide.
+  for (;;) {
+    const collisionCount = await resolveNameCollisions(transaction, environment);
+    if (collisionCount === 0) return repairCount;
+    repairCount += collisionCount;
+  }
 }
 
 export async function moveChildren(
@@ -75,11 +76,4 @@ async function resolveNameCollisions(
     }
   }
   return collisions.length;
-}
-
-/** Returns the sum of the counts that `runPass` returned. */
-async function repeatUntilZero(runPass: () => Promise<number>): Promise<number> {
-  let totalCount = 0;
-  for (let passCount = await runPass(); passCount > 0; passCount = await runPass()) totalCount += passCount;
-  return totalCount;
 }
