@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactElement } from 'react';
 
 import { OverlayHost, ToastHost, useTheme } from '@/components';
+import { SharedLinkHost } from '@/screens/sharing/received/SharedLinkHost';
 import { useSessionState } from '@/state/session';
 
 import { RootStack } from './RootStack';
@@ -24,10 +25,12 @@ export function AppNavigation(): ReactElement {
   const isSignedIn = useSessionState().status === 'signedIn';
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      {/* The key unmounts open sheets in the same render in which the account's services go away. */}
-      <OverlayHost key={String(isSignedIn)}>
-        <RootNavigator />
-      </OverlayHost>
+      <SharedLinkHost>
+        {/* The key unmounts open sheets in the same render in which the account's services go away. */}
+        <OverlayHost key={String(isSignedIn)}>
+          <RootNavigator />
+        </OverlayHost>
+      </SharedLinkHost>
       <ToastHost />
     </NavigationContainer>
   );

@@ -57,7 +57,8 @@ async function encryptSegments(
   return ciphertext;
 }
 
-async function decryptSegments(
+/** Verifies the tags only. The caller checks that `ciphertext` has the length that it requested. */
+export async function decryptSegments(
   { cipher, clock }: CryptoRuntime,
   blob: BlobContent,
   firstSegmentIndex: number,

@@ -38,17 +38,35 @@ export function getPlaintextSize(ciphertextSize: number): number {
   return plaintextSize;
 }
 
-/** `partIndex` starts at 0. */
-export function getPartRange(plaintextSize: number, partIndex: number): PartRange {
-  if (!Number.isInteger(partIndex) || partIndex < 0 || partIndex >= getPartCount(plaintextSize)) {
-    throw new RangeError(`partIndex ${partIndex} is outside content of ${plaintextSize} bytes`);
+/** Returns the range of up to `segmentCount` segments. It is shorter at the end of the content. */
+export function getSegmentRange(
+  plaintextSize: number,
+  firstSegmentIndex: number,
+  segmentCount: number,
+): PartRange {
+  if (
+    !Number.isInteger(firstSegmentIndex) ||
+    firstSegmentIndex < 0 ||
+    firstSegmentIndex >= getSegmentCount(plaintextSize)
+  ) {
+    throw new RangeError(`Segment ${firstSegmentIndex} is outside content of ${plaintextSize} bytes`);
   }
-  const plaintextOffset = partIndex * PART_BYTES;
-  const plaintextLength = Math.min(PART_BYTES, plaintextSize - plaintextOffset);
+  const plaintextOffset = firstSegmentIndex * SEGMENT_BYTES;
+  const plaintextLength = Math.min(segmentCount * SEGMENT_BYTES, plaintextSize - plaintextOffset);
   return {
     plaintextOffset,
     plaintextLength,
-    ciphertextOffset: partIndex * ENCRYPTED_PART_BYTES,
+    ciphertextOffset: firstSegmentIndex * ENCRYPTED_SEGMENT_BYTES,
     ciphertextLength: getCiphertextSize(plaintextLength),
   };
+}
+
+/** `partIndex` starts at 0. */
+export function getPartRange(plaintextSize: number, partIndex: number): PartRange {
+  return getSegmentRange(plaintextSize, partIndex * SEGMENTS_PER_PART, SEGMENTS_PER_PART);
+}
+
+/** Returns the value of the Range header that requests the ciphertext of `range`. */
+export function formatRangeHeader({ ciphertextOffset, ciphertextLength }: PartRange): string {
+  return `bytes=${ciphertextOffset}-${ciphertextOffset + ciphertextLength - 1}`;
 }

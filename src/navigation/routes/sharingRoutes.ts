@@ -1,1 +1,3 @@
-export const sharingScreens = {};
+import { MyLinksScreen } from '@/screens/sharing/MyLinksScreen';
+
+export const sharingScreens = { MyLinks: MyLinksScreen };

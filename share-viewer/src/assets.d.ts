@@ -1,0 +1,6 @@
+declare module '*.svg?url' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.css';
