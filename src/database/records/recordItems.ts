@@ -52,10 +52,6 @@ export function listUnindexedItems(executor: QueryExecutor, kind: RecordKind): P
     .groupBy(items.contentHash);
 }
 
-export function getRecordItem(executor: QueryExecutor, itemId: string): Promise<Item | undefined> {
-  return executor.select().from(items).where(eq(items.id, itemId)).get();
-}
-
 export interface RecordListRow {
   itemId: string;
   contentHash: string;

@@ -9,7 +9,8 @@ import {
   fromNativeTime,
   getNativeTimeForm,
 } from './fromNativeEvent';
-import { inferRecurrence, inferTimeZone, isInRange } from './inferRecurrence';
+import { inferRecurrence, isInRange } from './inferRecurrence';
+import { inferTimeZone } from './inferTimeZone';
 import type { NativeOccurrence, NativePerson, PhoneSettings } from './nativeCalendarApi';
 import { isIanaTimeZone } from './timeZones';
 
@@ -54,7 +55,9 @@ export function assembleSeries(
 
   const start = fromNativeTime(source.seriesStartDate, form, phone);
   const timeZone =
-    form === 'instant' ? (event.timeZone ?? inferTimeZone(regularStarts, phone.timeZone)) : undefined;
+    form === 'instant'
+      ? (event.timeZone ?? inferTimeZone(regularStarts, source.template.timeZone ?? '', phone.timeZone))
+      : undefined;
   const nativeRule = source.template.recurrenceRule;
   const rule = nativeRule ? fromNativeRule(nativeRule, form, phone) : undefined;
   const observedStarts = [...regularStarts, ...overrides.map(({ originalStart }) => originalStart)].filter(

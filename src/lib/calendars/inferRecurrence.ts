@@ -3,27 +3,12 @@ import { difference, uniq } from 'es-toolkit';
 import type { Recurrence, RecurrenceRule } from './calendarEvent';
 import { parseEventTime, type EventTime, type TimeRange } from './eventTime';
 import { expandRule, getWallClockStart, WEEKDAYS, type SeriesStart } from './expandRule';
-import { COMMON_TIME_ZONES, DAY_MS } from './timeZones';
 
 type RuleFit = Omit<Recurrence, 'overrides'>;
 
 export function isInRange(time: EventTime, range: TimeRange): boolean {
   const timeMs = parseEventTime(time);
   return timeMs >= range.startMs && timeMs < range.endMs;
-}
-
-/**
- * iOS does not name the zone of a series. Returns a zone in which all of its `starts` have one time of
- * day, preferably the phone's own.
- */
-export function inferTimeZone(starts: EventTime[], phoneTimeZone: string): string {
-  const hasOneTimeOfDay = (timeZone: string): boolean => {
-    const getTimeOfDayMs = (start: EventTime): number =>
-      ((getWallClockStart({ start, timeZone }).getTime() % DAY_MS) + DAY_MS) % DAY_MS;
-    const expectedMs = getTimeOfDayMs(starts[0] ?? '');
-    return starts.every((start) => getTimeOfDayMs(start) === expectedMs);
-  };
-  return [phoneTimeZone, ...COMMON_TIME_ZONES].find(hasOneTimeOfDay) ?? phoneTimeZone;
 }
 
 /** Android reports a rule without its days. Returns the usual rules that it could have been. */

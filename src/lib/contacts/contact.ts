@@ -88,3 +88,7 @@ export function decodeContact(json: string): Contact {
 export function getPhotoFormat(photo: string): 'png' | 'jpeg' {
   return photo.startsWith('iVBOR') ? 'png' : 'jpeg';
 }
+
+export function getPhotoUri({ photo }: Contact): string | undefined {
+  return photo && `data:image/${getPhotoFormat(photo)};base64,${photo}`;
+}

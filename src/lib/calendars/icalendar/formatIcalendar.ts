@@ -19,10 +19,14 @@ function getNamedTimeZone({ timeZone }: CalendarEvent): string | undefined {
   return timeZone && timeZone !== 'UTC' && isIanaTimeZone(timeZone) ? timeZone : undefined;
 }
 
+function toSingleLine(text: string): string {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
 /** ical.js escapes only the properties that it knows. */
 function createText(name: string, text: string): JcalProperty {
   return name.startsWith('x-')
-    ? [name, {}, 'unknown', text.replace(/[\\,;]/g, '\\$&').replace(/[\r\n]+/g, ' ')]
+    ? [name, {}, 'unknown', toSingleLine(text).replace(/[\\,;]/g, '\\$&')]
     : [name, {}, 'text', text.replace(/\r\n?/g, '\n')];
 }
 
@@ -49,8 +53,13 @@ function createAlarm(alarm: Alarm): JcalComponent {
 
 /** SCHEDULE-AGENT=NONE tells a calendar server to send no invitation (RFC 6638). */
 function createPerson(name: string, person: Person): JcalProperty {
-  const parameters = { ...(person.name && { cn: person.name }), 'schedule-agent': 'NONE' };
-  return [name, parameters, 'cal-address', person.email ? `mailto:${person.email}` : 'invalid:nomail'];
+  const parameters = { ...(person.name && { cn: toSingleLine(person.name) }), 'schedule-agent': 'NONE' };
+  return [
+    name,
+    parameters,
+    'cal-address',
+    person.email ? `mailto:${toSingleLine(person.email)}` : 'invalid:nomail',
+  ];
 }
 
 function createEventComponent(
@@ -70,7 +79,7 @@ function createEventComponent(
       'x-microsoft-cdo-busystatus': BUSY_STATUS_VALUES[details.availability],
     }),
   ];
-  if (details.url) detailProperties.push(['url', {}, 'uri', details.url.replace(/[\r\n]/g, '')]);
+  if (details.url) detailProperties.push(['url', {}, 'uri', toSingleLine(details.url)]);
   return ['vevent', [...properties, ...detailProperties], details.alarms.map(createAlarm)];
 }
 

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import ICAL from 'ical.js';
 
 import { AppError } from '@/lib/errors/appError';
@@ -14,7 +15,6 @@ const STRUCTURED_NAMES = ['n', 'adr', 'org', 'x-android-custom'];
 
 /** With no value types, ical.js splits and joins lines, and leaves escapes alone: its own handling misses `\;`. */
 const DESIGN: typeof ICAL.design.vcard = {
-  name: 'vcard',
   value: {},
   param: ICAL.design.vcard.param,
   property: {},
@@ -104,7 +104,11 @@ export function parseProperties(card: string): VcardProperty[] {
 }
 
 export function formatProperty({ name, parameters, fields }: VcardProperty): string {
-  const jcard = [name, parameters, 'unknown', fields.map(escapeText).join(';')];
+  // The library escapes a line feed in a parameter, but not a carriage return.
+  const safeParameters = mapValues(parameters, (value) =>
+    typeof value === 'string' ? value.replace(/\r\n?/g, '\n') : value,
+  );
+  const jcard = [name, safeParameters, 'unknown', fields.map(escapeText).join(';')];
   if (name !== 'photo') return ICAL.stringify.property(jcard, DESIGN, false);
   // The library folds one character at a time, which is too slow for an image.
   return ICAL.stringify.property(jcard, DESIGN, true).replace(/.{74}(?=.)/g, '$&\r\n ');

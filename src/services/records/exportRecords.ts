@@ -1,0 +1,88 @@
+import { listDistinctItems } from '@/database/records/recordItems';
+import type { Item } from '@/database/schema/items';
+import { encodeUtf8 } from '@/lib/bytes/encoding';
+import { formatIcalendar, type IdentifiedEvent } from '@/lib/calendars/icalendar/formatIcalendar';
+import { formatVcard } from '@/lib/contacts/vcard/formatVcard';
+import { AppError } from '@/lib/errors/appError';
+import { getDiskName } from '@/lib/files/diskNames';
+import type { RecordKind } from '@/lib/records/recordSummary';
+import { createTimeSlicer } from '@/lib/time/timers';
+import { i18n } from '@/locales';
+import type { AccountContext } from '@/services/account/accountContext';
+import { shareTemporaryFile } from '@/services/export/shareTemporaryFile';
+
+import { contactType } from './contactType';
+import { eventType } from './eventType';
+import { loadRecords, splitIntoGroups } from './loadRecords';
+import type { RecordType } from './recordType';
+
+export interface ExportResult {
+  /** The records that are missing from the file because their stored content cannot be read. */
+  omittedCount: number;
+}
+
+/** Passes each group of readable records to `onGroup`. Rejects when there is none at all. */
+async function readInGroups<Content>(
+  context: AccountContext,
+  type: RecordType<Content>,
+  items: Item[],
+  onGroup: (records: { item: Item; content: Content }[]) => Promise<void> | void,
+): Promise<ExportResult> {
+  const errors: AppError[] = [];
+  for (const group of splitIntoGroups(items)) {
+    const getContent = await loadRecords(context, type, group, { signal: context.signal, retry: false });
+    const records: { item: Item; content: Content }[] = [];
+    for (const item of group) {
+      const content = getContent(item);
+      if (content instanceof AppError) errors.push(content);
+      else records.push({ item, content });
+    }
+    await onGroup(records);
+  }
+  if (errors[0] && errors.length === items.length) throw errors[0];
+  return { omittedCount: errors.length };
+}
+
+function writeVcards(context: AccountContext, items: Item[], uri: string): Promise<ExportResult> {
+  const { clock, fileSystem } = context.platform;
+  const yieldIfDue = createTimeSlicer(clock);
+  return readInGroups(context, contactType, items, async (records) => {
+    const cards: string[] = [];
+    for (const { content } of records) {
+      await yieldIfDue();
+      cards.push(formatVcard(content));
+    }
+    await fileSystem.append(uri, encodeUtf8(cards.join('')));
+  });
+}
+
+async function writeIcalendar(context: AccountContext, items: Item[], uri: string): Promise<ExportResult> {
+  const { clock, fileSystem } = context.platform;
+  const events: IdentifiedEvent[] = [];
+  const result = await readInGroups(context, eventType, items, (records) => {
+    events.push(...records.map(({ item, content }) => ({ uid: item.id, event: content })));
+  });
+  await fileSystem.append(uri, encodeUtf8(formatIcalendar(events, clock.getTimeMs())));
+  return result;
+}
+
+const FORMATS = {
+  contact: { extension: 'vcf', mimeType: 'text/vcard', writeFile: writeVcards },
+  calendarEvent: { extension: 'ics', mimeType: 'text/calendar', writeFile: writeIcalendar },
+};
+
+/** Hands `item`, or else every record of `kind`, to the share sheet as one vCard or iCalendar file. */
+export async function exportRecords(
+  context: AccountContext,
+  kind: RecordKind,
+  item?: Item,
+): Promise<ExportResult> {
+  const { extension, mimeType, writeFile } = FORMATS[kind];
+  const items = item ? [item] : await listDistinctItems(context.database, kind);
+  const name = getDiskName(`${item?.name ?? i18n.t(`common.categories.${kind}`)}.${extension}`);
+  let result: ExportResult = { omittedCount: 0 };
+  await shareTemporaryFile(context.platform, { name, mimeType }, async (uri) => {
+    result = await writeFile(context, items, uri);
+  });
+  return result;
+}
