@@ -15,7 +15,7 @@ export const devices = {
     label: 'Unlink {{name}}',
     title: 'Unlink {{name}}?',
     message:
-      'It loses access now, and erases its key the next time it connects. Its backups stay in your account.',
+      'Linked on {{date}}. It loses access now, and erases its key the next time it connects. Its backups stay in your account.',
     done: '{{name}} was unlinked',
   },
   name: {

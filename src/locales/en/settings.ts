@@ -3,10 +3,8 @@ export const settings = {
   on: 'On',
   off: 'Off',
   usage: '{{used}} of {{quota}} used',
-  sections: { backup: 'Backup', security: 'Security', device: 'This device', about: 'About' },
+  sections: { backup: 'Backup', security: 'Security', space: 'Space', device: 'This device', about: 'About' },
   rows: {
-    recentlyDeleted: 'Recently deleted',
-    myLinks: 'My links',
     activeLinks: '{{count, number}} active',
     server: 'Server',
     version: 'Version',
@@ -14,7 +12,7 @@ export const settings = {
   autoUpload: {
     title: 'Auto-upload',
     footer: 'New photos and videos are backed up by themselves.',
-    questionTitle: 'Include the photos you already have?',
+    questionTitle: 'Back up existing photos too?',
     questionMessage: 'From now on, new photos and videos are backed up by themselves.',
     includeExisting: 'Include existing photos',
     onlyNew: 'Only new photos',

@@ -89,7 +89,7 @@ export function DevicesScreen(): ReactElement {
         renderItem={renderEntry}
         ListEmptyComponent={
           request.isError ? (
-            <ErrorState error={request.error} onRetry={request.refetch} />
+            <ErrorState error={request.error} onRetry={() => void request.refetch()} />
           ) : (
             <SkeletonRows rowCount={2} />
           )

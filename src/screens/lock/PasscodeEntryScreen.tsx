@@ -53,7 +53,7 @@ export function PasscodeEntryScreen({
 
   function finishEntry(): void {
     showToast(t(RESULT_MESSAGE_KEYS[mode]));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function handleAccepted(): Promise<void> {

@@ -86,7 +86,7 @@ export function WelcomeIllustration({
   maxWidth: number;
   maxHeight: number;
 }): ReactElement {
-  const scale = Math.min(1.1, maxWidth / WIDTH, maxHeight / HEIGHT);
+  const scale = Math.min(1, maxWidth / WIDTH, maxHeight / HEIGHT);
   return (
     <View aria-hidden style={[styles.frame, { width: WIDTH * scale, height: HEIGHT * scale }]}>
       <View style={{ width: WIDTH, height: HEIGHT, transform: [{ scale }] }}>

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Row, Sheet, SheetHeader } from '@/components';
-import { FreeUpSpaceRow } from '@/screens/freeSpace/FreeUpSpaceRow';
 import { VerifyBackupRow } from '@/screens/verify/VerifyBackupRow';
 import { useSetting } from '@/state/settings';
 
@@ -33,13 +32,6 @@ export function BackupGroup(): ReactElement {
         onPress={() => navigation.navigate('Activity')}
       />
       <VerifyBackupRow />
-      <FreeUpSpaceRow />
-      <Row
-        icon="pie-chart-outline"
-        title={t('settings.storage.title')}
-        hasChevron
-        onPress={() => navigation.navigate('Storage')}
-      />
       <Sheet isVisible={openSheet === 'question'} onClose={closeSheet} label={t('settings.autoUpload.title')}>
         <IncludeExistingQuestion onClose={closeSheet} />
       </Sheet>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, LargeTitleHeader, Row, ScrollScreen, Touchable } from '@/components';
+import { FreeUpSpaceRow } from '@/screens/freeSpace/FreeUpSpaceRow';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useDevicesRequest } from '@/state/devices';
 import { useAppVersion } from '@/state/settings';
@@ -11,8 +12,10 @@ import { useStorageUsageRequest } from '@/state/storage';
 import { AccountCard } from './AccountCard';
 import { BackupGroup } from './BackupGroup';
 import { DeviceGroup } from './DeviceGroup';
+import { RecentlyDeletedRow } from './RecentlyDeletedRow';
 import { SecurityGroup } from './SecurityGroup';
 import { SignOutRow } from './SignOutRow';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +23,8 @@ export function SettingsScreen(): ReactElement {
   const appVersion = useAppVersion();
   const usageRequest = useStorageUsageRequest();
   const devicesRequest = useDevicesRequest();
+  useRefetchOnFocus(usageRequest);
+  useRefetchOnFocus(devicesRequest);
 
   return (
     <ScrollScreen
@@ -41,6 +46,16 @@ export function SettingsScreen(): ReactElement {
       </Touchable>
       <BackupGroup />
       <SecurityGroup />
+      <Group title={t('settings.sections.space')}>
+        <Row
+          icon="pie-chart-outline"
+          title={t('settings.storage.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Storage')}
+        />
+        <FreeUpSpaceRow />
+        <RecentlyDeletedRow />
+      </Group>
       <DeviceGroup />
       <Group title={t('settings.sections.about')}>
         <Row icon="information-circle-outline" title={t('settings.rows.version')} value={appVersion} />

@@ -21,7 +21,9 @@ import {
   useStorageUsageRequest,
 } from '@/state/storage';
 
+import { RecentlyDeletedRow } from './RecentlyDeletedRow';
 import { StorageUsageSummary } from './StorageUsageSummary';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 function LocalCacheGroup(): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +59,7 @@ export function StorageScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: usage } = useStorageUsage();
   const request = useStorageUsageRequest();
+  useRefetchOnFocus(request);
 
   return (
     <ScrollScreen
@@ -70,7 +73,14 @@ export function StorageScreen(): ReactElement {
     >
       {usage && <StorageUsageSummary usage={usage} />}
       {!usage &&
-        (request.isError ? <ErrorState error={request.error} onRetry={request.refetch} /> : <SkeletonRows />)}
+        (request.isError ? (
+          <ErrorState error={request.error} onRetry={() => void request.refetch()} />
+        ) : (
+          <SkeletonRows />
+        ))}
+      <Group footer={t('settings.storage.accountFooter')}>
+        <RecentlyDeletedRow />
+      </Group>
       <LocalCacheGroup />
     </ScrollScreen>
   );
