@@ -16,6 +16,8 @@ import type { JobAction, ManualJobRequest } from '@/services/jobs/jobRunner';
 import { usePagedQuery } from './pagedQuery';
 import { useAccountServices } from './services';
 
+const SUMMARY_REFRESH_MS = 2_000;
+
 export interface CellularConfirmation {
   isRequired(): Promise<boolean>;
   /** Holds until the app is closed, and releases a manual job that waits for Wi-Fi. */
@@ -59,7 +61,12 @@ export function useUnseenJobResult(): UseQueryResult<Job | null> {
 
 export function useJobSummary(jobId: string): UseQueryResult<JobSummary> {
   const { database } = useAccountServices().context;
-  return useQuery({ queryKey: ['jobs', 'summary', jobId], queryFn: () => getJobSummary(database, jobId) });
+  return useQuery({
+    queryKey: ['jobs', 'summary', jobId],
+    queryFn: () => getJobSummary(database, jobId),
+    // A running job notifies only of a change of state.
+    refetchInterval: (query) => (query.state.data?.job.state === 'running' ? SUMMARY_REFRESH_MS : false),
+  });
 }
 
 export function useJobItemResults(

@@ -120,11 +120,13 @@ export function listUnreferencedMedia(
     );
 }
 
-/** Leaves out items whose size the phone has not reported yet. */
-export async function getPendingKnownBytes(executor: QueryExecutor, jobId: string): Promise<number> {
+/** An item of unknown size counts as the average of its category on this phone. */
+export async function estimatePendingBytes(executor: QueryExecutor, jobId: string): Promise<number> {
   const [row] = await executor.values<[number]>(sql`
-    select coalesce(sum(localItems.sizeBytes), 0) from jobItems cross join localItems
-      on localItems.localId = jobItems.itemKey and localItems.category = jobItems.category
+    with averages as materialized (select category, avg(sizeBytes) as sizeBytes from localItems group by category)
+    select round(total(coalesce(localItems.sizeBytes, averages.sizeBytes))) from jobItems
+    cross join localItems on localItems.localId = jobItems.itemKey and localItems.category = jobItems.category
+    cross join averages on averages.category = jobItems.category
     where ${isJobItem(jobId, 'pending')}`);
   return row?.[0] ?? 0;
 }

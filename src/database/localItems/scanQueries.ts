@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { MEDIA_CATEGORIES, type Category } from '@/lib/jobs/categories';
 
@@ -71,7 +71,13 @@ export async function updateLocalItems(
   await executor
     .update(localItems)
     .set(changes)
-    .where(and(eq(localItems.category, category), isInList(localItems.localId, localIds)));
+    .where(and(sql`+${localItems.category} = ${category}`, isInList(localItems.localId, localIds)));
+}
+
+/** The cross join fixes the order. Left to itself, SQLite reads the whole JSON list once for each table row. */
+function joinByKey(rows: Pick<LocalItem, 'category' | 'localId'>[]): SQL {
+  return sql`(select matched.rowid as matchedRowId, value from json_each(${JSON.stringify(rows)})
+    cross join localItems matched on matched.localId = value ->> 'localId' and matched.category = value ->> 'category')`;
 }
 
 export type LocalItemUpdate = Pick<LocalItem, 'localId' | 'fingerprint'> &
@@ -91,8 +97,8 @@ export async function recordReadResults(
       sizeBytes = coalesce(value ->> 'sizeBytes', sizeBytes),
       errorCode = value ->> 'errorCode',
       isSkipped = isSkipped and value ->> 'itemId' is null
-    from json_each(${JSON.stringify(updates)})
-    where category = ${category} and localId = value ->> 'localId' and fingerprint = value ->> 'fingerprint'`);
+    from ${joinByKey(updates.map((update) => ({ ...update, category })))}
+    where localItems.rowid = matchedRowId and fingerprint = value ->> 'fingerprint'`);
 }
 
 export function listUnmeasuredMedia(
@@ -117,6 +123,6 @@ export async function recordSizes(
   sizes: Pick<LocalItem, 'category' | 'localId' | 'sizeBytes'>[],
 ): Promise<void> {
   await executor.run(sql`
-    update ${localItems} set sizeBytes = value ->> 'sizeBytes' from json_each(${JSON.stringify(sizes)})
-    where category = value ->> 'category' and localId = value ->> 'localId'`);
+    update ${localItems} set sizeBytes = value ->> 'sizeBytes' from ${joinByKey(sizes)}
+    where localItems.rowid = matchedRowId`);
 }

@@ -37,3 +37,15 @@ export function listFinishedStoredItems(
     .where(or(isJobItem(jobId, 'done', category), isJobItem(jobId, 'skipped', category)));
   return executor.select().from(items).where(inArray(items.id, itemIds));
 }
+
+/**
+ * Returns the ids of Live Photo videos by the content hash of the photo that they name. A photo that
+ * was stored before an interruption can name a video id that was never written, so both directions count.
+ */
+export async function getLivePhotoVideoIds(executor: QueryExecutor): Promise<Map<string, string[]>> {
+  const rows = await executor.values<[string, string]>(sql`
+    select photo.contentHash, json_group_array(video.id)
+    from items video cross join items photo on photo.id = video.metadata ->> 'pairedItemId'
+    where video.kind = 'video' and video.isLivePhotoVideo group by photo.contentHash`);
+  return new Map(rows.map(([contentHash, videoIds]) => [contentHash, JSON.parse(videoIds) as string[]]));
+}

@@ -14,7 +14,7 @@ export type JobThumbnail = { key: string; isDone: boolean } & (
 export interface JobProgress {
   /** Null while the job scans. */
   category: Category | null;
-  /** From 0 to 1, by estimated bytes. */
+  /** From 0 to 1. */
   fraction: number;
   /** Done, skipped and failed items. */
   finishedCount: number;

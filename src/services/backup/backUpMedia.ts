@@ -11,19 +11,19 @@ import { runWorkers } from '@/services/jobs/runWorkers';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
 import { toMediaAsset } from './mediaScanner';
-import type { PreparedAsset } from './mediaUploads';
+import { getSizeBytes, type PreparedAsset } from './mediaUploads';
 import { readAsset } from './readAsset';
 import { createAssetUploader, toErrorOutcome } from './uploadAssets';
 
 /** While some batches upload, the next is read and hashed. */
 const CONCURRENT_BATCH_COUNT = 3;
 const MAX_BATCH_BYTES = 30_000_000;
+/** Batches start small and double, so that the first photos are stored within moments. */
+const FIRST_BATCH_ASSET_COUNT = 4;
 const MAX_BATCH_ASSET_COUNT = 100;
+/** Assets that are ready do not wait longer for slow ones, such as iCloud originals. */
+const MAX_BATCH_FILL_MS = 3_000;
 const ITEMS_PER_TAKE = 10;
-
-function getSizeBytes({ main, livePhotoVideo }: PreparedAsset): number {
-  return main.file.sizeBytes + (livePhotoVideo?.file.sizeBytes ?? 0);
-}
 
 async function releaseAssets(assets: PreparedAsset[]): Promise<void> {
   await Promise.all(assets.map((asset) => asset.release()));
@@ -35,6 +35,7 @@ export async function backUpMedia(context: AccountContext, kind: MediaKind, run:
   const readMutex = new Mutex();
   const takenItems: BackupItem[] = [];
   const activeUploads = new Set<Promise<void>>();
+  let maxAssetCount = FIRST_BATCH_ASSET_COUNT;
 
   async function prepareAsset(item: BackupItem): Promise<PreparedAsset> {
     const asset = await readAsset(context, toMediaAsset(kind, item), run.transferOptions);
@@ -49,9 +50,12 @@ export async function backUpMedia(context: AccountContext, kind: MediaKind, run:
 
   /** On iOS each opened asset is a copy on disk, so the batches together stay within half the free space. */
   async function fillBatch(batch: PreparedAsset[]): Promise<void> {
-    const freeBytes = await context.platform.fileSystem.getFreeBytes();
+    const { clock, fileSystem } = context.platform;
+    const deadlineMs = clock.getMonotonicTimeMs() + MAX_BATCH_FILL_MS;
+    const freeBytes = await fileSystem.getFreeBytes();
     const maxBytes = Math.min(MAX_BATCH_BYTES, freeBytes / (2 * CONCURRENT_BATCH_COUNT));
-    while (batch.length < MAX_BATCH_ASSET_COUNT && sumBy(batch, getSizeBytes) <= maxBytes) {
+    while (batch.length < maxAssetCount && sumBy(batch, getSizeBytes) <= maxBytes) {
+      if (batch.length > 0 && clock.getMonotonicTimeMs() > deadlineMs) return;
       if (takenItems.length === 0) takenItems.push(...(await run.takeBatch(ITEMS_PER_TAKE)));
       const item = takenItems.shift();
       if (!item) return;
@@ -79,6 +83,8 @@ export async function backUpMedia(context: AccountContext, kind: MediaKind, run:
       throw error;
     }
     if (batch.length === 0) return null;
+    maxAssetCount = Math.min(2 * maxAssetCount, MAX_BATCH_ASSET_COUNT);
+    for (const asset of batch) run.setItemSize(asset.item.localId, getSizeBytes(asset));
     const upload: Promise<void> = uploadAssets(batch)
       .finally(() => releaseAssets(batch))
       .finally(() => activeUploads.delete(upload));

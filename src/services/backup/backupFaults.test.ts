@@ -5,7 +5,6 @@ import {
   listAttention,
   listStoredItems,
   listTemporaryFiles,
-  PART_UPLOAD,
   startBackup,
   waitForJobState,
 } from '@dev/testing/backupState';
@@ -149,9 +148,12 @@ describe('when the process dies twice on one asset', () => {
 test('a video whose process is killed again and again resumes at the next part', async () => {
   const device = await createTestDevice({ isStarted: true });
   const { localId } = device.phone.mediaLibrary.addAsset({ kind: 'video', sizeBytes: 12 * PART_BYTES + 1 });
+  const kills = [2, 6, 10].map((partIndex) =>
+    interruptRequest(device, { match: new RegExp(`/parts/${partIndex}$`) }, () => device.kill()),
+  );
   await startBackup(device);
-  for (let killCount = 0; killCount < 3; killCount += 1) {
-    await device.waitFor(interruptRequest(device, { match: PART_UPLOAD, skipCount: 2 }, () => device.kill()));
+  for (const kill of kills) {
+    await device.waitFor(kill);
     await device.restart();
   }
 

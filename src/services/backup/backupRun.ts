@@ -51,6 +51,7 @@ export function createBackupRun(execution: JobExecution, category: Category, que
     jobId: job.id,
     signal,
     transferOptions,
+    setItemSize: progress.setItemSize,
     addTransferredBytes: progress.addTransferredBytes,
     takeBatch: (maxItemCount) => queue.take(maxItemCount, loadItems),
     report: (outcomes) =>

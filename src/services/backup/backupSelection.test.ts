@@ -93,7 +93,7 @@ test('fails when every selected category is denied', async () => {
 
 test('a category whose scan throws fails the job after the others are stored', async () => {
   const device = await createTestDevice({ photoCount: 2 });
-  jest.spyOn(device.phone.calendars, 'listCalendars').mockRejectedValue(new Error('provider died'));
+  jest.spyOn(device.phone.calendars, 'listEvents').mockRejectedValue(new Error('provider died'));
 
   expect(await device.runBackup()).toMatchObject({ state: 'failed', done: 2 });
 });

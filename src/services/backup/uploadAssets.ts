@@ -1,8 +1,3 @@
-import { compact, groupBy, sumBy } from 'es-toolkit';
-import { v4 as createUuid } from 'uuid';
-
-import { listMediaItemsByContent } from '@/database/localItems/storedItemQueries';
-import type { Item } from '@/database/schema/items';
 import { getErrorCode, hasErrorCode } from '@/lib/errors/appError';
 import { raceTimeout } from '@/lib/time/timeouts';
 import type { Renditions } from '@/platform/renditionRenderer';
@@ -11,19 +6,15 @@ import type { BackupOutcome, BackupRun } from '@/services/jobs/categoryHandler';
 import type { CrashGuard } from '@/services/jobs/crashGuard';
 import { isInterruption } from '@/services/transfer/transferOptions';
 import { uploadItems } from '@/services/transfer/uploadItems';
-import type { ItemUpload, UploadResult } from '@/services/transfer/uploadTypes';
+import type { UploadResult } from '@/services/transfer/uploadTypes';
 
-import { createMediaMetadata, type PreparedAsset } from './mediaUploads';
+import { createMediaUploads, getSizeBytes, listContentHashes, type PreparedAsset } from './mediaUploads';
 import { NATIVE_CALL_TIMEOUT_MS, type HashedFile } from './readAsset';
 
 export function toErrorOutcome(localId: string, error: unknown): BackupOutcome {
   return hasErrorCode(error, 'source_missing')
     ? { localId, result: 'skipped', reason: 'missing' }
     : { localId, result: 'failed', errorCode: getErrorCode(error) };
-}
-
-function getParts(asset: PreparedAsset): HashedFile[] {
-  return compact([asset.main, asset.livePhotoVideo]);
 }
 
 function toOutcome(asset: PreparedAsset, main: UploadResult, video: UploadResult | undefined): BackupOutcome {
@@ -39,7 +30,7 @@ function toOutcome(asset: PreparedAsset, main: UploadResult, video: UploadResult
     itemId: main.itemId,
     contentHash,
     pairedContentHash: hasVideo ? asset.livePhotoVideo?.content.contentHash : undefined,
-    sizeBytes: sumBy(getParts(asset), (part) => part.content.sizeBytes),
+    sizeBytes: getSizeBytes(asset),
     bytesUploaded: main.bytesUploaded + (hasVideo ? video.bytesUploaded : 0),
   };
 }
@@ -60,46 +51,8 @@ export function createAssetUploader(
     });
   }
 
-  /** Returns one upload per distinct content of the batch. */
-  function createUploads(assets: PreparedAsset[], storedItems: Item[]): Map<string, ItemUpload> {
-    const itemsByHash = groupBy(storedItems, (item) => item.contentHash);
-    const findItems = (part: HashedFile): Item[] => itemsByHash[part.content.contentHash] ?? [];
-    const uploads = new Map<string, ItemUpload>();
-    for (const asset of assets) {
-      const parts = getParts(asset);
-      // The server keeps one item per device and content, so a pair must name the id that exists.
-      const ids = parts.map(
-        (part) =>
-          uploads.get(part.content.contentHash)?.id ??
-          findItems(part).find((item) => item.deviceId === context.deviceId)?.id ??
-          createUuid(),
-      );
-      parts.forEach((part, index) => {
-        const isMain = part === asset.main;
-        const equalItem = findItems(part)[0];
-        uploads.set(part.content.contentHash, {
-          id: ids[index] ?? createUuid(),
-          kind: isMain ? asset.kind : 'video',
-          baseVersion: 0,
-          name: part.file.fileName,
-          metadata: createMediaMetadata(context.platform, {
-            asset,
-            part,
-            pairedItemId: ids[1 - index],
-            equalItem,
-          }),
-          content: part.content,
-          getRenditions: isMain ? () => renderAsset(asset) : undefined,
-          skipIfDeleted:
-            !asset.item.isExplicit && uploads.get(part.content.contentHash)?.skipIfDeleted !== false,
-        });
-      });
-    }
-    return uploads;
-  }
-
-  async function uploadBatch(assets: PreparedAsset[], contentHashes: string[]): Promise<void> {
-    const uploads = createUploads(assets, await listMediaItemsByContent(context.database, contentHashes));
+  async function uploadBatch(assets: PreparedAsset[]): Promise<void> {
+    const uploads = await createMediaUploads(context, assets, renderAsset);
     const localIds = new Map(
       [...uploads.values()].map(({ id, metadata }) => [id, metadata.sourceLocalId ?? '']),
     );
@@ -129,13 +82,13 @@ export function createAssetUploader(
   }
 
   return (assets) => {
-    const contentHashes = assets.flatMap(getParts).map((part) => part.content.contentHash);
+    const contentHashes = listContentHashes(assets);
     // A batch that shares content with one in progress waits for it, and then sends only a reference.
     const overlappingBatches = [...activeBatches]
       .filter(([, hashes]) => contentHashes.some((hash) => hashes.has(hash)))
       .map(([batch]) => batch);
     const batch: Promise<void> = Promise.all(overlappingBatches)
-      .then(() => uploadBatch(assets, contentHashes))
+      .then(() => uploadBatch(assets))
       .finally(() => activeBatches.delete(batch));
     activeBatches.set(batch, new Set(contentHashes));
     return batch;

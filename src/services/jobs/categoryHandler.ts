@@ -65,7 +65,10 @@ export interface CategoryRun<Input, Outcome> {
   addTransferredBytes(itemKey: string, byteCount: number): void;
 }
 
-export type BackupRun = CategoryRun<BackupItem, BackupOutcome>;
+export interface BackupRun extends CategoryRun<BackupItem, BackupOutcome> {
+  /** Corrects the progress of an item whose size the scan did not know. */
+  setItemSize(localId: string, sizeBytes: number): void;
+}
 
 export interface RestoreRun extends CategoryRun<Item, RestoreOutcome> {
   /** The items that earlier runs of this job restored or skipped, for skip rules that count matches. */

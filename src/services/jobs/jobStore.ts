@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { applyJobEvent, listUnfinishedJobs, type StopReason } from '@/database/jobs/jobQueries';
+import { getJobProgress } from '@/lib/jobs/jobProgress';
 import type { JobEvent } from '@/lib/jobs/jobStateMachine';
 import type { Job } from '@/lib/jobs/jobTypes';
 import type { CurrentJob } from '@/lib/jobs/viewTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 
-import { createProgressTracker, getStoredProgress, type ProgressTracker } from './progressTracker';
+import { createProgressTracker, type ProgressTracker } from './progressTracker';
 
 export interface JobsState {
   /** Manual jobs first, then oldest first. Counts are those of the last change of state. */
@@ -33,7 +34,7 @@ export function createJobStore({ database, platform, changes }: AccountContext):
   function getCurrentJob(): CurrentJob | null {
     if (tracked) return tracked.tracker.getCurrentJob();
     const job = unfinishedJobs[0];
-    return job ? { ...job, progress: getStoredProgress(job) } : null;
+    return job ? { ...job, progress: getJobProgress(job) } : null;
   }
 
   function publish(): void {

@@ -1,11 +1,11 @@
-import { sumBy } from 'es-toolkit';
-
 import type { JobItem } from '@/database/jobs/jobItemQueries';
-import { isMediaCategory, type Category } from '@/lib/jobs/categories';
+import type { ItemKind } from '@/database/schema/items';
+import { isMediaCategory } from '@/lib/jobs/categories';
 import { isBackupJob } from '@/lib/jobs/jobPolicy';
+import { getEstimatedBytesDone, getJobProgress, type ItemInTransit } from '@/lib/jobs/jobProgress';
 import type { Job } from '@/lib/jobs/jobTypes';
 import { createRateEstimator } from '@/lib/jobs/rateEstimator';
-import type { CurrentJob, JobProgress, JobThumbnail } from '@/lib/jobs/viewTypes';
+import type { CurrentJob, JobThumbnail } from '@/lib/jobs/viewTypes';
 import type { Clock } from '@/platform/clock';
 
 const PUBLISH_INTERVAL_MS = 250;
@@ -14,6 +14,8 @@ const DONE_THUMBNAIL_COUNT = 4;
 
 export interface ProgressTracker {
   startItems(items: JobItem[]): void;
+  /** Replaces the estimate with which the item was planned. */
+  setItemSize(itemKey: string, sizeBytes: number): void;
   addTransferredBytes(itemKey: string, byteCount: number): void;
   /** `job` already counts the items. `doneKeys` are those of `itemKeys` that succeeded. */
   finishItems(job: Job, itemKeys: string[], doneKeys: string[]): void;
@@ -21,42 +23,31 @@ export interface ProgressTracker {
   getCurrentJob(): CurrentJob;
 }
 
-/** Returns the progress of a job that is not running. */
-export function getStoredProgress(job: Job): JobProgress {
-  return {
-    category: null,
-    fraction: job.estimatedBytesTotal > 0 ? job.estimatedBytesDone / job.estimatedBytesTotal : 0,
-    finishedCount: job.done + job.skippedCount + job.failedCount,
-    bytesDone: job.bytesDone,
-    remainingMs: null,
-    thumbnails: [],
-  };
-}
-
 /** Adds what is in transit to a running job's stored counts, and calls `publish` a few times a second. */
 export function createProgressTracker(clock: Clock, startedJob: Job, publish: () => void): ProgressTracker {
-  const activeItems = new Map<string, { item: JobItem; transferredBytes: number }>();
-  const rateEstimator = createRateEstimator();
+  const itemsInTransit = new Map<string, ItemInTransit>();
   let job = startedJob;
-  let category: Category | null = null;
+  let kind: ItemKind | null = null;
+  let rateEstimator = createRateEstimator();
   let recentKeys: string[] = [];
-  let publishedAtMs = -Infinity;
+  let isThrottled = false;
+  let hasUnpublishedChange = false;
 
-  function getEstimatedBytesDone(): number {
-    const inTransitBytes = sumBy([...activeItems.values()], (active) =>
-      Math.min(active.transferredBytes, active.item.estimatedBytes),
-    );
-    return job.estimatedBytesDone + inTransitBytes;
+  function getBytesDone(): number {
+    return getEstimatedBytesDone(job, [...itemsInTransit.values()]);
   }
 
+  /** Publishes the first change at once, and those that follow it together after the interval. */
   function publishSample(): void {
-    publishedAtMs = clock.getMonotonicTimeMs();
-    rateEstimator.addSample(publishedAtMs, getEstimatedBytesDone());
+    hasUnpublishedChange = isThrottled;
+    if (isThrottled) return;
+    isThrottled = true;
+    clock.startTimer(PUBLISH_INTERVAL_MS, () => {
+      isThrottled = false;
+      if (hasUnpublishedChange) publishSample();
+    });
+    rateEstimator.addSample(clock.getMonotonicTimeMs(), getBytesDone());
     publish();
-  }
-
-  function publishSampleIfDue(): void {
-    if (clock.getMonotonicTimeMs() - publishedAtMs >= PUBLISH_INTERVAL_MS) publishSample();
   }
 
   function toThumbnail(key: string, isDone: boolean): JobThumbnail {
@@ -66,8 +57,7 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
   }
 
   function getThumbnails(): JobThumbnail[] {
-    if (category === null || !isMediaCategory(category)) return [];
-    const activeKeys = [...activeItems.keys()];
+    const activeKeys = [...itemsInTransit.keys()];
     const doneCount = Math.max(DONE_THUMBNAIL_COUNT, THUMBNAIL_COUNT - activeKeys.length);
     return [
       ...recentKeys.slice(-doneCount).map((key) => toThumbnail(key, true)),
@@ -75,23 +65,34 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
     ].slice(0, THUMBNAIL_COUNT);
   }
 
+  function isTransferringMedia(): boolean {
+    return kind !== null && isMediaCategory(kind);
+  }
+
   return {
     startItems(items) {
-      for (const item of items) activeItems.set(item.itemKey, { item, transferredBytes: 0 });
-      const itemCategory = items[0]?.category;
-      if (itemCategory) category = itemCategory === 'file' ? null : itemCategory;
-      publishSampleIfDue();
+      for (const { itemKey, estimatedBytes } of items) {
+        itemsInTransit.set(itemKey, { estimatedBytes, sizeBytes: estimatedBytes, transferredBytes: 0 });
+      }
+      if (items[0] && items[0].category !== kind) {
+        kind = items[0].category;
+        rateEstimator = createRateEstimator();
+      }
+      publishSample();
+    },
+    setItemSize(itemKey, sizeBytes) {
+      const item = itemsInTransit.get(itemKey);
+      if (item) item.sizeBytes = sizeBytes;
     },
     addTransferredBytes(itemKey, byteCount) {
-      const active = activeItems.get(itemKey);
-      if (active) active.transferredBytes += byteCount;
-      publishSampleIfDue();
+      const item = itemsInTransit.get(itemKey);
+      if (item) item.transferredBytes += byteCount;
+      publishSample();
     },
     finishItems(updatedJob, itemKeys, doneKeys) {
       job = updatedJob;
-      for (const key of itemKeys) activeItems.delete(key);
-      if (category !== null && isMediaCategory(category))
-        recentKeys = [...recentKeys, ...doneKeys].slice(-THUMBNAIL_COUNT);
+      for (const key of itemKeys) itemsInTransit.delete(key);
+      if (isTransferringMedia()) recentKeys = [...recentKeys, ...doneKeys].slice(-THUMBNAIL_COUNT);
       publishSample();
     },
     setJob(updatedJob) {
@@ -99,15 +100,13 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
       publish();
     },
     getCurrentJob() {
-      const doneBytes = getEstimatedBytesDone();
-      const progress: JobProgress = {
-        ...getStoredProgress(job),
-        category,
-        fraction: job.estimatedBytesTotal > 0 ? doneBytes / job.estimatedBytesTotal : 0,
-        bytesDone: job.bytesDone + sumBy([...activeItems.values()], (active) => active.transferredBytes),
-        remainingMs: rateEstimator.estimateRemainingMs(job.estimatedBytesTotal - doneBytes),
-        thumbnails: getThumbnails(),
-      };
+      const progress = getJobProgress(job, [...itemsInTransit.values()]);
+      progress.category = kind === 'file' ? null : kind;
+      // The rate of small records says nothing about the photos that follow them.
+      if (isTransferringMedia()) {
+        progress.remainingMs = rateEstimator.estimateRemainingMs(job.estimatedBytesTotal - getBytesDone());
+        progress.thumbnails = getThumbnails();
+      }
       return { ...job, progress };
     },
   };

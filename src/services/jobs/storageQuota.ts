@@ -1,4 +1,4 @@
-import { getPendingKnownBytes } from '@/database/localItems/backupQueries';
+import { estimatePendingBytes } from '@/database/localItems/backupQueries';
 import { defineProperty } from '@/database/properties';
 import type { AppError } from '@/lib/errors/appError';
 import type { AccountContext } from '@/services/account/accountContext';
@@ -8,7 +8,7 @@ import { isInterruption } from '@/services/transfer/transferOptions';
 const freeBytesAtPause = defineProperty<number>('freeBytesAtQuotaPause');
 
 /** Returns null when the server cannot be reached. */
-export async function fetchFreeBytes(context: AccountContext): Promise<number | null> {
+async function fetchFreeBytes(context: AccountContext): Promise<number | null> {
   try {
     const { quotaBytes, usedBytes } = await refreshUsage(context);
     return quotaBytes - usedBytes;
@@ -31,7 +31,7 @@ export async function getMissingBytes(
     return error.missingBytes ?? null;
   }
   await freeBytesAtPause.set(context.database, freeBytes);
-  const pendingBytes = await getPendingKnownBytes(context.database, jobId);
+  const pendingBytes = await estimatePendingBytes(context.database, jobId);
   return Math.max(error.missingBytes ?? 0, pendingBytes - freeBytes);
 }
 

@@ -137,6 +137,28 @@ test('restores a Live Photo as two library items', async () => {
   expect([...library.assets.values()].map((asset) => asset.kind)).toEqual(['photo', 'video']);
 });
 
+test('restores the video of a Live Photo whose backup stopped between its two halves', async () => {
+  const oldPhone = await createTestDevice({ quotaBytes: 10_000, isStarted: true });
+  oldPhone.phone.mediaLibrary.addAsset({ livePhotoVideo: createUniqueContent(20_000) });
+  await oldPhone.runBackup();
+  oldPhone.server.setQuota(1_000_000);
+  await waitForJobState(oldPhone, 'done');
+  const newPhone = await oldPhone.linkDevice();
+
+  await newPhone.runRestore();
+
+  expect(newPhone.phone.mediaLibrary.assets.size).toBe(2);
+});
+
+test('restores a video once that two Live Photos share', async () => {
+  const livePhotoVideo = createUniqueContent(500);
+  const { newPhone, library } = await createPhones([{ livePhotoVideo }, { livePhotoVideo }]);
+
+  await newPhone.runRestore();
+
+  expect(library.assets.size).toBe(3);
+});
+
 test('adds no video beside a Live Photo that the phone has', async () => {
   const livePhoto = { content: createUniqueContent(100), livePhotoVideo: createUniqueContent(500) };
   const { newPhone, library } = await createPhones([livePhoto]);

@@ -1,4 +1,6 @@
-import { listLiveItems } from '@/database/localItems/storedItemQueries';
+import { compact } from 'es-toolkit';
+
+import { getLivePhotoVideoIds, listLiveItems } from '@/database/localItems/storedItemQueries';
 import type { Item } from '@/database/schema/items';
 import { getErrorCode } from '@/lib/errors/appError';
 import { getDiskName } from '@/lib/files/diskNames';
@@ -21,6 +23,8 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
   const { fileSystem } = context.platform;
   const guardAgainstCrash = await createCrashGuard(context.database);
   const isOnPhone = await createDuplicateFinder(context, run.transferOptions, guardAgainstCrash);
+  const videoIdsByPhotoHash = await getLivePhotoVideoIds(context.database);
+  const videoRestores = new Map<string, Promise<boolean>>();
 
   /** After an interruption the directory stays, so that the download resumes. */
   function getDirectoryUri(item: Item): string {
@@ -37,13 +41,24 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
     return true;
   }
 
+  /** A photo and its edits share one video, which only the first of them restores. */
+  async function restoreVideoOnce(item: Item, video: Item): Promise<boolean> {
+    const earlierRestore = videoRestores.get(video.contentHash);
+    if (earlierRestore) return earlierRestore.then(() => false);
+    const restore = restorePart(item, video);
+    videoRestores.set(video.contentHash, restore);
+    return restore;
+  }
+
   async function restoreItem(item: Item): Promise<RestoreOutcome> {
-    const { pairedItemId } = item.metadata;
-    const pairedItems =
-      pairedItemId === undefined ? [] : await listLiveItems(context.database, [pairedItemId]);
+    const videoIds = compact([
+      item.metadata.pairedItemId,
+      ...(videoIdsByPhotoHash.get(item.contentHash) ?? []),
+    ]);
+    const videos = videoIds.length === 0 ? [] : await listLiveItems(context.database, videoIds);
     try {
-      let hasRestored = false;
-      for (const part of [item, ...pairedItems]) hasRestored = (await restorePart(item, part)) || hasRestored;
+      let hasRestored = await restorePart(item, item);
+      for (const video of videos) hasRestored = (await restoreVideoOnce(item, video)) || hasRestored;
       return hasRestored
         ? { itemId: item.id, result: 'restored' }
         : { itemId: item.id, result: 'skipped', reason: 'duplicate' };
