@@ -35,7 +35,7 @@ export { ProgressRing } from './progress/ProgressRing';
 export { STORAGE_COLORS, StorageBar, type StorageCategory } from './progress/StorageBar';
 export { ActionSheet } from './sheets/ActionSheet';
 export { ChoiceSheet } from './sheets/ChoiceSheet';
-export { ConfirmationSheet } from './sheets/ConfirmationSheet';
+export { Confirmation, ConfirmationSheet } from './sheets/ConfirmationSheet';
 export { OverlayHost } from './sheets/Overlay';
 export { PromptSheet } from './sheets/PromptSheet';
 export { Sheet } from './sheets/Sheet';

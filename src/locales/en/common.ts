@@ -13,7 +13,7 @@ export const common = {
   hidePassword: 'Hide what you typed',
   selectAll: 'Select all',
   deselectAll: 'Deselect all',
-  offline: 'You’re offline. Showing what’s saved on this phone.',
+  offline: 'You’re offline. Showing saved data.',
   errorTitle: 'This didn’t load',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your backup is not affected.',

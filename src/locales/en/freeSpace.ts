@@ -7,12 +7,13 @@ export const freeSpace = {
   totalDetail_other: '{{count, number}} items passed the full check. They stay in your Gallery.',
   unverified_one: '{{count, number}} item can be offered once it has passed a full check.',
   unverified_other: '{{count, number}} items can be offered once they have passed a full check.',
+  unverifiedTitle: 'Check your backup first',
   runFullCheck: 'Run full check',
   partial_one:
-    '{{count, number}} item stays, because the backup may not hold all of it, such as the original under an edit, or an iPhone video’s edits.',
+    '{{count, number}} item stays, because the backup may not hold all of it, such as the original under an edit. On iPhone, that includes every video.',
   partial_other:
-    '{{count, number}} items stay, because the backup may not hold all of them, such as the original under an edit, or an iPhone video’s edits.',
-  listTitle: 'Tap one to keep it',
+    '{{count, number}} items stay, because the backup may not hold all of them, such as the original under an edit. On iPhone, that includes every video.',
+  listTitle: 'Selected items leave this phone',
   empty: 'Nothing to remove',
   emptyHint: 'Photos and videos of this age show here once they are backed up and have passed a full check.',
   remove_one: 'Remove {{count, number}} item',

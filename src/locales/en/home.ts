@@ -25,6 +25,7 @@ export const home = {
   },
   tile: {
     never: 'Never backed up',
+    upToDate: 'Up to date',
     fromOtherDevices: 'From other devices',
     backingUp: 'Backing up…',
     accessNeeded: 'Access needed',
@@ -50,6 +51,7 @@ export const home = {
   storage: { title: 'Storage', usage: '{{used}} of {{quota}}' },
   restoreOffer: {
     title: 'Restore from {{name}}?',
+    unnamedTitle: 'Restore your backup?',
     message_one: 'Bring {{count, number}} item to this phone.',
     message_other: 'Bring {{count, number}} items to this phone.',
     accept: 'Restore to this phone',

@@ -11,7 +11,6 @@ export const selection = {
     calendarEvent: 'Search events',
   },
   selectedCount: '{{count, number}} selected',
-  approximateSize: 'over {{size}}',
   summary: {
     noneOnPhone: 'None on this phone',
     noneInBackup: 'None in this backup',

@@ -30,8 +30,7 @@ export const verify = {
     },
     full: {
       title: 'Full check',
-      description:
-        'Downloads and decrypts every item, and compares it byte for byte. Nothing is kept on the phone.',
+      description: 'Downloads and decrypts every item, and compares it byte for byte. Takes longer.',
       start: 'Run full check',
     },
   },

@@ -22,6 +22,7 @@ import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
 import { createSectionEntries, SectionedList } from '@/screens/shared/SectionedList';
 import { useCurrentJob, useJobControl, useJobItemResults, useJobSummary } from '@/state/jobs';
 
+import { CategoryCounts } from './CategoryCounts';
 import { JobOutcome } from './JobOutcome';
 
 function ResultRow({ result, position }: { result: JobItemResult; position: RowPosition }): ReactElement {
@@ -97,6 +98,7 @@ export function JobDetailsScreen({ route }: StaticScreenProps<{ jobId: string }>
       {!error && currentJob && (
         <>
           <JobCard job={currentJob} />
+          {summary && !isQueuedBehindCurrentJob && <CategoryCounts summary={summary} />}
           <Notice
             tone="neutral"
             message={t(isQueuedBehindCurrentJob ? 'activity.details.queued' : 'activity.details.keepOpen')}

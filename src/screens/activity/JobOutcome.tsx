@@ -6,17 +6,15 @@ import { Group, IconTile, Notice, Row, Text } from '@/components';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
 import { formatBytes, formatRelativeTime, joinDetails } from '@/lib/format';
 import type { JobSummary } from '@/lib/jobs/viewTypes';
-import { describeJobCounts, describeOutcome } from '@/screens/jobs/describeOutcome';
-import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
+import { describeOutcome } from '@/screens/jobs/describeOutcome';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { spacing } from '@/theme';
 
+import { CategoryCounts } from './CategoryCounts';
+
 /** The totals of a job that has ended. */
-export function JobOutcome({
-  summary: { job, categories, unsupportedFields },
-}: {
-  summary: JobSummary;
-}): ReactElement {
+export function JobOutcome({ summary }: { summary: JobSummary }): ReactElement {
+  const { job, unsupportedFields } = summary;
   const { t, i18n } = useTranslation();
   const nowMs = useCurrentTimeMs();
   const { title, detail, icon, tone } = describeOutcome(job);
@@ -38,18 +36,7 @@ export function JobOutcome({
       {job.state === 'failed' && (
         <Notice tone="danger" message={getErrorCodeMessage(job.errorCode ?? 'unknown')} />
       )}
-      {categories.length > 0 && (
-        <Group>
-          {categories.map((counts) => (
-            <Row
-              key={counts.category}
-              leading={<IconTile icon={CATEGORY_ICONS[counts.category]} />}
-              title={t(`common.categories.${counts.category}`)}
-              subtitle={describeJobCounts(job.type, counts)}
-            />
-          ))}
-        </Group>
-      )}
+      <CategoryCounts summary={summary} />
       {unsupportedFields.length > 0 && (
         <Group
           title={t('activity.details.unsupportedFields')}

@@ -19,6 +19,11 @@ export function CandidateSummary({ candidates }: { candidates: FreeSpaceCandidat
   const { start, cellularSheet } = useJobStarter();
   const { assets, totalBytes, unverifiedCount, partialCount } = candidates;
   const isVerifying = job?.type === 'verify';
+  const needsFullCheck = !isVerifying && unverifiedCount > 0;
+  const fullCheckProps = {
+    message: t('freeSpace.unverified', { count: unverifiedCount }),
+    action: { label: t('freeSpace.runFullCheck'), onPress: () => start({ type: 'verify', depth: 'full' }) },
+  };
   return (
     <View style={styles.summary}>
       {assets.length > 0 && (
@@ -36,24 +41,21 @@ export function CandidateSummary({ candidates }: { candidates: FreeSpaceCandidat
         </Card>
       )}
       {isVerifying && <JobCard job={job} />}
-      {!isVerifying && unverifiedCount > 0 && (
-        <Notice
-          icon="shield-checkmark"
-          message={t('freeSpace.unverified', { count: unverifiedCount })}
-          action={{
-            label: t('freeSpace.runFullCheck'),
-            onPress: () => start({ type: 'verify', depth: 'full' }),
-          }}
-        />
-      )}
+      {needsFullCheck && assets.length > 0 && <Notice icon="shield-checkmark" {...fullCheckProps} />}
       {partialCount > 0 && (
         <Notice tone="neutral" message={t('freeSpace.partial', { count: partialCount })} />
       )}
-      {assets.length > 0 ? (
-        <SectionTitle title={t('freeSpace.listTitle')} />
-      ) : (
+      {needsFullCheck && assets.length === 0 && (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('freeSpace.unverifiedTitle')}
+          {...fullCheckProps}
+        />
+      )}
+      {unverifiedCount === 0 && assets.length === 0 && (
         <EmptyState icon="sparkles-outline" title={t('freeSpace.empty')} message={t('freeSpace.emptyHint')} />
       )}
+      {assets.length > 0 && <SectionTitle title={t('freeSpace.listTitle')} />}
       {cellularSheet}
     </View>
   );

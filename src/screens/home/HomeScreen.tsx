@@ -11,6 +11,7 @@ import { useJobStarter } from '@/screens/jobs/useJobStarter';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useBackupOverview, useRefreshBackupOverview } from '@/state/backupOverview';
 import { useCurrentJob } from '@/state/jobs';
+import { useRestoreOffer } from '@/state/restore';
 
 import { AutoUploadChip } from './AutoUploadChip';
 import { CategoryTiles } from './CategoryTiles';
@@ -29,6 +30,7 @@ function HomeContent({ overview }: { overview: BackupOverview }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const job = useCurrentJob();
+  const { data: offeredSource } = useRestoreOffer();
   const { start, isStarting, cellularSheet } = useJobStarter();
   const backUp = (): void => start({ type: 'backup', selection: createSelection() });
   return (
@@ -38,8 +40,13 @@ function HomeContent({ overview }: { overview: BackupOverview }): ReactElement {
       ) : (
         <>
           <JobResultRow />
-          <RestoreOfferCard />
-          <OverviewCard overview={overview} isStarting={isStarting} onBackUp={backUp} />
+          {offeredSource && <RestoreOfferCard source={offeredSource} />}
+          <OverviewCard
+            overview={overview}
+            hasRestoreOffer={Boolean(offeredSource)}
+            isStarting={isStarting}
+            onBackUp={backUp}
+          />
         </>
       )}
       <LimitedAccessNotice category="photo" tiles={overview.tiles} />

@@ -13,11 +13,18 @@ import { describeOverview } from './describeOverview';
 
 interface OverviewCardProps {
   overview: BackupOverview;
+  /** The offer then holds the screen's primary action. */
+  hasRestoreOffer: boolean;
   isStarting: boolean;
   onBackUp: () => void;
 }
 
-export function OverviewCard({ overview, isStarting, onBackUp }: OverviewCardProps): ReactElement {
+export function OverviewCard({
+  overview,
+  hasRestoreOffer,
+  isStarting,
+  onBackUp,
+}: OverviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useCurrentTimeMs();
@@ -37,7 +44,7 @@ export function OverviewCard({ overview, isStarting, onBackUp }: OverviewCardPro
             {
               label: t('home.backUpNow'),
               icon: 'cloud-upload-outline',
-              variant: needsAttention ? 'secondary' : 'primary',
+              variant: needsAttention || hasRestoreOffer ? 'secondary' : 'primary',
               isLoading: isStarting,
               onPress: onBackUp,
             },

@@ -4,23 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, createStyles, IconButton, IconTile, showErrorToast, Text } from '@/components';
-import { useDismissRestoreOffer, useRestoreOffer } from '@/state/restore';
+import type { RestoreSource } from '@/lib/jobs/viewTypes';
+import { useDevicesRequest } from '@/state/devices';
+import { useDismissRestoreOffer } from '@/state/restore';
 import { palette, spacing } from '@/theme';
 
-export function RestoreOfferCard(): ReactElement | null {
+export function RestoreOfferCard({ source }: { source: RestoreSource }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { data: source } = useRestoreOffer();
+  // The source's name comes from the device list, which a new phone has not loaded yet.
+  useDevicesRequest();
   const dismissOffer = useDismissRestoreOffer();
-  if (!source) return null;
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <IconTile icon="cloud-download" fill={palette.amber} />
         <View style={styles.texts}>
           <Text weight="semibold" role="heading">
-            {t('home.restoreOffer.title', { name: source.name ?? t('restore.unnamedDevice') })}
+            {source.name === null
+              ? t('home.restoreOffer.unnamedTitle')
+              : t('home.restoreOffer.title', { name: source.name })}
           </Text>
           <Text variant="subhead" color="textSecondary">
             {t('home.restoreOffer.message', { count: source.itemCount })}

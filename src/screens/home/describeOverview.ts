@@ -35,10 +35,7 @@ export function describeOverview(overview: BackupOverview, nowMs: number): Statu
     case 'overdue':
       return {
         title: t('home.status.overdue', { count: differenceInDays(nowMs, lastBackupAtMs ?? nowMs) }),
-        detail: joinDetails(
-          lastBackup,
-          notBackedUpCount > 0 && t('home.tile.notBackedUp', { count: notBackedUpCount }),
-        ),
+        detail: lastBackup ?? '',
         fraction: 1,
         ringColor: 'accent',
         icon: 'time-outline',
@@ -75,12 +72,10 @@ export function describeTile(
   if (tile.permission === 'denied') return { text: t('home.tile.accessNeeded'), color: 'danger' };
   if (isBackingUp) return { text: t('home.tile.backingUp'), color };
   if (tile.permission === 'limited') return { text: t('home.tile.limited'), color: 'accentText' };
-  if (tile.lastBackupAtMs === null) {
-    const isFromOtherDevices = tile.itemCount > 0 && tile.notBackedUpCount === 0;
-    return { text: t(isFromOtherDevices ? 'home.tile.fromOtherDevices' : 'home.tile.never'), color };
-  }
+  if (tile.lastBackupAtMs === null && tile.itemCount === 0) return { text: t('home.tile.never'), color };
   if (tile.notBackedUpCount > 0) {
     return { text: t('home.tile.notBackedUp', { count: tile.notBackedUpCount }), color: 'accentText' };
   }
-  return { text: formatRelativeTime(tile.lastBackupAtMs, nowMs), color };
+  if (tile.lastBackupAtMs !== null) return { text: formatRelativeTime(tile.lastBackupAtMs, nowMs), color };
+  return { text: t(tile.localItemCount > 0 ? 'home.tile.upToDate' : 'home.tile.fromOtherDevices'), color };
 }

@@ -33,7 +33,7 @@ function describeCounts(job: CurrentJob): string | null {
 function describePausedJob(job: CurrentJob): JobDescription {
   const { fraction } = job.progress;
   const size = job.missingBytes ? formatBytes(job.missingBytes) : null;
-  const blockedRing = { fraction, ringColor: 'danger', icon: 'alert', iconColor: 'danger' } as const;
+  const blockedRing = { fraction: 1, ringColor: 'danger', icon: 'alert', iconColor: 'danger' } as const;
   if (job.errorCode === 'quota_exceeded') {
     const detail = size ? t('jobs.storageFullDetail', { size }) : t('jobs.storageFullUnknownDetail');
     return { ...blockedRing, title: t('jobs.storageFull'), detail, action: 'manageStorage' };

@@ -6,6 +6,7 @@ import { Group, IconTile, RadioRow } from '@/components';
 import { formatShortDate, joinDetails } from '@/lib/format';
 import type { RestoreSource } from '@/lib/jobs/viewTypes';
 import { useCurrentTimeMs } from '@/state/currentTime';
+import { useDevicesRequest } from '@/state/devices';
 
 interface SourceGroupProps {
   sources: RestoreSource[];
@@ -17,6 +18,8 @@ interface SourceGroupProps {
 export function SourceGroup({ sources, sourceDeviceId, onChange }: SourceGroupProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useCurrentTimeMs();
+  // Names and link states come from the device list.
+  useDevicesRequest();
   return (
     <View role="radiogroup" aria-label={t('restore.from')}>
       <Group title={t('restore.from')}>

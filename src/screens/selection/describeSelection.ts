@@ -13,9 +13,8 @@ export function getCheckState({ selectedCount, defaultCount }: SelectionTotals):
 export function describeSelectedSize(
   totals: Pick<SelectionTotals, 'selectedBytes' | 'unknownSizeCount'>,
 ): string | null {
-  if (totals.selectedBytes === 0) return null;
-  const size = formatBytes(totals.selectedBytes);
-  return totals.unknownSizeCount > 0 ? t('selection.approximateSize', { size }) : size;
+  // A sum that leaves out items would understate the size by any amount.
+  return totals.selectedBytes > 0 && totals.unknownSizeCount === 0 ? formatBytes(totals.selectedBytes) : null;
 }
 
 function describeBackupCounts({

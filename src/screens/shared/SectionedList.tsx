@@ -2,7 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getRowPosition, SectionTitle, useBottomClearance, type RowPosition } from '@/components';
+import {
+  getRowPosition,
+  PullToRefresh,
+  SectionTitle,
+  useBottomClearance,
+  type RowPosition,
+} from '@/components';
 import { spacing } from '@/theme';
 
 interface ListEntry {
@@ -17,7 +23,8 @@ interface Section<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item, position: RowPosition) => ReactElement;
-  footer?: ReactElement;
+  /** Sections with the same kind of row pass the same value. Defaults to `title`. */
+  rowType?: string;
 }
 
 /** Flattens a titled inset group into list entries. An empty section gives none. */
@@ -26,20 +33,20 @@ export function createSectionEntries<Item>({
   items,
   getKey,
   renderRow,
-  footer,
+  rowType = title,
 }: Section<Item>): ListEntry[] {
   if (items.length === 0) return [];
   return [
     { key: `${title}:title`, type: 'title', render: () => <SectionTitle title={title} /> },
     ...items.map((item, index) => ({
       key: `${title}:row:${getKey(item)}`,
-      type: title,
+      type: rowType,
       render: () => renderRow(item, getRowPosition(index, items.length)),
     })),
     {
       key: `${title}:footer`,
       type: 'footer',
-      render: () => <View style={{ paddingBottom: spacing.md }}>{footer}</View>,
+      render: () => <View style={{ height: spacing.md }} />,
     },
   ];
 }
@@ -48,9 +55,15 @@ interface SectionedListProps {
   entries: ListEntry[];
   header?: ReactElement | null;
   onEndReached?: () => void;
+  onRefresh?: () => Promise<unknown>;
 }
 
-export function SectionedList({ entries, header, onEndReached }: SectionedListProps): ReactElement {
+export function SectionedList({
+  entries,
+  header,
+  onEndReached,
+  onRefresh,
+}: SectionedListProps): ReactElement {
   const paddingBottom = useBottomClearance();
   return (
     <FlashList
@@ -63,6 +76,9 @@ export function SectionedList({ entries, header, onEndReached }: SectionedListPr
       }
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
