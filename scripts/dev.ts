@@ -5,7 +5,8 @@ import { networkInterfaces } from 'node:os';
 import { DEMO_LOGIN } from '../dev/logins';
 import { findFreePort, runScript, stopProcess } from '../dev/node/childProcesses';
 import { spawnExpo } from '../dev/node/expoProcess';
-import { spawnServerModule, waitUntilServing } from '../dev/node/serverProcess';
+import { spawnDevelopmentServer, waitUntilServing } from '../dev/node/serverProcess';
+import { buildShareViewer } from '../dev/node/shareViewerBuild';
 import { generateSampleLibrary } from '../dev/sampleLibrary/generateSampleLibrary';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -36,9 +37,9 @@ async function startProcesses(children: ChildProcess[]): Promise<void> {
   const previewPort = await getPort('PREVIEW_PORT');
   const serverUrl = `http://${getServerHost()}:${serverPort}`;
   const previewUrl = `http://localhost:${previewPort}`;
-  await generateSampleLibrary();
+  await Promise.all([generateSampleLibrary(), buildShareViewer()]);
 
-  const server = spawnServerModule('dev', { PORT: serverPort }, 'inherit');
+  const server = spawnDevelopmentServer({ PORT: serverPort });
   children.push(server);
   if (!(await waitUntilServing(server, `${serverUrl}/health`))) throw new Error('The server did not start.');
 

@@ -135,7 +135,7 @@ test('a killed backup resumes without sending the stored parts again', async () 
   const device = createDevice({ [VIDEO_NAME]: randomBytes(sizeBytes) });
   const proxy = await startTcpProxy(server.url, { bitsPerSecond: 400e6 });
   await device.link('signup', proxy.url, createLogin());
-  const { child, result } = device.start('backup');
+  const { child, result } = await device.start('backup');
   const watcher = setInterval(
     () => proxy.statistics.uploadedBytes > 7 * PART_BYTES && child.kill('SIGKILL'),
     5,

@@ -10,6 +10,7 @@ import { createFakePhone } from '../fakes/fakePhone';
 import { createDirectoryCalendarStore } from '../node/directoryCalendarStore';
 import { createDirectoryContactStore } from '../node/directoryContactStore';
 import { nodeCipher } from '../node/nodeCipher';
+import { nodeFetch } from '../node/nodeFetch';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 import { createNodeSqlite } from '../node/nodeSqlite';
 import { sharpRenditionRenderer } from '../node/sharpRenditionRenderer';
@@ -25,7 +26,7 @@ export function createCliPlatform(stateDirectory: string, libraryDirectory: stri
   const clock = new AdjustableClock(() => setImmediate());
   const deviceInfo = new FakeDeviceInfo('ios', path.basename(stateDirectory), null);
   deviceInfo.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const phone = createFakePhone({ clock, deviceInfo, serverFetch: fetch });
+  const phone = createFakePhone({ clock, deviceInfo, serverFetch: nodeFetch });
 
   return {
     ...phone,

@@ -29,6 +29,13 @@ export function spawnServerModule(
   });
 }
 
+/** A relative STORAGE_DIRECTORY starts at the directory in which npm was called, not at the server's. */
+export function spawnDevelopmentServer(env: Record<string, string> = {}): ChildProcess {
+  const { INIT_CWD = '.', STORAGE_DIRECTORY } = process.env;
+  const storage = STORAGE_DIRECTORY ? { STORAGE_DIRECTORY: path.resolve(INIT_CWD, STORAGE_DIRECTORY) } : null;
+  return spawnServerModule('dev', { ...env, ...storage }, ['ignore', 'inherit', 'inherit']);
+}
+
 /** Returns true once `url` answers, or false if `child`, which should serve it, exits first. */
 export async function waitUntilServing(child: ChildProcess, url: string): Promise<boolean> {
   while (!hasExited(child)) {

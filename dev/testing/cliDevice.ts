@@ -1,10 +1,14 @@
 import { type ChildProcess, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { once as waitForEvent } from 'node:events';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { once } from 'es-toolkit';
+
+import { buildBundle } from '../cli/bundle';
 import type { Login } from '../logins';
-import { ROOT_DIRECTORY } from '../node/childProcesses';
+
+const getBundlePath = once(buildBundle);
 
 export interface CliResult {
   exitCode: number | null;
@@ -26,21 +30,18 @@ export class CliDevice {
   }
 
   /** `child` is the device's own process, so a signal reaches it directly. */
-  start(command: string, args: string[] = []): { child: ChildProcess; result: Promise<CliResult> } {
+  async start(
+    command: string,
+    args: string[] = [],
+  ): Promise<{ child: ChildProcess; result: Promise<CliResult> }> {
     const directories = [
       '--state-directory',
       this.stateDirectory,
       '--library-directory',
       this.libraryDirectory,
     ];
-    const child = spawn(
-      process.execPath,
-      ['--import', 'tsx', 'dev/cli/main.ts', command, ...directories, ...args],
-      {
-        cwd: ROOT_DIRECTORY,
-      },
-    );
-    const result = Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]).then(
+    const child = spawn(process.execPath, [await getBundlePath(), command, ...directories, ...args]);
+    const result = Promise.all([text(child.stdout), text(child.stderr), waitForEvent(child, 'exit')]).then(
       ([stdout, stderr]) => ({
         exitCode: child.exitCode,
         output: JSON.parse(stdout.trim().split('\n').at(-1) || '{}') as CliResult['output'],
@@ -50,8 +51,8 @@ export class CliDevice {
     return { child, result };
   }
 
-  run(command: string, args: string[] = []): Promise<CliResult> {
-    return this.start(command, args).result;
+  async run(command: string, args: string[] = []): Promise<CliResult> {
+    return (await this.start(command, args)).result;
   }
 
   /** Rejects unless the device ends up signed in. */

@@ -2,10 +2,12 @@ import path from 'node:path';
 
 import { findFreePort, ROOT_DIRECTORY, waitForSuccess } from '@dev/node/childProcesses';
 import { spawnExpo } from '@dev/node/expoProcess';
+import { buildShareViewer } from '@dev/node/shareViewerBuild';
 import { generateSampleLibrary } from '@dev/sampleLibrary/generateSampleLibrary';
 
-/** Builds and serves the preview, unless PREVIEW_URL names a running one. Returns the teardown. */
+/** Builds the share page. Builds and serves the preview, unless PREVIEW_URL names a running one. Returns the teardown. */
 export default async function setUpPreview(): Promise<(() => Promise<void>) | undefined> {
+  await buildShareViewer();
   if (process.env.PREVIEW_URL) return undefined;
   await generateSampleLibrary();
   await waitForSuccess(spawnExpo(['export', 'dev', '--platform', 'web'], ['ignore', 'ignore', 'inherit']));

@@ -1,0 +1,3 @@
+const { buildBundle } = require('./bundle');
+
+buildBundle().then(require);
