@@ -10,6 +10,7 @@ import type { SessionState } from './auth/sessionState';
 import { startAutoLock } from './lock/autoLock';
 import { createLockService, type LockService } from './lock/lockService';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createIncomingLinks, type IncomingLinks } from './sharing/incomingLinks';
 
 /** The services that exist with or without an account. None of them needs React. */
 export interface AppServices {
@@ -17,6 +18,7 @@ export interface AppServices {
   settings: SettingsStore;
   session: SessionService;
   lock: LockService;
+  incomingLinks: IncomingLinks;
   /** Restores the session, without a request. Runs again only after it ended in `unavailable`. Never rejects. */
   launch(): Promise<void>;
   /** Launches, and begins the automatic work of the foreground app. Later calls do nothing. */
@@ -30,6 +32,7 @@ export function createAppServices(platform: Platform): AppServices {
   const lock = createLockService(platform);
   const lifecycle = createSessionLifecycle(platform, settings, lock);
   const session = createSessionService(lifecycle);
+  const incomingLinks = createIncomingLinks(platform, session.state, lock.state);
   const subscriptions: Unsubscribe[] = [];
 
   function launch(): Promise<void> {
@@ -54,6 +57,7 @@ export function createAppServices(platform: Platform): AppServices {
     subscriptions.push(
       session.state.subscribe(startAccountServices),
       startAutoLock(platform, lock.state),
+      incomingLinks.start(),
       platform.appLifecycle.addChangeListener((appState) => {
         if (appState === 'active') launchAndCheckDevice();
       }),
@@ -70,7 +74,7 @@ export function createAppServices(platform: Platform): AppServices {
     await lifecycle.mutex.runExclusive(lifecycle.disconnect);
   }
 
-  return { platform, settings, session, lock, launch, start: once(start), close };
+  return { platform, settings, session, lock, incomingLinks, launch, start: once(start), close };
 }
 
 /** The app and the background task can run in one process, and must then share one index and one queue. */

@@ -1,8 +1,8 @@
 import { hasErrorCode, type AppError } from '@/lib/errors/appError';
+import { raceAbort } from '@/lib/time/timeouts';
 
 import { createClient, mergeHeaders, type Client, type RequestOptions } from './generated/client';
 import { parseErrorResponse, parseSuccessResponse } from './parseResponse';
-import { rejectOnAbort } from './rejectOnAbort';
 import { sendRequest, type HttpRequest, type TransportPlatform } from './sendRequest';
 import type { TokenCache } from './tokenCache';
 import { createUploadAllowance } from './uploadAllowance';
@@ -62,7 +62,8 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   async function runOperation(method: string, options: RequestOptions): Promise<unknown> {
     if (typeof options.auth === 'string') return sendOperation(method, options, options.auth);
     if (authentication === undefined) return sendOperation(method, options);
-    const getToken = (): Promise<string> => rejectOnAbort(getSignals(options), authentication.getToken);
+    const getToken = (): Promise<string> =>
+      getSignals(options).reduce(raceAbort<string>, authentication.getToken());
     const token = await getToken();
     try {
       return await sendOperation(method, options, token);

@@ -1,9 +1,8 @@
 import { concatBytes } from '@/lib/bytes/concatBytes';
-import { AppError, toAppError } from '@/lib/errors/appError';
+import { AppError, throwIfAborted, toAppError } from '@/lib/errors/appError';
+import { raceAbort } from '@/lib/time/timeouts';
 import type { Unsubscribe } from '@/platform/clock';
 import type { Platform } from '@/platform/platform';
-
-import { rejectOnAbort } from './rejectOnAbort';
 
 const IDLE_TIMEOUT_MS = 60_000;
 
@@ -78,7 +77,8 @@ export async function sendRequest(
   }
 
   try {
-    return await rejectOnAbort(signals, () => Promise.race([fetchResponse(), timeout]));
+    signals.forEach(throwIfAborted);
+    return await signals.reduce(raceAbort<HttpResponse>, Promise.race([fetchResponse(), timeout]));
   } catch (error) {
     controller.abort();
     throw toAppError(error, 'network_unavailable');
