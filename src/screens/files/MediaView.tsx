@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAppServices } from '@/state/services';
+
+import { ZoomableImage } from './ZoomableImage';
 
 interface MediaViewProps {
   uri: string;
@@ -15,17 +15,5 @@ interface MediaViewProps {
 export function MediaView({ uri, kind, name, onError }: MediaViewProps): ReactElement {
   const { VideoView } = useAppServices().platform;
   if (kind === 'video') return <VideoView uri={uri} isActive onError={onError} />;
-  // Decrypted pictures must not reach the image library's disk cache.
-  return (
-    <Image
-      source={{ uri }}
-      cachePolicy="none"
-      contentFit="contain"
-      alt={name}
-      onError={onError}
-      style={styles.image}
-    />
-  );
+  return <ZoomableImage uri={uri} name={name} onError={onError} />;
 }
-
-const styles = StyleSheet.create({ image: { flex: 1 } });

@@ -9,7 +9,7 @@ import type { ContentSource } from '@/services/transfer/contentSource';
 
 import { openStoredContent } from './contentStore';
 import { requireNode } from './editTree';
-import { openTemporaryMedia, shareTemporaryFile, type TemporaryFile } from './temporaryFile';
+import { openTemporaryMedia, shareDecryptedFile, type TemporaryFile } from './temporaryFile';
 import type { FileVersion } from './writeFiles';
 
 export interface ReadOptions {
@@ -73,5 +73,5 @@ export async function openMedia(
 
 export async function exportFile(context: AccountContext, id: string, options: ReadOptions): Promise<void> {
   const { version, source } = await openFile(context, id, options);
-  await shareTemporaryFile(context.platform, source, version.name, options.signal);
+  await shareDecryptedFile(context.platform, source, version.name, options.signal);
 }

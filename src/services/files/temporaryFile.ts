@@ -5,12 +5,10 @@ import { getDiskName } from '@/lib/files/diskNames';
 import { splitName } from '@/lib/files/fileNames';
 import { getMimeType } from '@/lib/files/fileTypes';
 import type { Platform } from '@/platform/platform';
+import { shareTemporaryFile } from '@/services/export/shareTemporaryFile';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
 import { assertFreeSpace, readParts } from './contentStore';
-
-/** The receiving app may read a shared file after the share sheet has closed. */
-const SHARED_FILE_LIFETIME_MS = 5 * 60_000;
 
 /** A decrypted copy in the cache directory. */
 export interface TemporaryFile {
@@ -32,18 +30,14 @@ export async function openTemporaryMedia(
 }
 
 /** Hands a decrypted copy to the system's share sheet, from which the user saves or opens it. */
-export async function shareTemporaryFile(
+export function shareDecryptedFile(
   platform: Platform,
   source: ContentSource,
   name: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const file = await writeTemporaryFile(platform, source, name, signal);
-  try {
-    await platform.systemUi.shareFile(file.uri, getMimeType(name));
-  } finally {
-    platform.clock.startTimer(SHARED_FILE_LIFETIME_MS, () => void file.remove().catch(platform.reportError));
-  }
+  const file = { name: getDiskName(name), mimeType: getMimeType(name) };
+  return shareTemporaryFile(platform, file, (uri) => writePlaintext(platform, source, uri, signal));
 }
 
 export async function writeTemporaryFile(
@@ -52,20 +46,29 @@ export async function writeTemporaryFile(
   name: string,
   signal: AbortSignal,
 ): Promise<TemporaryFile> {
-  await assertFreeSpace(platform, source.sizeBytes);
   const directoryUri = `${platform.fileSystem.cacheDirectoryUri}opened/${createUuid()}/`;
   const file = {
     uri: directoryUri + encodeURIComponent(getDiskName(name)),
     remove: () => platform.fileSystem.remove(directoryUri),
   };
   try {
-    await readParts(source, (plaintext) => {
-      throwIfAborted(signal);
-      return platform.fileSystem.append(file.uri, plaintext);
-    });
+    await writePlaintext(platform, source, file.uri, signal);
   } catch (error) {
     await file.remove();
     throw error;
   }
   return file;
+}
+
+async function writePlaintext(
+  platform: Platform,
+  source: ContentSource,
+  uri: string,
+  signal: AbortSignal,
+): Promise<void> {
+  await assertFreeSpace(platform, source.sizeBytes);
+  await readParts(source, (plaintext) => {
+    throwIfAborted(signal);
+    return platform.fileSystem.append(uri, plaintext);
+  });
 }

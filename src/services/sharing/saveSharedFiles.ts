@@ -5,7 +5,7 @@ import type { SharedFile } from '@/lib/sharing/shareFormat';
 import type { Platform } from '@/platform/platform';
 import {
   openTemporaryMedia,
-  shareTemporaryFile,
+  shareDecryptedFile,
   type TemporaryFile,
   writeTemporaryFile,
 } from '@/services/files/temporaryFile';
@@ -35,7 +35,7 @@ function createSharedSource({ access, signal, onProgress }: SharedTransfer, file
 
 /** Hands a decrypted copy to the system's share sheet. */
 export function exportSharedFile(transfer: SharedTransfer, file: SharedFile): Promise<void> {
-  return shareTemporaryFile(
+  return shareDecryptedFile(
     transfer.platform,
     createSharedSource(transfer, file),
     file.name,
