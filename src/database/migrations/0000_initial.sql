@@ -168,7 +168,7 @@ CREATE TABLE `localItems` (
 	PRIMARY KEY(`localId`, `category`)
 );
 --> statement-breakpoint
-CREATE INDEX `local_items_by_date` ON `localItems` (`category`,`dateMs`);--> statement-breakpoint
+CREATE INDEX `local_items_by_category` ON `localItems` (`category`);--> statement-breakpoint
 CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`);--> statement-breakpoint
 CREATE INDEX `local_items_by_paired_content` ON `localItems` (`pairedContentHash`);--> statement-breakpoint
 CREATE TABLE `verifiedBlobs` (
