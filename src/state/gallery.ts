@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
-  filterDevicesWithTiles,
+  listDeviceIdsWithTiles,
   listMonths,
   listMonthTiles,
   listTilePage,
@@ -17,9 +17,10 @@ import type { Item } from '@/database/schema/items';
 import type { Device } from '@/lib/api/generated';
 import type { MonthSummary, TileScope } from '@/lib/gallery/tileScope';
 import type { Job } from '@/lib/jobs/jobTypes';
-import { getCachedDevices } from '@/services/devices/deviceList';
+import { refreshDevices } from '@/services/devices/deviceList';
 import { waitForSave } from '@/services/gallery/waitForSave';
 
+import { useDevices } from './devices';
 import { useAccountServices } from './services';
 
 /** Pages that scrolled out of view are dropped soon, which bounds memory in a large library. */
@@ -60,20 +61,21 @@ export function useListMonthTiles(
 }
 
 /** The devices, unlinked ones too, that have backed up a photo or video. */
-export function useGalleryDevices(): UseQueryResult<Device[]> {
-  const { database } = useAccountServices().context;
-  return useQuery({
-    queryKey: ['items', 'galleryDevices'],
-    meta: { topics: ['devices'] },
-    async queryFn() {
-      const devices = await getCachedDevices(database);
-      const deviceIds = await filterDevicesWithTiles(
-        database,
-        devices.map(({ id }) => id),
-      );
-      return devices.filter(({ id }) => deviceIds.includes(id));
-    },
+export function useGalleryDevices(): Device[] {
+  const { context } = useAccountServices();
+  const devices = useDevices().data ?? [];
+  const { data: deviceIds = [] } = useQuery({
+    queryKey: ['items', 'galleryDeviceIds'],
+    queryFn: () => listDeviceIdsWithTiles(context.database),
   });
+  // A device that was linked after the list was cached has no name yet.
+  const unknownIds = deviceIds.filter((deviceId) => !devices.some(({ id }) => id === deviceId));
+  useQuery({
+    queryKey: ['server', 'devices', unknownIds],
+    queryFn: () => refreshDevices(context),
+    enabled: unknownIds.length > 0,
+  });
+  return devices.filter(({ id }) => deviceIds.includes(id));
 }
 
 export function useWaitForSave(): (jobId: string) => Promise<Job> {

@@ -7,13 +7,16 @@ import { items, type Item } from '../schema/items';
 
 const SORT_COLUMNS = [items.monthIndex, items.wallClockTimeMs, items.id];
 
-/** SQLite uses a partial index only where a query repeats the index's condition literally. */
+// SQLite uses a partial index only where a query repeats the index's condition literally.
+const IS_TILE = sql`isTile = 1`;
+const IS_DEVICE_TILE = sql`kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0`;
+
 function matchScope(scope: TileScope): SQL {
   switch (scope.type) {
     case 'all':
-      return sql`isTile = 1`;
+      return IS_TILE;
     case 'device':
-      return sql`deviceId = ${scope.deviceId} and kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0`;
+      return sql`deviceId = ${scope.deviceId} and ${IS_DEVICE_TILE}`;
   }
 }
 
@@ -77,20 +80,7 @@ export async function listTilesAround(
   return [...newerTiles.reverse(), ...olderTiles];
 }
 
-/** Returns those of `deviceIds` that have a photo or video. */
-export async function filterDevicesWithTiles(
-  executor: QueryExecutor,
-  deviceIds: string[],
-): Promise<string[]> {
-  const matchingIds: string[] = [];
-  for (const deviceId of deviceIds) {
-    const tile = await executor
-      .select({ id: items.id })
-      .from(items)
-      .where(matchScope({ type: 'device', deviceId }))
-      .limit(1)
-      .get();
-    if (tile) matchingIds.push(deviceId);
-  }
-  return matchingIds;
+export async function listDeviceIdsWithTiles(executor: QueryExecutor): Promise<string[]> {
+  const rows = await executor.selectDistinct({ deviceId: items.deviceId }).from(items).where(IS_DEVICE_TILE);
+  return rows.map(({ deviceId }) => deviceId);
 }

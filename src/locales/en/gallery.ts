@@ -28,8 +28,7 @@ export const gallery = {
   saveFailed_other: '{{count, number}} items could not be saved. See Activity in Settings.',
   deleteTitle_one: 'Delete from your backup?',
   deleteTitle_other: 'Delete {{count, number}} items from your backup?',
-  deleteMessage:
-    'You can get this back from Recently deleted for 30 days. Nothing is removed from your phone’s own photos.',
+  deleteMessage: 'Recently deleted keeps a copy for 30 days. Your phone’s own photos are not touched.',
   deleted_one: 'Moved to Recently deleted',
   deleted_other: 'Moved {{count, number}} items to Recently deleted',
   viewer: {

@@ -23,7 +23,7 @@ import { useTileActions } from './useTileActions';
 
 export function GalleryScreen(): ReactElement {
   const { t } = useTranslation();
-  const devices = useGalleryDevices().data ?? [];
+  const devices = useGalleryDevices();
   const [chosenDeviceId, setChosenDeviceId] = useState<string | null>(null);
   const [columnCount, setColumnCount] = useState<ColumnCount>(4);
   const hasDeviceFilter = devices.length > 1;

@@ -33,10 +33,11 @@ export function DownloadStatus({
   sizeBytes: number;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   if (original.status === 'error') {
     return (
       <StatusCard message={getErrorMessage(original.error)}>
-        <Button label={t('common.tryAgain')} onPress={() => original.download()} />
+        <Button label={t('common.tryAgain')} onPress={() => original.download()} style={styles.button} />
       </StatusCard>
     );
   }
@@ -54,6 +55,7 @@ export function DownloadStatus({
 }
 
 const useStyles = createStyles((colors) => ({
+  button: { alignSelf: 'stretch' },
   card: {
     maxWidth: 280,
     alignItems: 'center',

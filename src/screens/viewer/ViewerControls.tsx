@@ -31,7 +31,7 @@ export function ViewerControls({ scope, position, width, onClose }: ViewerContro
   const nowMs = useCurrentTimeMs();
   const { top } = useSafeAreaInsets();
   const barClearance = useFloatingBarClearance();
-  const deviceName = useGalleryDevices().data?.find(({ id }) => id === current.deviceId)?.name;
+  const deviceName = useGalleryDevices().find(({ id }) => id === current.deviceId)?.name;
   const { actions, sheets } = useTileActions(scope, [current]);
   const [isDetailsVisible, setIsDetailsVisible] = useState(false);
   const takenAt = toWallClockDate(current.wallClockTimeMs);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { ThemeProvider, useHardwareBack } from '@/components';
+import { OverlayHost, ThemeProvider, useHardwareBack } from '@/components';
 import type { Item } from '@/database/schema/items';
 import type { TileScope } from '@/lib/gallery/tileScope';
 import { getContainedSize, type Frame } from '@/lib/gallery/zoomGeometry';
@@ -45,26 +45,31 @@ export function ViewerScreen({ route }: ViewerScreenProps): ReactElement {
   return (
     <ThemeProvider scheme="dark">
       <StatusBar style="light" />
-      <View aria-modal role="dialog" aria-label={current.name} style={styles.screen}>
-        <Animated.View style={[styles.backdrop, transition.backdropStyle]} />
-        <ViewerPager
-          position={position}
-          viewport={viewport}
-          zoom={zoom}
-          transition={transition}
-          onTap={() => setAreControlsHidden((isHidden) => !isHidden)}
-        />
-        {hasControls && (
-          <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, transition.backdropStyle]}>
-            <ViewerControls
-              scope={scope}
-              position={position}
-              width={viewport.width}
-              onClose={transition.close}
-            />
-          </Animated.View>
-        )}
-      </View>
+      <OverlayHost>
+        <View aria-modal role="dialog" aria-label={current.name} style={styles.screen}>
+          <Animated.View style={[styles.backdrop, transition.backdropStyle]} />
+          <ViewerPager
+            position={position}
+            viewport={viewport}
+            zoom={zoom}
+            transition={transition}
+            onTap={() => setAreControlsHidden((isHidden) => !isHidden)}
+          />
+          {hasControls && (
+            <Animated.View
+              pointerEvents="box-none"
+              style={[StyleSheet.absoluteFill, transition.backdropStyle]}
+            >
+              <ViewerControls
+                scope={scope}
+                position={position}
+                width={viewport.width}
+                onClose={transition.close}
+              />
+            </Animated.View>
+          )}
+        </View>
+      </OverlayHost>
     </ThemeProvider>
   );
 }

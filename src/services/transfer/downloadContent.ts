@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { downloadBlob } from '@/lib/api/generated';
 import { encodeHex } from '@/lib/bytes/encoding';
 import { decryptPart } from '@/lib/crypto/content';
-import { getPartCount, getPartRange, type PartRange } from '@/lib/crypto/contentLayout';
+import { formatRangeHeader, getPartCount, getPartRange, type PartRange } from '@/lib/crypto/contentLayout';
 import { AppError } from '@/lib/errors/appError';
 import type { Sha256Hasher } from '@/platform/cipher';
 import type { AccountContext } from '@/services/account/accountContext';
@@ -47,7 +47,7 @@ async function fetchPart(
   const body = await downloadBlob({
     client: context.api,
     path: { id: blobId, variant: 'content' },
-    headers: { Range: `bytes=${part.ciphertextOffset}-${part.ciphertextOffset + part.ciphertextLength - 1}` },
+    headers: { Range: formatRangeHeader(part) },
     parseAs: 'arrayBuffer',
     signal,
   });
