@@ -4,6 +4,7 @@ import { networkInterfaces } from 'node:os';
 
 import { DEMO_LOGIN } from '../dev/logins';
 import { findFreePort, runScript, stopProcess } from '../dev/node/childProcesses';
+import { environment } from '../dev/node/environment';
 import { spawnExpo } from '../dev/node/expoProcess';
 import { spawnDevelopmentServer, waitUntilServing } from '../dev/node/serverProcess';
 import { buildShareViewer } from '../dev/node/shareViewerBuild';
@@ -13,7 +14,7 @@ const LOOPBACK_HOST = '127.0.0.1';
 const DEFAULT_PORTS = { PORT: 8000, METRO_PORT: 8081, PREVIEW_PORT: 8082 };
 
 async function getPort(variable: keyof typeof DEFAULT_PORTS): Promise<string> {
-  const port = Number(process.env[variable] ?? DEFAULT_PORTS[variable]);
+  const port = Number(environment[variable] ?? DEFAULT_PORTS[variable]);
   try {
     return String(await findFreePort(port));
   } catch (cause) {
@@ -25,7 +26,7 @@ async function getPort(variable: keyof typeof DEFAULT_PORTS): Promise<string> {
 
 /** Returns the address under which a client reaches a server that listens on HOST. */
 function getServerHost(): string {
-  const host = process.env.HOST ?? LOOPBACK_HOST;
+  const host = environment.HOST ?? LOOPBACK_HOST;
   if (host !== '0.0.0.0') return host;
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? LOOPBACK_HOST;

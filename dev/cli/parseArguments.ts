@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { environment } from '../node/environment';
 import { type Command, COMMANDS } from './commands';
 
 const USAGE = [
@@ -20,7 +21,7 @@ interface Invocation {
 
 /** npm runs a script in the project's root, and passes the caller's directory as INIT_CWD. */
 function resolvePath(value: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', value);
+  return path.resolve(environment.INIT_CWD ?? '.', value);
 }
 
 export function parseArguments([commandName = '', ...args]: string[]): Invocation {

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { delay } from 'es-toolkit';
 
 import { hasExited, ROOT_DIRECTORY } from './childProcesses';
+import { environment } from './environment';
 
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -31,7 +32,7 @@ export function spawnServerModule(
 
 /** A relative STORAGE_DIRECTORY starts at the directory in which npm was called, not at the server's. */
 export function spawnDevelopmentServer(env: Record<string, string> = {}): ChildProcess {
-  const { INIT_CWD = '.', STORAGE_DIRECTORY } = process.env;
+  const { INIT_CWD = '.', STORAGE_DIRECTORY } = environment;
   const storage = STORAGE_DIRECTORY ? { STORAGE_DIRECTORY: path.resolve(INIT_CWD, STORAGE_DIRECTORY) } : null;
   return spawnServerModule('dev', { ...env, ...storage }, ['ignore', 'inherit', 'inherit']);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const DEFAULT_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:8000';
+const DEFAULT_SERVER_URL = String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:8000');
 
 /** The page's query parameters. `os` and `library` apply only when the device is first opened. */
 const optionsSchema = z.object({

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { findFreePort, stopProcess } from '../node/childProcesses';
+import { environment } from '../node/environment';
 import { spawnServerModule, waitUntilServing } from '../node/serverProcess';
 
 const DEFAULT_DATABASE_URL = 'postgresql://127.0.0.1:5432/postgres';
@@ -27,12 +28,12 @@ export interface RealServer {
 
 /** Starts the server's development entry on a free port, with a new database and storage directory. */
 export async function startRealServer(extraEnvironment: Record<string, string> = {}): Promise<RealServer> {
-  const databaseUrl = new URL(process.env.TEST_DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  const databaseUrl = new URL(environment.TEST_DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname = `copal_test_${randomBytes(6).toString('hex')}`;
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'copal-objects-'));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const environment = {
+  const serverEnvironment = {
     DATABASE_URL: databaseUrl.href,
     STORAGE_DIRECTORY: storageDirectory,
     HOST: '127.0.0.1',
@@ -43,7 +44,7 @@ export async function startRealServer(extraEnvironment: Record<string, string> =
   let child: ChildProcess;
 
   async function start(): Promise<void> {
-    child = spawnServerModule('dev', environment, ['ignore', 'pipe', 'pipe']);
+    child = spawnServerModule('dev', serverEnvironment, ['ignore', 'pipe', 'pipe']);
     for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (log += String(chunk)));
     if (!(await waitUntilServing(child, `${url}/health`))) throw new Error(`the server exited:\n${log}`);
   }
@@ -59,7 +60,7 @@ export async function startRealServer(extraEnvironment: Record<string, string> =
     start,
     async stop() {
       await stopProcess(child);
-      await once(spawnServerModule('dev.drop_database', environment, 'inherit'), 'exit');
+      await once(spawnServerModule('dev.drop_database', serverEnvironment, 'inherit'), 'exit');
       await rm(storageDirectory, { recursive: true });
     },
   };

@@ -30,6 +30,7 @@ function createLinkStream(link: Link, options: TcpProxyOptions): Transform {
   const { roundTripMs = 0, bitsPerSecond = Infinity } = options;
   let delivery = Promise.resolve();
   let inFlightBytes = 0;
+  let resumeInput: (() => void) | null = null;
   return new Transform({
     transform(chunk: Buffer, _encoding, callback) {
       link.busyUntilMs =
@@ -41,9 +42,12 @@ function createLinkStream(link: Link, options: TcpProxyOptions): Transform {
         if (delayMs >= 1) await new Promise((resolve) => setTimeout(resolve, delayMs));
         inFlightBytes -= chunk.length;
         this.push(chunk);
+        const resume = resumeInput;
+        resumeInput = null;
+        resume?.();
       });
       if (inFlightBytes < MAX_IN_FLIGHT_BYTES) callback();
-      else setTimeout(callback, Math.max(link.busyUntilMs - performance.now() - 5, 1));
+      else resumeInput = callback;
     },
     flush(callback) {
       void delivery.then(() => callback());

@@ -42,7 +42,7 @@ export function Workbench(): ReactElement {
       <aside className="panel" aria-label="Phone controls">
         <Choice
           label="Device"
-          options={{ a: 'A: iPhone', b: 'B: Android' } as Record<string, string>}
+          options={{ a: 'A: iPhone', b: 'B: Android' }}
           value={getPreviewOptions().device}
           onChange={switchDevice}
         />

@@ -16,8 +16,11 @@
 
 .workbench iframe {
   flex: none;
-  border: 10px solid #2a2520;
-  border-radius: 52px;
+  margin: 10px;
+  border: 0;
+  border-radius: 42px;
+  outline: 11px solid #2a2520;
+  outline-offset: -1px;
 }
 
 .panel {
