@@ -12,6 +12,8 @@ export default defineConfig({
   resolve: { alias: { '@': resolvePath('../src') } },
   oxc: { jsx: { runtime: 'automatic' } },
   build: {
+    // The page needs all of its code before it can show a link, so splitting would gain nothing.
+    chunkSizeWarningLimit: 700,
     rolldownOptions: {
       // react-query's "use client" directives mean nothing without server rendering.
       checks: { moduleLevelDirective: false },

@@ -15,7 +15,7 @@ export function SharedLinkHost({ children }: { children: ReactNode }): ReactElem
       </View>
       {link && (
         <View style={StyleSheet.absoluteFill}>
-          <SharedLinkScreen link={link} onClose={closeLink} />
+          <SharedLinkScreen key={link.address.token} link={link} onClose={closeLink} />
         </View>
       )}
     </>

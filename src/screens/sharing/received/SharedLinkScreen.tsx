@@ -11,7 +11,8 @@ import {
 } from '@/components';
 import { formatServerUrl } from '@/lib/api/serverUrl';
 import { describeLinkProblem } from '@/lib/sharing/describeShare';
-import { type IncomingLink, useLinkVisit } from '@/state/linkVisit';
+import type { IncomingLink } from '@/services/sharing/incomingLinks';
+import { useVisitState } from '@/state/linkVisit';
 
 import { LinkGate } from './LinkGate';
 import { OpenedLinkScreen } from './OpenedLinkScreen';
@@ -24,7 +25,8 @@ export function SharedLinkScreen({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { state, reload, passGate } = useLinkVisit(link);
+  const { visit } = link;
+  const state = useVisitState(visit);
   useHardwareBack(true, onClose);
 
   // The server's name is always shown, because any app or page can send a link to any server.
@@ -41,9 +43,11 @@ export function SharedLinkScreen({
   return (
     <ScrollScreen header={header}>
       {state.status === 'loading' && <SkeletonRows />}
-      {state.status === 'failed' && <ErrorState error={state.error} onRetry={reload} />}
+      {state.status === 'failed' && <ErrorState error={state.error} onRetry={() => void visit.load()} />}
       {state.status === 'problem' && <EmptyState tone="neutral" {...describeLinkProblem(state.problem)} />}
-      {state.status === 'gate' && <LinkGate {...state} onOpen={passGate} />}
+      {state.status === 'gate' && (
+        <LinkGate {...state} onOpen={(password) => void visit.passGate(password)} />
+      )}
     </ScrollScreen>
   );
 }
