@@ -84,3 +84,31 @@ test('devices', async ({ openDevice, login }) => {
   await lostDevice.page.getByText('This device was unlinked.').waitFor();
   await lostDevice.capture('devices/unlinked');
 });
+
+test('many devices, and a server that stops answering', async ({ openDevice }) => {
+  const device = await openDevice('a', { library: 'empty' });
+  const { page } = device;
+  await device.control(({ phone }) => {
+    phone.network.addInterceptor(async ({ line }, send) => {
+      const response = await send();
+      if (line !== 'GET /devices') return response;
+      const { devices } = (await response.json()) as { devices: object[] };
+      const otherDevices = Array.from({ length: 200 }, (_, index) => ({
+        ...devices[0],
+        id: crypto.randomUUID(),
+        name: index === 0 ? 'The tablet in the kitchen that everyone in the family uses' : `Phone ${index}`,
+        lastSeenAt: new Date(Date.now() - index * 86_400_000).toISOString(),
+      }));
+      return Response.json({ devices: [...devices, ...otherDevices] });
+    });
+  });
+  await device.signUp();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Devices 201').waitFor();
+  await device.control(
+    ({ phone }) => void phone.network.injectFault({ proxyStatus: 502 }, { count: Infinity }),
+  );
+  await openSettingsRow(page, 'Devices');
+  await page.getByText('This list may be out of date.').waitFor();
+  await device.capture('devices/many-outdated');
+});
