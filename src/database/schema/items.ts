@@ -42,7 +42,7 @@ export const items = sqliteTable(
     isTile: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
-    index('items_content').on(table.contentHash),
+    index('items_content').on(table.contentHash, table.kind, table.deletedAtMs, table.isDamaged),
     index('items_source').on(table.kind, table.deviceId, table.sourceLocalId),
     index('items_revision').on(table.kind, table.revision),
     index('items_tiles')
