@@ -75,7 +75,7 @@ CREATE TABLE `items` (
 	`isTile` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `items_content` ON `items` (`contentHash`);--> statement-breakpoint
+CREATE INDEX `items_content` ON `items` (`contentHash`,`kind`,`deletedAtMs`,`isDamaged`);--> statement-breakpoint
 CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`sourceLocalId`);--> statement-breakpoint
 CREATE INDEX `items_revision` ON `items` (`kind`,`revision`);--> statement-breakpoint
 CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind`) WHERE isTile = 1;--> statement-breakpoint
