@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -18,7 +19,7 @@ import type { Selection, SelectionScope } from '@/lib/jobs/selection';
 import type { SelectionRow, SelectionSummary } from '@/lib/jobs/viewTypes';
 import { measureSizes } from '@/services/backup/measureSizes';
 import type { ScanResult } from '@/services/jobs/scanLibrary';
-import { getSelectionSummary } from '@/services/jobs/selectionSummary';
+import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
 
 import { usePagedQuery } from './pagedQuery';
 import { useAccountServices } from './services';
@@ -57,13 +58,19 @@ export function useSelectionSummary(
   selection: Selection,
 ): UseQueryResult<SelectionSummary> {
   const { database } = useAccountServices().context;
-  return useQuery({
-    queryKey: ['localItems', 'selectionSummary', scope, selection],
+  // Two queries, so that a tap on a checkbox reads only the rows that differ from the default.
+  const defaults = useQuery({
+    queryKey: ['localItems', 'defaultSelection', scope],
     meta: { topics: ['items'] },
-    queryFn: () => getSelectionSummary(database, scope, selection),
+    queryFn: () => getDefaultSummary(database, scope),
+  });
+  const summary = useQuery({
+    queryKey: ['selectionSummary', scope, selection, defaults.dataUpdatedAt],
+    queryFn: defaults.data ? () => getSelectionSummary(database, scope, selection, defaults.data) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  return defaults.isError ? defaults : summary;
 }
 
 /** Returns the id of every row that matches, including those of pages that are not loaded. */

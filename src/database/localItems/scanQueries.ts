@@ -74,11 +74,14 @@ export async function updateLocalItems(
     .where(and(sql`+${localItems.category} = ${category}`, isInList(localItems.localId, localIds)));
 }
 
-/** The cross join fixes the order. Left to itself, SQLite reads the whole JSON list once for each table row. */
-function joinByKey(rows: Pick<LocalItem, 'category' | 'localId'>[]): SQL {
-  return sql`(select matched.rowid as matchedRowId, value from json_each(${JSON.stringify(rows)})
-    cross join localItems matched on matched.localId = value ->> 'localId' and matched.category = value ->> 'category')`;
+/** Materialized, because SQLite would otherwise parse the whole list once for each row of the table. */
+function withChanges(rows: Pick<LocalItem, 'category' | 'localId'>[]): SQL {
+  return sql`with changes as materialized (
+    select value ->> 'localId' as changedId, value ->> 'category' as changedCategory, value
+    from json_each(${JSON.stringify(rows)}))`;
 }
+
+const FROM_CHANGES = sql`from changes where localId = changedId and +category = changedCategory`;
 
 export type LocalItemUpdate = Pick<LocalItem, 'localId' | 'fingerprint'> &
   Partial<Pick<LocalItem, 'contentHash' | 'pairedContentHash' | 'itemId' | 'sizeBytes' | 'errorCode'>>;
@@ -90,6 +93,7 @@ export async function recordReadResults(
   updates: LocalItemUpdate[],
 ): Promise<void> {
   await executor.run(sql`
+    ${withChanges(updates.map((update) => ({ ...update, category })))}
     update ${localItems} set
       pairedContentHash = iif(value ->> 'contentHash' is null, pairedContentHash, value ->> 'pairedContentHash'),
       contentHash = coalesce(value ->> 'contentHash', contentHash),
@@ -97,8 +101,7 @@ export async function recordReadResults(
       sizeBytes = coalesce(value ->> 'sizeBytes', sizeBytes),
       errorCode = value ->> 'errorCode',
       isSkipped = isSkipped and value ->> 'itemId' is null
-    from ${joinByKey(updates.map((update) => ({ ...update, category })))}
-    where localItems.rowid = matchedRowId and fingerprint = value ->> 'fingerprint'`);
+    ${FROM_CHANGES} and fingerprint = value ->> 'fingerprint'`);
 }
 
 export function listUnmeasuredMedia(
@@ -123,6 +126,5 @@ export async function recordSizes(
   sizes: Pick<LocalItem, 'category' | 'localId' | 'sizeBytes'>[],
 ): Promise<void> {
   await executor.run(sql`
-    update ${localItems} set sizeBytes = value ->> 'sizeBytes' from ${joinByKey(sizes)}
-    where localItems.rowid = matchedRowId`);
+    ${withChanges(sizes)} update ${localItems} set sizeBytes = value ->> 'sizeBytes' ${FROM_CHANGES}`);
 }

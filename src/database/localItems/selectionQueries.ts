@@ -1,12 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { Category } from '@/lib/jobs/categories';
-import type { CategorySelection, SelectionScope } from '@/lib/jobs/selection';
+import type { SelectionScope } from '@/lib/jobs/selection';
 import type { LocalItemStatus, SelectionRow, SelectionTotals } from '@/lib/jobs/viewTypes';
 
+import { isInList } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
 import type { Page } from '../jobs/jobSummaryQueries';
-import { isSelected, LOCAL_ITEM_STATUS, NEEDS_BACKUP } from './localItemStatus';
+import { LOCAL_ITEM_STATUS } from './localItemStatus';
 import { selectRestorableItems } from './restoreQueries';
 
 export interface SelectionList {
@@ -27,15 +28,17 @@ type RowValues = [
   number,
 ];
 
-/** Selects id, name, detail, dateMs, sizeBytes, durationMs, status, isDefault, searchText and sortMs. */
+const IS_DEFAULT = sql`(coalesce(status, 'new') in ('new', 'changed'))`;
+
+/** Selects id, name, detail, dateMs, sizeBytes, durationMs, status, searchText and sortMs. */
 function selectRows(scope: SelectionScope, category: Category): SQL {
   if (scope.type === 'backup') {
     return sql`select localId as id, name, detail, dateMs, sizeBytes, durationMs,
-        ${LOCAL_ITEM_STATUS} as status, ${NEEDS_BACKUP} as isDefault, searchText, dateMs as sortMs
+        ${LOCAL_ITEM_STATUS} as status, searchText, dateMs as sortMs
       from localItems where category = ${category} and isPresent`;
   }
   return sql`select id, name, null as detail, metadata ->> 'takenAtMs' as dateMs, sizeBytes,
-      metadata ->> 'durationMs' as durationMs, null as status, true as isDefault, searchText, sortMs
+      metadata ->> 'durationMs' as durationMs, null as status, searchText, sortMs
     from (${selectRestorableItems(category, scope.sourceDeviceId)})`;
 }
 
@@ -51,7 +54,7 @@ export async function listSelectionRows(
   page: Page,
 ): Promise<SelectionRow[]> {
   const rows = await executor.values<RowValues>(sql`
-    select id, name, detail, dateMs, sizeBytes, durationMs, status, isDefault from ${selectMatchingRows(list)}
+    select id, name, detail, dateMs, sizeBytes, durationMs, status, ${IS_DEFAULT} as isDefault from ${selectMatchingRows(list)}
     order by isDefault desc, sortMs desc, searchText, id limit ${page.limit} offset ${page.offset}`);
   return rows.map(([id, name, detail, dateMs, sizeBytes, durationMs, status, isDefault]) => ({
     id,
@@ -70,24 +73,38 @@ export async function listMatchingIds(executor: QueryExecutor, list: SelectionLi
   return rows.map(([id]) => id);
 }
 
-export async function getSelectionTotals(
+/** Returns the totals of the default selection. It visits every row, which takes a while in a large library. */
+export async function getDefaultTotals(
   executor: QueryExecutor,
   scope: SelectionScope,
   category: Category,
-  selection: CategorySelection,
 ): Promise<SelectionTotals> {
   // Materialized, so that each row's status is computed once and not once per total.
-  const [row] = await executor.values<[string]>(sql`
-    with listed as materialized (
-      select isDefault, status, sizeBytes, ${isSelected(selection, sql`id`, sql`isDefault`)} as isSelected
-      from (${selectRows(scope, category)}))
-    select json_object(
-      'itemCount', count(*),
-      'defaultCount', count(*) filter (where isDefault),
-      'changedCount', count(*) filter (where status = 'changed'),
-      'selectedCount', count(*) filter (where isSelected),
-      'selectedBytes', coalesce(sum(sizeBytes) filter (where isSelected), 0),
-      'unknownSizeCount', count(*) filter (where isSelected and sizeBytes is null))
+  const [row] = await executor.values<[number, number, number, number, number]>(sql`
+    with listed as materialized (select status, sizeBytes from (${selectRows(scope, category)}))
+    select count(*), count(*) filter (where ${IS_DEFAULT}), count(*) filter (where status = 'changed'),
+      total(sizeBytes) filter (where ${IS_DEFAULT}), count(*) filter (where ${IS_DEFAULT} and sizeBytes is null)
     from listed`);
-  return JSON.parse(row?.[0] ?? '') as SelectionTotals;
+  const [itemCount = 0, defaultCount = 0, changedCount = 0, selectedBytes = 0, unknownSizeCount = 0] =
+    row ?? [];
+  return {
+    itemCount,
+    defaultCount,
+    changedCount,
+    selectedCount: defaultCount,
+    selectedBytes,
+    unknownSizeCount,
+  };
+}
+
+export async function listRowsById(
+  executor: QueryExecutor,
+  scope: SelectionScope,
+  category: Category,
+  ids: string[],
+): Promise<Pick<SelectionRow, 'id' | 'sizeBytes' | 'isSelectedByDefault'>[]> {
+  if (ids.length === 0) return [];
+  const rows = await executor.values<[string, number | null, number]>(sql`
+    select id, sizeBytes, ${IS_DEFAULT} from (${selectRows(scope, category)}) where ${isInList(sql`id`, ids)}`);
+  return rows.map(([id, sizeBytes, isDefault]) => ({ id, sizeBytes, isSelectedByDefault: isDefault === 1 }));
 }

@@ -88,7 +88,7 @@ export const localItems = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.localId, table.category] }),
-    index('local_items_by_date').on(table.category, table.dateMs),
+    index('local_items_by_category').on(table.category),
     index('local_items_by_content').on(table.contentHash),
     index('local_items_by_paired_content').on(table.pairedContentHash),
   ],

@@ -95,6 +95,8 @@ export function createAutoUploadService(
       // The task also resumes jobs and syncs files, so it runs whether or not auto-upload is on.
       platform.backgroundScheduler.setEnabled(true).catch(platform.reportError);
       watchLibrary(context, async () => {
+        // A restore changes the library all the time, and no upload could start before it ends.
+        if (jobs.state.getState().currentJob?.type === 'restore') await jobs.waitUntilIdle();
         await checkLibrary();
         // Permissions can have changed in the system settings, and the 7-day warning depends on the date.
         changes.notify('localItems');

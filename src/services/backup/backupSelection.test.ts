@@ -4,7 +4,7 @@ import { createTestDevice } from '@dev/testing/createTestDevice';
 
 import { listSelectionRows } from '@/database/localItems/selectionQueries';
 import { ALL_ITEMS, createSelection, setItemsSelected } from '@/lib/jobs/selection';
-import { getSelectionSummary } from '@/services/jobs/selectionSummary';
+import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
 
 import { measureSizes } from './measureSizes';
 
@@ -63,7 +63,13 @@ test('sums the sizes of the selected photos', async () => {
     photo: setItemsSelected(ALL_ITEMS, [excludedAsset!.localId], false),
   };
 
-  const summary = await getSelectionSummary(device.context.database, SCOPE, selection);
+  const { database } = device.context;
+  const summary = await getSelectionSummary(
+    database,
+    SCOPE,
+    selection,
+    await getDefaultSummary(database, SCOPE),
+  );
 
   expect(summary).toMatchObject({ selectedCount: 2, selectedBytes: 2_000, unknownSizeCount: 0 });
 });

@@ -33,10 +33,14 @@ export function toScannedRow(item: ScannedItem): ScannedRow {
 async function updateIndex(
   context: AccountContext,
   category: Category,
-  scannedItems: ScannedItem[],
+  scan: () => Promise<ScannedItem[]>,
 ): Promise<void> {
   const { database, platform, changes } = context;
-  const indexedFingerprints = await getPresentFingerprints(database, category);
+  // The index is read first, so that a row which a restore adds during the scan does not count as gone.
+  const [indexedFingerprints, scannedItems] = await Promise.all([
+    getPresentFingerprints(database, category),
+    scan(),
+  ]);
   const yieldIfDue = createTimeSlicer(platform.clock);
   let hasChanges = false;
   for (const items of chunk(scannedItems, ROWS_PER_WRITE)) {
@@ -60,7 +64,7 @@ export async function scanLibrary(
   async function scanCategory(category: Category): Promise<void> {
     if (!(await hasAccess(context.platform, category))) return;
     try {
-      await updateIndex(context, category, await handlers[category].scan(signal));
+      await updateIndex(context, category, () => handlers[category].scan(signal));
       result.scannedCategories.push(category);
     } catch (error) {
       if (signal.aborted) return;

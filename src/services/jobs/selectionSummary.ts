@@ -1,18 +1,16 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Database } from '@/database/database';
-import { getSelectionTotals } from '@/database/localItems/selectionQueries';
+import { getDefaultTotals, listRowsById } from '@/database/localItems/selectionQueries';
 import type { Category } from '@/lib/jobs/categories';
-import type { Selection, SelectionScope } from '@/lib/jobs/selection';
+import { createSelectionTest, type Selection, type SelectionScope } from '@/lib/jobs/selection';
 import type { SelectionSummary, SelectionTotals } from '@/lib/jobs/viewTypes';
 
-export async function getSelectionSummary(
-  database: Database,
-  scope: SelectionScope,
-  selection: Selection,
+const NOTHING_SELECTED = { selectedCount: 0, selectedBytes: 0, unknownSizeCount: 0 };
+
+async function summarize(
+  getTotals: (category: Category) => Promise<SelectionTotals>,
 ): Promise<SelectionSummary> {
-  const getTotals = (category: Category): Promise<SelectionTotals> =>
-    getSelectionTotals(database, scope, category, selection[category]);
   const categories = {
     photo: await getTotals('photo'),
     video: await getTotals('video'),
@@ -26,4 +24,29 @@ export async function getSelectionSummary(
     selectedBytes: sumBy(totals, (total) => total.selectedBytes),
     unknownSizeCount: sumBy(totals, (total) => total.unknownSizeCount),
   };
+}
+
+export function getDefaultSummary(database: Database, scope: SelectionScope): Promise<SelectionSummary> {
+  return summarize((category) => getDefaultTotals(database, scope, category));
+}
+
+/** Adjusts `defaultSummary` by the rows that the user has added or taken out. */
+export function getSelectionSummary(
+  database: Database,
+  scope: SelectionScope,
+  selection: Selection,
+  defaultSummary: SelectionSummary,
+): Promise<SelectionSummary> {
+  return summarize(async (category) => {
+    const { includesDefault, includedIds, excludedIds } = selection[category];
+    const isSelected = createSelectionTest(selection[category]);
+    const totals = { ...defaultSummary.categories[category], ...(!includesDefault && NOTHING_SELECTED) };
+    for (const row of await listRowsById(database, scope, category, [...includedIds, ...excludedIds])) {
+      const change = Number(isSelected(row)) - Number(includesDefault && row.isSelectedByDefault);
+      totals.selectedCount += change;
+      if (row.sizeBytes === null) totals.unknownSizeCount += change;
+      else totals.selectedBytes += change * row.sizeBytes;
+    }
+    return totals;
+  });
 }

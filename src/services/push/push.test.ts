@@ -1,5 +1,8 @@
+import { FakePushService } from '@dev/fakes/fakePushService';
 import { listStoredItems } from '@dev/testing/backupState';
 import { createTestDevice } from '@dev/testing/createTestDevice';
+
+import { followFeed } from './followFeed';
 
 const POLL = /^POST \/push\/poll/;
 
@@ -7,6 +10,20 @@ async function createDevices() {
   const sender = await createTestDevice({ photoCount: 1 });
   return { sender, receiver: await sender.linkDevice({ isStarted: true }) };
 }
+
+test('a push message makes the device read the feed', async () => {
+  const sender = await createTestDevice({ photoCount: 1 });
+  const receiver = await sender.linkDevice();
+  const push = new FakePushService();
+  followFeed(receiver.context, { feed: receiver.services.feed, push });
+  await receiver.clock.waitUntilIdle();
+  await sender.runBackup();
+
+  push.sendMessage(receiver.context.deviceId);
+  await receiver.clock.waitUntilIdle();
+
+  expect(await listStoredItems(receiver)).toHaveLength(1);
+});
 
 test("another device's backup arrives without a refresh", async () => {
   const { sender, receiver } = await createDevices();

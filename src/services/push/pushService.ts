@@ -8,7 +8,7 @@ import { isInterruption } from '@/services/transfer/transferOptions';
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** A running backup changes the account many times a second, and each message causes a feed request. */
-const MIN_MESSAGE_INTERVAL_MS = 2_000;
+const MIN_MESSAGE_INTERVAL_MS = 750;
 
 /** Tells a device that the account has changed. A message has no content: the handler reads the feed. */
 export interface PushService {
