@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radii, shadows, spacing } from '@/theme';
 
+import { useToastStore } from '../feedback/toastStore';
 import { useBottomClearance } from '../layout/clearance';
 import { Icon, type IconName } from '../text/Icon';
 import { createStyles } from '../theme/createStyles';
 import { Touchable } from './Touchable';
 
 const BUTTON_SIZE = 56;
+/** Clears a toast of two lines. */
+const TOAST_CLEARANCE = 76;
 
 /** The padding that a list adds to `useBottomClearance`, so that its last row clears the button. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + spacing.lg;
@@ -21,17 +25,22 @@ interface FloatingButtonProps {
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomClearance();
+  const hasToast = useToastStore((state) => state.toast !== null);
+  const liftStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(hasToast ? -TOAST_CLEARANCE : 0, { duration: 200 }) }],
+  }));
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>
-      <Icon name={icon} size={28} color="textOnAccent" />
-    </Touchable>
+    <Animated.View style={[styles.frame, { bottom }, liftStyle]}>
+      <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+        <Icon name={icon} size={28} color="textOnAccent" />
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  frame: { position: 'absolute', right: spacing.lg },
   button: {
-    position: 'absolute',
-    right: spacing.lg,
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,
     alignItems: 'center',

@@ -1,5 +1,7 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
+import { hideToast } from '../feedback/toastStore';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 
@@ -21,6 +23,14 @@ export function Sheet({ isVisible, onClose, label, children }: SheetProps): Reac
   const [content, setContent] = useState<{ label: string; children: ReactNode } | null>(null);
   if (isVisible && (content === null || content.children !== children)) setContent({ label, children });
   const handleExited = useCallback(() => setContent(null), []);
+
+  // This runs before the host mounts the content, so a field with `autoFocus` keeps its keyboard.
+  useLayoutEffect(() => {
+    if (!isVisible) return undefined;
+    hideToast();
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isVisible]);
 
   if (content === null) return null;
   return (

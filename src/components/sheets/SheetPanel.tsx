@@ -1,5 +1,5 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,6 @@ export function SheetPanel({ isOpen, label, onClose, onExited, children }: Sheet
   const isOverflowing = contentHeight > viewportHeight + 1;
 
   useHardwareBack(isOpen, onClose);
-  useLayoutEffect(() => Keyboard.dismiss, []);
   useEffect(() => {
     openFraction.set(
       withTiming(isOpen ? 1 : 0, TIMING, (isFinished) => {
