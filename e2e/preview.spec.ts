@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { expect, test } from './support/fixtures';
 
 test('the preview keeps a device’s session and library across a reload', async ({ openDevice }) => {
@@ -36,4 +38,23 @@ test('the sample library backs up, with a rendition of every photo and video', a
     phone.sqlite.query('SELECT hasThumbnail FROM items WHERE isTile'),
   );
   expect(rows.flat()).toEqual(Array(63).fill(1));
+});
+
+test('a rendition follows the EXIF orientation of its photo', async ({ openDevice }) => {
+  const device = await openDevice('b');
+  const photo = await sharp({ create: { width: 800, height: 400, channels: 3, background: 'teal' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+
+  const thumbnail = await device.control(
+    async ({ phone }, bytes) => {
+      const fileUri = `${phone.fileSystem.documentDirectoryUri}rotated.jpg`;
+      await phone.fileSystem.append(fileUri, Uint8Array.from(bytes));
+      return [...(await phone.renditionRenderer.render({ kind: 'photo', fileUri })).thumbnail];
+    },
+    [...photo],
+  );
+
+  expect(await sharp(Buffer.from(thumbnail)).metadata()).toMatchObject({ width: 320, height: 640 });
 });
