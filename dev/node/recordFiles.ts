@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import { basename, extname, join } from 'node:path';
 
 import { decodeUtf8 } from '@/lib/bytes/encoding';
@@ -15,18 +15,15 @@ export const grantedPermission: PermissionGuarded = {
 
 type RecordParser<Content> = (text: string, fileStem: string) => LocalRecord<Content>[];
 
-async function readRecordFile<Content>(
-  path: string,
-  parseRecords: RecordParser<Content>,
-): Promise<LocalRecord<Content>[]> {
+function readRecordFile<Content>(path: string, parseRecords: RecordParser<Content>): LocalRecord<Content>[] {
   const fileName = basename(path);
   const createFailure = (reason: string): LocalRecord<Content>[] => [
     { localId: fileName, name: fileName, error: new AppError('malformed_record', reason) },
   ];
-  const bytes = await readFile(path);
+  const bytes = readFileSync(path);
   if (!isUtf8(bytes)) return createFailure('The file is not UTF-8');
   const text = decodeUtf8(bytes);
-  if (text.trim() !== '' && !/^\s*BEGIN:V/im.test(text)) return createFailure('The file has no BEGIN line');
+  if (!/^\s*BEGIN:V/im.test(text)) return createFailure('The file has no BEGIN line');
 
   const copyCountsById = new Map<string, number>();
   return parseRecords(text, basename(fileName, extname(fileName))).map((record) => {
@@ -44,12 +41,9 @@ export async function readRecordFiles<Content>(
   parseRecords: RecordParser<Content>,
 ): Promise<LocalRecord<Content>[]> {
   const fileNames = existsSync(directory) ? await readdir(directory) : [];
-  const recordLists: LocalRecord<Content>[][] = [];
   // Names that start with a full stop are the metadata files of macOS.
-  for (const fileName of fileNames
+  return fileNames
     .filter((name) => extname(name).toLowerCase() === extension && !name.startsWith('.'))
-    .sort()) {
-    recordLists.push(await readRecordFile(join(directory, fileName), parseRecords));
-  }
-  return recordLists.flat();
+    .sort()
+    .flatMap((name) => readRecordFile(join(directory, name), parseRecords));
 }

@@ -25,12 +25,18 @@ import type { RecordType } from '@/services/records/recordType';
 
 import { useAccountServices } from './services';
 
-export function useRecordRows(kind: RecordKind, searchText: string): UseQueryResult<RecordListRow[]> {
+/** While a search runs, the result of the previous one stays, so it names the text that it belongs to. */
+export interface RecordSearchResult {
+  rows: RecordListRow[];
+  searchText: string;
+}
+
+export function useRecordSearch(kind: RecordKind, searchText: string): UseQueryResult<RecordSearchResult> {
   const { context } = useAccountServices();
   return useQuery({
     queryKey: ['records', 'rows', kind, searchText],
     meta: { topics: ['items'] },
-    queryFn: () => searchRecords(context, kind, searchText),
+    queryFn: async () => ({ rows: await searchRecords(context, kind, searchText), searchText }),
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,

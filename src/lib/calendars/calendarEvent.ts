@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { canonicalizeRecord, formatVersionSchema, optionalTextSchema } from '@/lib/records/recordFormat';
@@ -101,12 +101,18 @@ export function decodeCalendarEvent(json: string): CalendarEvent {
   return canonicalizeRecord(calendarEventSchema, JSON.parse(json));
 }
 
-/** Returns the organizer and the attendees, each once, as text. */
-export function listParticipants({ organizer, attendees }: CalendarEvent): string[] {
-  const people = organizer ? [organizer, ...attendees] : attendees;
-  return uniq(
-    people.map(({ name, email }) =>
-      name && email && name !== email ? `${name} (${email})` : (name ?? email ?? ''),
-    ),
-  ).filter(Boolean);
+/** Returns the organizer and the attendees, each once. */
+export function listPeople({ organizer, attendees }: CalendarEvent): Person[] {
+  // The organizer is usually an attendee too, and has a name only there.
+  const people = organizer ? [...attendees, organizer] : attendees;
+  return uniqBy(people, ({ name, email }) => email?.toLowerCase() ?? name).map(({ name, email }) => ({
+    name: name === email ? undefined : name,
+    email,
+  }));
+}
+
+export function describePeople(event: CalendarEvent): string[] {
+  return listPeople(event).flatMap(({ name, email }) =>
+    name && email ? `${name} (${email})` : (name ?? email ?? []),
+  );
 }

@@ -4,7 +4,7 @@ import { normalizeForMatching } from '@/lib/records/matchingText';
 
 import type { CalendarEvent } from './calendarEvent';
 import { getTimeForm, parseEventTime, toEpochMs } from './eventTime';
-import { listOccurrences } from './occurrences';
+import { listExceptionStarts, listOccurrences } from './occurrences';
 
 /** One event that a restore could write. */
 export interface EventCandidate {
@@ -46,6 +46,8 @@ function listMatchTargets(event: CalendarEvent, endMs: number): CalendarEvent[] 
 }
 
 function listCandidateKeys(event: CalendarEvent, { timeZone, endMs }: MatchingScope): string[] {
+  const isStartReplaced = event.recurrence && listExceptionStarts(event.recurrence).includes(event.start);
+  if (!isStartReplaced) return [getEventKey(event, timeZone)];
   const [firstOccurrence = event] = listOccurrences(event, endMs);
   return [getEventKey(event, timeZone), getEventKey(firstOccurrence, timeZone)];
 }

@@ -1,7 +1,7 @@
 import type { UnsupportedField } from '@/lib/records/createdRecord';
 import { i18n } from '@/locales';
 
-import { listParticipants, type CalendarEvent, type RecurrenceRule } from './calendarEvent';
+import { describePeople, type CalendarEvent, type RecurrenceRule } from './calendarEvent';
 import { addToEventTime, getTimeForm, toEpochMs, type EventTime } from './eventTime';
 import { WEEKDAYS } from './expandRule';
 import { getNativeTimeZone } from './fromNativeEvent';
@@ -61,7 +61,7 @@ function toNativeAlarms(event: CalendarEvent, phone: PhoneSettings): NativeAlarm
 
 /** Participants are written as text, because a calendar account sends an invitation to each attendee. */
 function getNotes(event: CalendarEvent, phone: PhoneSettings): string | undefined {
-  const participants = listParticipants(event).join(', ');
+  const participants = describePeople(event).join(', ');
   const paragraphs = [
     event.notes,
     phone.operatingSystem === 'android' && event.url,
@@ -99,6 +99,6 @@ export function listUnsupportedEventFields(event: CalendarEvent, phone: PhoneSet
   const fields: UnsupportedField[] = [];
   if (event.url && phone.operatingSystem === 'android') fields.push('url');
   if (event.status !== 'confirmed') fields.push('status');
-  if (listParticipants(event).length > 0) fields.push('attendees');
+  if (describePeople(event).length > 0) fields.push('attendees');
   return fields;
 }

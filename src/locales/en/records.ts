@@ -35,7 +35,7 @@ export const records = {
       exportAll: 'Export all contacts',
       exportOne: 'Export contact',
       empty: 'No contacts backed up yet',
-      emptyHint: 'Back them up to read them on any of your devices, and to restore them to a new phone.',
+      emptyHint: 'Once backed up, they show on all your devices and can be restored to a new phone.',
     },
     calendarEvent: {
       count_one: '{{count, number}} event',
@@ -44,8 +44,7 @@ export const records = {
       exportAll: 'Export all events',
       exportOne: 'Export event',
       empty: 'No events backed up yet',
-      emptyHint:
-        'Back up your calendars to read them on any of your devices, and to restore them to a new phone.',
+      emptyHint: 'Once backed up, they show on all your devices and can be restored to a new phone.',
     },
   },
   contact: {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text } from '@/components';
-import { listParticipants, type CalendarEvent } from '@/lib/calendars/calendarEvent';
+import { listPeople, type CalendarEvent } from '@/lib/calendars/calendarEvent';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useCalendarEvent } from '@/state/records';
 import { spacing } from '@/theme';
@@ -64,7 +64,11 @@ function EventDetails({ event }: { event: CalendarEvent }): ReactElement {
       />
       <FieldGroup
         title={t('records.event.people')}
-        fields={listParticipants(event).map((value) => ({ icon: 'person-outline', value }))}
+        fields={listPeople(event).map(({ name, email }) => ({
+          icon: 'person-outline',
+          value: name ?? email,
+          label: name && email,
+        }))}
       />
       <FieldGroup title={t('records.event.notes')} fields={[{ value: event.notes }]} />
     </>

@@ -7,7 +7,7 @@ import type { RecordListRow } from '@/database/records/recordItems';
 import type { RecordKind } from '@/lib/records/recordSummary';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useFeedState } from '@/state/items';
-import { useRecordRows, useRefreshRecords } from '@/state/records';
+import { useRecordSearch, useRefreshRecords } from '@/state/records';
 import { spacing } from '@/theme';
 
 import { ExportButton } from './ExportButton';
@@ -29,9 +29,9 @@ interface RecordListScreenProps {
 export function RecordListScreen({ kind, List }: RecordListScreenProps): ReactElement {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
-  const searchText = useDeferredValue(typedText.trim());
-  const totalCount = useRecordRows(kind, '').data?.length ?? 0;
-  const { data: rows, error, refetch } = useRecordRows(kind, searchText);
+  const totalCount = useRecordSearch(kind, '').data?.rows.length ?? 0;
+  const { data, error, refetch } = useRecordSearch(kind, useDeferredValue(typedText.trim()));
+  const { rows, searchText = '' } = data ?? {};
   const { hasLoaded } = useFeedState();
   const { mutate: refresh, mutateAsync: refreshAsync, error: refreshError } = useRefreshRecords();
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { decodeCalendarEvent, listParticipants, type CalendarEvent } from '@/lib/calendars/calendarEvent';
+import { decodeCalendarEvent, describePeople, type CalendarEvent } from '@/lib/calendars/calendarEvent';
 import { isEditedEvent } from '@/lib/calendars/eventMatching';
 import { getBackupRange } from '@/lib/calendars/eventTime';
 import { i18n } from '@/locales';
@@ -21,7 +21,7 @@ export const eventType: RecordType<CalendarEvent> = {
     frequency: recurrence && (recurrence.rule?.frequency ?? 'irregular'),
   }),
 
-  listSearchTexts: (event) => [event.calendar.title, event.location, event.notes, ...listParticipants(event)],
+  listSearchTexts: (event) => [event.calendar.title, event.location, event.notes, ...describePeople(event)],
 
   isEdit: (_platform, previous, current) => isEditedEvent(previous, current),
 

@@ -153,11 +153,21 @@ describe('parseIcalendar', () => {
     ]);
   });
 
+  test('keeps an event whose RDATE is only a time of day', () => {
+    const text = createFile(createVevent('DTSTART:20260301T090000Z', 'RDATE;VALUE=TIME:110000Z'));
+
+    expect(listStarts(text)).toEqual(['2026-03-01T09:00:00Z']);
+  });
+
   test('counts an alarm at the end from the start', () => {
     const alarm = ['BEGIN:VALARM', 'ACTION:DISPLAY', 'TRIGGER;RELATED=END:-PT5M', 'END:VALARM'];
     const text = createFile(createVevent('DTSTART:20260301T090000Z', 'DURATION:PT1H', ...alarm));
 
     expect(parseEvents(text)[0]?.alarms).toEqual([{ offsetMinutes: 55 }]);
+  });
+
+  test('keeps the alarms of a file whose lines end in spaces', () => {
+    expect(parseEvents(formatEvents(WEEKLY_SERIES).replaceAll('\r\n', ' \r\n'))).toEqual([WEEKLY_SERIES]);
   });
 
   test('reads a file with a byte order mark and LF line ends', () => {

@@ -28,11 +28,10 @@ export function getText(component: ICAL.Component, name: string): string | undef
   return typeof value === 'string' ? value : undefined;
 }
 
-/** A period counts as its start. A time of day without a date is not valid in an event, and is left out. */
+/** A period counts as its start. */
 export function listTimes(component: ICAL.Component, name: string, readTime: TimeReader): ZonedTime[] {
   return component
     .getAllProperties(name)
-    .filter(({ type }) => type !== 'time')
     .flatMap((property) =>
       (property.toJSON().slice(3) as (string | string[])[]).map((value) =>
         readTime([value].flat()[0] ?? '', property.getFirstParameter('tzid')),
@@ -109,7 +108,7 @@ export function parseDetails(component: ICAL.Component, readTime: TimeReader): E
   };
 }
 
-export function listPeople(component: ICAL.Component, name: string): Person[] {
+export function parsePeople(component: ICAL.Component, name: string): Person[] {
   return component.getAllProperties(name).map((property) => ({
     name: property.getFirstParameter('cn'),
     email: /^mailto:(.+)/i.exec(String(property.getFirstValue()))?.[1],

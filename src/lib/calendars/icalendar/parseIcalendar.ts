@@ -12,7 +12,7 @@ import {
   alignTime,
   getStart,
   getText,
-  listPeople,
+  parsePeople,
   listTimes,
   parseDetails,
   parseRule,
@@ -27,7 +27,8 @@ function findValue(block: string, name: string): string | undefined {
 
 function parseComponent(block: string): ICAL.Component {
   try {
-    return ICAL.Component.fromString(block);
+    // RFC 5545 gives no meaning to an RDATE without a date, and calendar apps ignore it.
+    return ICAL.Component.fromString(block.replace(/^RDATE[^:\n]*;VALUE=TIME[;:].*\n/gim, ''));
   } catch {
     // The library's error quotes the line, which is the user's content.
     throw new AppError('malformed_record', 'The VEVENT has an invalid line or no END:VEVENT');
@@ -67,8 +68,8 @@ function parseEvent(
     calendar,
     ...parseDetails(component, readTime),
     timeZone: getTimeForm(start.time) === 'instant' ? start.timeZone : undefined,
-    organizer: listPeople(component, 'organizer')[0],
-    attendees: listPeople(component, 'attendee'),
+    organizer: parsePeople(component, 'organizer')[0],
+    attendees: parsePeople(component, 'attendee'),
     recurrence: isSeries ? recurrence : undefined,
   });
 }
@@ -104,6 +105,10 @@ function parseCalendar(text: string, defaultTitle: string): LocalRecord<Calendar
 
 /** A record's `localId` is its UID, or else its position from 1. `defaultTitle` names a calendar that has no name. */
 export function parseIcalendar(text: string, defaultTitle: string): LocalRecord<CalendarEvent>[] {
-  const unfoldedText = normalizeLines(text).replace(/\n[ \t]/g, '');
+  const unfoldedText = normalizeLines(text)
+    .replace(/\n[ \t]/g, '')
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n');
   return splitBlocks(unfoldedText, 'VCALENDAR').flatMap((block) => parseCalendar(block, defaultTitle));
 }

@@ -6,6 +6,18 @@ import { formatVcardDate, TEXT_PROPERTY_NAMES } from './vcardFields';
 import { formatLabel } from './vcardLabels';
 import { formatProperty, type VcardProperty } from './vcardProperty';
 
+const SCHEMES_BY_SERVICE = new Map(
+  Object.entries({
+    aim: 'aim',
+    googletalk: 'xmpp',
+    gtalk: 'xmpp',
+    jabber: 'xmpp',
+    msn: 'msnim',
+    skype: 'skype',
+    yahoo: 'ymsgr',
+  }),
+);
+
 interface Entry {
   name: string;
   fields: (string | undefined)[];
@@ -60,7 +72,7 @@ function listLabeledEntries(contact: Contact): Entry[] {
     ...contact.instantMessages.map(({ label, service, username = '' }) => ({
       name: 'impp',
       label,
-      fields: [`x-apple:${username}`],
+      fields: [`${SCHEMES_BY_SERVICE.get(service?.toLowerCase() ?? '') ?? 'x-apple'}:${username}`],
       parameters: { 'x-service-type': service },
     })),
     ...contact.socialProfiles.map(({ label, service, username, userId, url }) => ({

@@ -109,7 +109,11 @@ export function formatProperty({ name, parameters, fields }: VcardProperty): str
     typeof value === 'string' ? value.replace(/\r\n?/g, '\n') : value,
   );
   const jcard = [name, safeParameters, 'unknown', fields.map(escapeText).join(';')];
-  if (name !== 'photo') return ICAL.stringify.property(jcard, DESIGN, false);
   // The library folds one character at a time, which is too slow for an image.
-  return ICAL.stringify.property(jcard, DESIGN, true).replace(/.{74}(?=.)/g, '$&\r\n ');
+  if (name === 'photo') return ICAL.stringify.property(jcard, DESIGN, true).replace(/.{74}(?=.)/g, '$&\r\n ');
+  // It writes names in capitals, and importers that compare case expect Apple's spelling of these two.
+  return ICAL.stringify
+    .property(jcard, DESIGN, false)
+    .replace(/^ITEM/, 'item')
+    .replace(/^(item\d+)\.X-ABLABEL/, '$1.X-ABLabel');
 }
