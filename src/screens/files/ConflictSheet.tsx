@@ -1,20 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   ErrorState,
   Group,
-  RadioRow,
+  Row,
   Sheet,
   SheetHeader,
   showErrorToast,
   showToast,
   SkeletonRows,
-  TextButton,
 } from '@/components';
-import { getKeptCopyName } from '@/lib/files/conflictNames';
 import { formatBytes, formatRelativeTime, joinDetails } from '@/lib/format';
 import { TRASH_RETENTION_DAYS } from '@/lib/sync/syncLimits';
 import type { SyncNode } from '@/lib/sync/syncNode';
@@ -22,6 +20,9 @@ import type { ConflictChoice } from '@/services/files/conflicts';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useResolveConflict } from '@/state/fileActions';
 import { useConflict } from '@/state/files';
+import { spacing } from '@/theme';
+
+import { FileTile } from './FileTile';
 
 interface ConflictSheetProps {
   /** The sheet is visible unless this is null. */
@@ -46,13 +47,12 @@ function ConflictChoices({ copyId, onClose, onView }: ConflictSheetProps & { cop
   const nowMs = useCurrentTimeMs();
   const conflict = useConflict(copyId);
   const resolveConflict = useResolveConflict();
-  const [choice, setChoice] = useState<ConflictChoice>('both');
 
   if (conflict.isError) return <ErrorState error={conflict.error} onRetry={() => void conflict.refetch()} />;
-  if (conflict.isPending) return <SkeletonRows rowCount={3} />;
+  if (conflict.isPending) return <SkeletonRows rowCount={2} />;
   const { original, copy } = conflict.data;
 
-  function renderVersion(version: 'original' | 'copy', node: SyncNode): ReactElement {
+  function renderVersion(title: string, node: SyncNode): ReactElement {
     const { name, content } = node.local;
     const details =
       content &&
@@ -62,20 +62,12 @@ function ConflictChoices({ copyId, onClose, onView }: ConflictSheetProps & { cop
         formatBytes(content.sizeBytes),
       );
     return (
-      <RadioRow
-        title={t(`files.conflict.${version}`)}
+      <Row
+        title={title}
         subtitle={details ?? name}
-        isSelected={choice === version}
-        onPress={() => setChoice(version)}
-        leadingAction={
-          <TextButton
-            label={t('files.conflict.view')}
-            accessibilityLabel={t(
-              version === 'copy' ? 'files.conflict.viewCopy' : 'files.conflict.viewOriginal',
-            )}
-            onPress={() => onView(node)}
-          />
-        }
+        leading={<FileTile name={name} kind={node.kind} />}
+        onPress={() => onView(node)}
+        hasChevron
       />
     );
   }
@@ -85,29 +77,43 @@ function ConflictChoices({ copyId, onClose, onView }: ConflictSheetProps & { cop
     onClose();
   }
 
-  return (
-    <>
-      <View role="radiogroup" aria-label={t('files.conflict.title')}>
-        <Group footer={t('files.conflict.footer', { dayCount: TRASH_RETENTION_DAYS })}>
-          {original && renderVersion('original', original)}
-          {renderVersion('copy', copy)}
-          <RadioRow
-            title={t('files.conflict.both')}
-            subtitle={t('files.conflict.bothDescription', {
-              name: getKeptCopyName(copy.local.name, copy.kind),
-            })}
-            isSelected={choice === 'both'}
-            onPress={() => setChoice('both')}
-          />
-        </Group>
-      </View>
+  function renderChoice(
+    choice: ConflictChoice,
+    label: string,
+    variant: 'primary' | 'secondary',
+  ): ReactElement {
+    return (
       <Button
-        label={t('files.conflict.confirm')}
-        isLoading={resolveConflict.isPending}
+        label={label}
+        variant={variant}
+        isDisabled={resolveConflict.isPending}
         onPress={() =>
           resolveConflict.mutate({ copyId, choice }, { onSuccess: handleResolved, onError: showErrorToast })
         }
       />
+    );
+  }
+
+  return (
+    <>
+      <Group footer={t('files.conflict.footer', { dayCount: TRASH_RETENTION_DAYS })}>
+        {original && renderVersion(t('files.conflict.original'), original)}
+        {renderVersion(t('files.conflict.copy'), copy)}
+      </Group>
+      {original ? (
+        <View style={styles.choices}>
+          {renderChoice('both', t('files.conflict.keepBoth'), 'primary')}
+          {renderChoice('original', t('files.conflict.keepOriginal'), 'secondary')}
+          {renderChoice('copy', t('files.conflict.keepCopy'), 'secondary')}
+        </View>
+      ) : (
+        <View style={styles.choices}>
+          {renderChoice('copy', t('files.conflict.keepCopy'), 'primary')}
+          {renderChoice('original', t('files.conflict.deleteCopy'), 'secondary')}
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ choices: { gap: spacing.sm } });

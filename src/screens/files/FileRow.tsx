@@ -39,7 +39,7 @@ export function FileRow({
   const location = showsLocation && t('files.inFolder', { name: entry.parentName ?? t('files.title') });
   const rowProps = {
     title: entry.name,
-    titleLineCount: entry.isConflictCopy ? 3 : 2,
+    titleLineCount: 3,
     subtitle: joinDetails(location, subtitle),
     subtitleColor: isProblem ? 'danger' : 'textSecondary',
     leading: <FileTile name={entry.name} kind={entry.kind} />,

@@ -44,6 +44,10 @@ export function FilesScreen(): ReactElement {
   });
   const rows = entries.data ?? [];
   const { progress } = fileImport;
+  // The list returns to the top when the rows of another query arrive, and shows the previous rows until then.
+  const queryKey = JSON.stringify(query);
+  const [listKey, setListKey] = useState(queryKey);
+  if (!entries.isPlaceholderData && listKey !== queryKey) setListKey(queryKey);
 
   function openFolder(id: string | null): void {
     selection.endSelection();
@@ -95,7 +99,7 @@ export function FilesScreen(): ReactElement {
     <Screen header={header}>
       {rows.length > 0 ? (
         <FileList
-          key={`${folderId}:${query.sortOrder}:${search.text}`}
+          key={listKey}
           entries={rows}
           selectedIds={selectedIds}
           showsLocation={search.text.trim() !== ''}
