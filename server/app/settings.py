@@ -1,7 +1,8 @@
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError, model_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from app.wire import MAX_SAFE_INTEGER
@@ -34,6 +35,14 @@ class Settings(BaseSettings):
     default_quota_bytes: Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)] = 100 * 1000**3
     max_attempts_per_address: Annotated[int, Field(ge=1, le=10**9)] = 50
     share_viewer_directory: Path = SERVER_DIRECTORY.parent / "share-viewer" / "dist"
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def check_trusted_proxies(cls, value: str) -> str:
+        # uvicorn would accept a host name, and then never match it.
+        for network in filter(None, value.split(",")):
+            ip_network(network.strip())
+        return value
 
     @model_validator(mode="after")
     def check_storage(self) -> Self:

@@ -13,6 +13,7 @@ from app.settings import Settings
 from app.storage.filesystem import FilesystemObjectStore
 from tests.support.database import create_temporary_database
 from tests.support.device import Device, create_device
+from tests.support.minio import run_minio
 from tests.support.server import FakeClock, Server
 
 
@@ -59,3 +60,10 @@ def client(server: Server) -> TestClient:
 @pytest.fixture
 def device(client: TestClient) -> Device:
     return create_device(client)
+
+
+@pytest.fixture(scope="session")
+def minio_url(tmp_path_factory: pytest.TempPathFactory) -> Iterator[str]:
+    with pytest.MonkeyPatch.context() as patch, run_minio(tmp_path_factory.mktemp("minio")) as url:
+        patch.setenv("AWS_EC2_METADATA_DISABLED", "true")
+        yield url

@@ -7,14 +7,13 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlmodel import col
 
 from app.accounts.models import AccountRow
 from app.blobs.models import GarbageRow
 from app.context import AppContext
-from app.database.bulk import get_table, select_values
+from app.database.bulk import upsert_rows
 from app.errors import ApiError, ErrorCode
 from app.feed.models import RevisionMarkRow
 from app.push.listener import CHANGE_CHANNEL
@@ -37,21 +36,23 @@ class AccountLock:
     def get_missing_bytes(self, byte_count: int) -> int:
         return max(0, self.used_bytes + byte_count - self.account.quota_bytes)
 
-    def reserve_bytes(self, byte_count: int) -> None:
-        """Adds `byte_count` to the used bytes. A negative count always succeeds."""
-        if byte_count > 0 and (missing_bytes := self.get_missing_bytes(byte_count)):
+    def reserve_bytes(self, byte_count: int, replaced_bytes: int = 0) -> None:
+        """Adds `byte_count` to the used bytes. A negative count always succeeds.
+
+        `replaced_bytes`, the size of a damaged blob that is about to go, does not count against
+        the quota, so that a full account can be repaired.
+        """
+        if byte_count > 0 and (
+            missing_bytes := self.get_missing_bytes(byte_count - replaced_bytes)
+        ):
             raise ApiError(ErrorCode.QUOTA_EXCEEDED, "Storage full", missing_bytes=missing_bytes)
         self.used_bytes += byte_count
 
     async def queue_garbage(self, object_keys: Iterable[str | None]) -> None:
         """Has the objects deleted after the commit. None stands for bytes that were in a row."""
         rows = [{"object_key": key} for key in object_keys if key is not None]
-        if rows:
-            values = select_values(get_table(GarbageRow), rows)
-            await self.session.execute(
-                insert(GarbageRow).from_select(["object_key"], values).on_conflict_do_nothing()
-            )
-            self.has_garbage = True
+        await upsert_rows(self.session, GarbageRow, rows)
+        self.has_garbage |= bool(rows)
 
     async def notify_devices(self) -> None:
         """Wakes the account's long polls after the commit."""

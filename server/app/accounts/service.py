@@ -13,6 +13,8 @@ from app.auth.tokens import Caller
 from app.blobs.models import BlobRow
 from app.blobs.removal import STORED_BYTES
 from app.context import AppContext
+from app.database.account_index import is_account_row
+from app.database.bulk import get_table
 from app.devices.models import DeviceRow
 from app.errors import ApiError, ErrorCode
 from app.items.models import ItemRow
@@ -29,7 +31,7 @@ async def get_account(context: AppContext, account_id: UUID) -> Account:
         keys = await load_keys(session, account_id)
         usage_rows = await session.execute(
             select(col(BlobRow.kind), func.sum(STORED_BYTES))
-            .where(col(BlobRow.account_id) == account_id)
+            .where(is_account_row(get_table(BlobRow), account_id))
             .group_by(col(BlobRow.kind))
         )
     usage = dict.fromkeys(ItemKind, 0) | {kind: int(total) for kind, total in usage_rows}

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import and_, select
+from sqlalchemy import select
 from sqlmodel import col
 
 from app.blobs.models import BlobPartRow, BlobRow, BlobStatus
@@ -9,7 +9,7 @@ from app.blobs.schemas import BlobVariant, DownloadEntry, DownloadManifest, Down
 from app.blobs.staging import Payload
 from app.concurrency import map_concurrently
 from app.context import AppContext
-from app.database.bulk import get_table, select_values
+from app.database.bulk import get_table, is_in
 from app.errors import ErrorCode
 from app.http.framing import encode_frame
 from app.http.routing import BINARY_MEDIA_TYPE
@@ -20,24 +20,24 @@ from app.storage.object_store import ObjectNotFoundError, ObjectStore
 async def find_payloads(
     context: AppContext, account_id: UUID, entries: list[DownloadEntry]
 ) -> list[Payload | ErrorCode]:
-    if not entries:
-        return []
+    # Two lookups by key. As a join, stale statistics can give a plan that scans every blob.
+    blob_ids = {entry.blob_id for entry in entries}
     parts = get_table(BlobPartRow)
-    requested = select_values(
-        parts, [{"blob_id": entry.blob_id, "variant": entry.variant} for entry in entries]
-    ).subquery()
-    is_requested = and_(
-        parts.c.blob_id == requested.c.blob_id, parts.c.variant == requested.c.variant
-    )
     async with context.database.connect() as session:
-        rows = await session.execute(
-            select(parts, col(BlobRow.enc_size))
-            .join(BlobRow)
-            .join(requested, is_requested)
-            .where(
-                parts.c.account_id == account_id,
-                parts.c.part_index == 0,
+        blobs = await session.execute(
+            select(col(BlobRow.id), col(BlobRow.enc_size)).where(
+                col(BlobRow.account_id) == account_id,
+                is_in(BlobRow.id, blob_ids),
                 col(BlobRow.status) != BlobStatus.UPLOADING,
+            )
+        )
+        enc_sizes = dict(blobs.all())
+        rows = await session.execute(
+            select(parts).where(
+                parts.c.account_id == account_id,
+                is_in(parts.c.blob_id, enc_sizes),
+                is_in(parts.c.variant, {entry.variant for entry in entries}),
+                parts.c.part_index == 0,
             )
         )
     rows_by_key = {(row.blob_id, row.variant): row for row in rows}
@@ -49,7 +49,7 @@ async def find_payloads(
         if row is None:
             payloads.append(ErrorCode.NOT_FOUND)
         elif row.size > remaining_bytes or (
-            entry.variant == BlobVariant.CONTENT and row.enc_size > PART_BYTES
+            entry.variant == BlobVariant.CONTENT and enc_sizes[entry.blob_id] > PART_BYTES
         ):
             payloads.append(ErrorCode.PAYLOAD_TOO_LARGE)
         else:
@@ -80,6 +80,8 @@ async def download_batch(
         lambda payload: read_payload(context.object_store, payload),
         await find_payloads(context, account_id, entries),
     )
+    if ErrorCode.BLOB_DAMAGED in outcomes:
+        await context.object_store.check_availability()
     results = [
         DownloadResult(size=len(outcome), error=None)
         if isinstance(outcome, bytes)

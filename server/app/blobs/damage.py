@@ -89,7 +89,6 @@ async def apply_findings(lock: AccountLock, blob: BlobRow, faulty_parts: list[Bl
 async def confirm_blobs(
     context: AppContext, account_id: UUID, blob_ids: Sequence[UUID]
 ) -> BlobConfirmation:
-    # An unreachable store would make every object look absent.
     await context.object_store.check_availability()
     faulty_keys = await find_faulty_keys(context, account_id, blob_ids)
     async with lock_account(context, account_id) as lock:

@@ -39,7 +39,7 @@ async def stream_blob(
     range_header: str | None,
 ) -> StreamingResponse:
     async with context.database.connect() as session:
-        blob = await session.get(BlobRow, (account_id, blob_id))
+        blob = await session.get(BlobRow, (blob_id, account_id))
         if blob is None or blob.status == BlobStatus.UPLOADING or not blob.get_size(variant):
             raise ApiError(ErrorCode.NOT_FOUND, f"The blob or its {variant} does not exist")
         size = blob.get_size(variant)
@@ -63,6 +63,7 @@ async def stream_blob(
         lambda part: is_part_intact(context.object_store, part.object_key, part.size), parts
     )
     if len(parts) != len(part_indexes) or not all(intact_flags):
+        await context.object_store.check_availability()
         raise ApiError(ErrorCode.BLOB_DAMAGED, "An object is absent or has the wrong size")
 
     headers = {"Accept-Ranges": "bytes", "Content-Length": str(len(offsets))}

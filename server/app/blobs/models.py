@@ -6,6 +6,7 @@ from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
 from app.blobs.schemas import BlobVariant
+from app.database.account_index import declare_account_index
 from app.database.columns import (
     declare_account_id,
     declare_big_integer,
@@ -31,6 +32,7 @@ DAMAGED_STATUSES = (BlobStatus.INCOMPLETE, BlobStatus.CORRUPT)
 class BlobRow(SQLModel, table=True):
     __tablename__ = "blobs"
     __table_args__ = (
+        declare_account_index("enc_size"),
         Index(None, "content_hash"),
         Index(
             None,
@@ -42,8 +44,8 @@ class BlobRow(SQLModel, table=True):
         Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
     )
 
-    account_id: UUID = declare_account_id(primary_key=True)
     id: UUID = Field(primary_key=True)
+    account_id: UUID = declare_account_id(primary_key=True)
     status: BlobStatus = declare_enum()
     kind: ItemKind = declare_enum()
     content_hash: str
@@ -70,8 +72,8 @@ class BlobPartRow(SQLModel, table=True):
     __tablename__ = "blob_parts"
     __table_args__ = (declare_reference("blob_id", "blobs", ondelete="CASCADE"),)
 
-    account_id: UUID = Field(primary_key=True)
     blob_id: UUID = Field(primary_key=True)
+    account_id: UUID = Field(primary_key=True)
     variant: BlobVariant = declare_enum(primary_key=True)
     part_index: int = Field(primary_key=True)
     size: int

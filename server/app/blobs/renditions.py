@@ -35,7 +35,7 @@ async def store_rendition(
         await staging.wait_for_writes()
         async with lock_account(context, account_id) as lock:
             staging.check_age(lock.now)
-            blob = await lock.session.get(BlobRow, (account_id, blob_id))
+            blob = await lock.session.get(BlobRow, (blob_id, account_id))
             if blob is None or blob.status == BlobStatus.UPLOADING:
                 raise ApiError(ErrorCode.NOT_FOUND, "The blob does not exist")
             lock.reserve_bytes(payload.size - blob.get_size(variant))

@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
+from app.database.account_index import declare_account_index
 from app.database.columns import declare_account_id, declare_big_integer
 
 
 class FaceClusterRow(SQLModel, table=True):
     __tablename__ = "face_clusters"
-    __table_args__ = (Index(None, "account_id", "revision", unique=True),)
+    __table_args__ = (declare_account_index("revision", unique=True),)
 
     id: UUID = Field(primary_key=True)
     account_id: UUID = declare_account_id(primary_key=True)

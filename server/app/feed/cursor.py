@@ -4,39 +4,59 @@ A database restored from a backup assigns the same revisions again, but under ot
 """
 
 import re
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlmodel import col
 
+from app.accounts.models import AccountRow
+from app.database.bulk import get_table
 from app.errors import ApiError, ErrorCode
 from app.feed.models import RevisionMarkRow
 
 INITIAL_CURSOR = "0"
 CURSOR_PATTERN = re.compile(r"([0-9]{1,16})\.[0-9a-f]{32}")
 
+accounts = get_table(AccountRow)
+marks = get_table(RevisionMarkRow)
 
-async def find_cursor(session: AsyncSession, account_id: UUID, revision: int) -> str | None:
-    """Returns None for a revision that the account has not reached."""
-    if revision == 0:
-        return INITIAL_CURSOR
-    mark = await session.scalar(
-        select(col(RevisionMarkRow.mark))
-        .where(
-            col(RevisionMarkRow.account_id) == account_id,
-            col(RevisionMarkRow.last_revision) >= revision,
-        )
-        .order_by(col(RevisionMarkRow.last_revision))
-        .limit(1)
+SELECT_POSITION = select(
+    accounts.c.revision,
+    select(marks.c.mark)
+    .where(marks.c.account_id == accounts.c.id, marks.c.last_revision >= bindparam("revision"))
+    .order_by(marks.c.last_revision)
+    .limit(1)
+    .scalar_subquery(),
+).where(accounts.c.id == bindparam("account_id"))
+
+
+@dataclass(frozen=True)
+class FeedPosition:
+    revision: int
+    cursor: str
+    account_revision: int
+
+    @property
+    def has_more(self) -> bool:
+        return self.revision < self.account_revision
+
+
+async def read_position(session: AsyncSession, account_id: UUID, revision: int) -> FeedPosition:
+    result = await session.execute(
+        SELECT_POSITION, {"account_id": account_id, "revision": revision}
     )
-    return f"{revision}.{mark.hex}" if mark else None
+    row = result.first()
+    if row is None:
+        raise ApiError(ErrorCode.DEVICE_REVOKED, "The account was deleted")
+    account_revision, mark = row
+    cursor = f"{revision}.{mark.hex}" if revision and mark else INITIAL_CURSOR
+    return FeedPosition(revision, cursor, account_revision)
 
 
-async def resolve_cursor(session: AsyncSession, account_id: UUID, cursor: str) -> int:
-    """Returns the cursor's revision."""
+async def resolve_cursor(session: AsyncSession, account_id: UUID, cursor: str) -> FeedPosition:
     match = CURSOR_PATTERN.fullmatch(cursor)
-    revision = int(match[1]) if match else 0
-    if cursor != await find_cursor(session, account_id, revision):
+    position = await read_position(session, account_id, int(match[1]) if match else 0)
+    if position.cursor != cursor:
         raise ApiError(ErrorCode.CURSOR_UNKNOWN, "since is not part of this account's history")
-    return revision
+    return position

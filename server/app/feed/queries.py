@@ -18,6 +18,7 @@ from sqlalchemy import (
 )
 
 from app.blobs.models import DAMAGED_STATUSES, BlobRow
+from app.database.account_index import is_account_row
 from app.database.bulk import get_table
 from app.faces.models import FaceClusterRow
 from app.faces.schemas import FaceCluster
@@ -42,7 +43,7 @@ purged_folders = get_table(PurgedFolderRow)
 
 def is_in_page(table: Table) -> ColumnElement[bool]:
     return and_(
-        table.c.account_id == bindparam("account_id"),
+        is_account_row(table, bindparam("account_id")),
         table.c.revision > bindparam("after_revision", type_=BigInteger),
         table.c.revision <= bindparam("last_revision", type_=BigInteger),
     )

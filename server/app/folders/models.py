@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
+from app.database.account_index import declare_account_index
 from app.database.columns import (
     declare_account_id,
     declare_big_integer,
@@ -16,7 +17,7 @@ class FolderRow(SQLModel, table=True):
     __tablename__ = "folders"
     __table_args__ = (
         declare_reference("parent_id", "folders"),
-        Index(None, "account_id", "revision", unique=True),
+        declare_account_index("revision", unique=True),
         Index(None, "parent_id"),
     )
 
@@ -33,7 +34,7 @@ class FolderRow(SQLModel, table=True):
 
 class PurgedFolderRow(SQLModel, table=True):
     __tablename__ = "purged_folders"
-    __table_args__ = (Index(None, "account_id", "revision", unique=True),)
+    __table_args__ = (declare_account_index("revision", unique=True),)
 
     id: UUID = Field(primary_key=True)
     account_id: UUID = declare_account_id(primary_key=True)

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 from sqlmodel import col
 
 from app.accounts.lock import AccountLock
+from app.database.account_index import is_account_row
 from app.database.bulk import get_table, is_in
 from app.errors import ApiError, ErrorCode
 from app.folders.models import FolderRow, PurgedFolderRow
@@ -70,21 +71,28 @@ class FolderTree:
         return subtrees
 
 
-async def load_folder_tree(
-    lock: AccountLock, named_ids: Collection[UUID], *, is_complete: bool = True
+async def load_matching_folders(
+    lock: AccountLock, named_ids: Collection[UUID], condition: ColumnElement[bool]
 ) -> FolderTree:
-    """Loads every folder, or without `is_complete` only the ones that a request names."""
-    table = get_table(FolderRow)
-    query = select(table).where(table.c.account_id == lock.account_id)
-    if not is_complete:
-        if not named_ids:
-            return FolderTree({}, set())
-        query = query.where(is_in(table.c.id, named_ids))
-    folders = {row.id: FolderState(**row._mapping) for row in await lock.session.execute(query)}
+    rows = await lock.session.execute(select(get_table(FolderRow)).where(condition))
     purged_ids = await lock.session.scalars(
         select(col(PurgedFolderRow.id)).where(
             col(PurgedFolderRow.account_id) == lock.account_id,
             is_in(PurgedFolderRow.id, named_ids),
         )
     )
-    return FolderTree(folders, set(purged_ids))
+    return FolderTree({row.id: FolderState(**row._mapping) for row in rows}, set(purged_ids))
+
+
+async def load_folder_tree(lock: AccountLock, named_ids: Collection[UUID]) -> FolderTree:
+    """Loads every folder, and the purged ones among the ids that a request names."""
+    condition = is_account_row(get_table(FolderRow), lock.account_id)
+    return await load_matching_folders(lock, named_ids, condition)
+
+
+async def load_named_folders(lock: AccountLock, named_ids: Collection[UUID]) -> FolderTree:
+    """Loads folders without their ancestors, which is enough for `check_parent`."""
+    if not named_ids:
+        return FolderTree({}, set())
+    condition = and_(col(FolderRow.account_id) == lock.account_id, is_in(FolderRow.id, named_ids))
+    return await load_matching_folders(lock, named_ids, condition)

@@ -1,15 +1,20 @@
-"""Routers whose routes state a body limit in the OpenAPI file, and enforce it."""
+"""Routers whose routes state a body limit in the OpenAPI file, and enforce it.
 
+FastAPI's own `max_body_size` answers in plain text, which a client would take for a proxy's error.
+"""
+
+import asyncio
 from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Header, Request, Response
 from fastapi.routing import APIRoute
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 from starlette.types import Message, Receive
 
 from app.errors import ErrorBody
-from app.limits import DEFAULT_BODY_BYTES
+from app.limits import BODY_IDLE_TIMEOUT_SECONDS, DEFAULT_BODY_BYTES
 from app.wire import SHA256_HEX_PATTERN
 
 BODY_LIMIT_EXTENSION = "x-max-body-bytes"
@@ -50,7 +55,12 @@ def limit_receive(receive: Receive, max_bytes: int) -> Receive:
 
     async def receive_message() -> Message:
         nonlocal received_bytes
-        message = await receive()
+        try:
+            async with asyncio.timeout(BODY_IDLE_TIMEOUT_SECONDS):
+                message = await receive()
+        except TimeoutError as error:
+            # A phone that loses its network never closes the connection.
+            raise ClientDisconnect from error
         received_bytes += len(message.get("body", b""))
         check_body_size(received_bytes, max_bytes)
         return message

@@ -39,6 +39,10 @@ class BlobState:
     expires_at: datetime | None = None
     superseded_item_id: UUID | None = None
 
+    @property
+    def stored_bytes(self) -> int:
+        return self.enc_size + self.thumbnail_size + self.preview_size
+
 
 class BlobPlan:
     def __init__(self, lock: AccountLock, staging: Staging) -> None:
@@ -129,7 +133,11 @@ class BlobPlan:
     ) -> BlobState:
         if new_blob.id in self._blobs:
             raise ApiError(ErrorCode.ID_CONFLICT, "blob.id belongs to another blob")
-        self._lock.reserve_bytes(sum(payload.size for payload in payloads.values()))
+        damaged_ids = self._damaged_ids_by_hash[item.content_hash]
+        self._lock.reserve_bytes(
+            sum(payload.size for payload in payloads.values()),
+            replaced_bytes=max((self._blobs[id].stored_bytes for id in damaged_ids), default=0),
+        )
         blob = BlobState(
             account_id=self._lock.account_id,
             id=new_blob.id,

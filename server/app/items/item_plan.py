@@ -12,7 +12,7 @@ from app.blobs.models import DAMAGED_STATUSES
 from app.blobs.staging import Staging
 from app.database.bulk import get_table, is_in, upsert_rows
 from app.errors import ApiError, ErrorCode
-from app.folders.tree import FolderTree, load_folder_tree
+from app.folders.tree import FolderTree, load_named_folders
 from app.items.blob_plan import BlobPlan, BlobState, EntryPayloads
 from app.items.models import IS_MEDIA_ITEM, ItemRow, PurgedItemRow
 from app.items.schemas import MEDIA_KINDS, Item, ItemKind, ItemWrite, WriteEntry
@@ -103,7 +103,7 @@ class ItemPlan:
             )
         )
         parent_ids = {write.parent_folder_id for write in writes if write.parent_folder_id}
-        self._parents = await load_folder_tree(self._lock, parent_ids, is_complete=False)
+        self._parents = await load_named_folders(self._lock, parent_ids)
         await self._blob_plan.load(entries, [item.blob_id for item in self._items.values()])
 
     def apply_entry(self, entry: WriteEntry, payloads: EntryPayloads) -> Item:

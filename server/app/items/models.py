@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
+from app.database.account_index import declare_account_index
 from app.database.columns import (
     declare_account_id,
     declare_big_integer,
@@ -22,7 +23,7 @@ class ItemRow(SQLModel, table=True):
     __table_args__ = (
         declare_reference("blob_id", "blobs"),
         declare_reference("parent_folder_id", "folders"),
-        Index(None, "account_id", "revision", unique=True),
+        declare_account_index("revision", unique=True),
         Index(None, "blob_id"),
         Index(None, "parent_folder_id", postgresql_where=text("parent_folder_id IS NOT NULL")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
@@ -36,7 +37,6 @@ class ItemRow(SQLModel, table=True):
         ),
     )
 
-    # The id comes first: the planner could mistake two indexes that both start with account_id.
     id: UUID = Field(primary_key=True)
     account_id: UUID = Field(primary_key=True)
     kind: ItemKind = declare_enum()
@@ -56,7 +56,7 @@ class ItemRow(SQLModel, table=True):
 class PurgedItemRow(SQLModel, table=True):
     __tablename__ = "purged_items"
     __table_args__ = (
-        Index(None, "account_id", "revision", unique=True),
+        declare_account_index("revision", unique=True),
         Index(None, "content_hash"),
     )
 

@@ -1,46 +1,50 @@
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import except_, select, union
+from sqlalchemy import Select, Table, bindparam, except_, func, select, union
 from sqlmodel import col
 
 from app.blobs.download import stream_blob
 from app.blobs.models import BlobRow, BlobStatus
 from app.blobs.schemas import BlobVariant
 from app.context import AppContext
-from app.database.bulk import is_in
+from app.database.bulk import get_table, is_in_parameter
 from app.errors import ApiError, ErrorCode
 from app.items.models import IS_MEDIA_ITEM, ItemRow, PurgedItemRow
-from app.items.schemas import MEDIA_KINDS, CheckResult
+from app.items.schemas import CheckResult
+
+
+def select_requested_hashes(table: Table) -> Select[str]:
+    return select(table.c.content_hash).where(
+        table.c.account_id == bindparam("account_id"),
+        is_in_parameter(table.c.content_hash, "content_hashes"),
+    )
+
+
+def build_check_query() -> Select[list[str], list[str]]:
+    blobs, items = get_table(BlobRow), get_table(ItemRow)
+    known = select_requested_hashes(blobs).where(blobs.c.status == BlobStatus.READY)
+    media = select_requested_hashes(items).where(IS_MEDIA_ITEM)
+    purged_media = select_requested_hashes(get_table(PurgedItemRow)).where(IS_MEDIA_ITEM)
+    deleted = except_(
+        union(media.where(items.c.deleted_at.is_not(None)), purged_media),
+        media.where(items.c.deleted_at.is_(None)),
+    )
+    return select(func.array(known.scalar_subquery()), func.array(deleted.scalar_subquery()))
+
+
+CHECK_QUERY = build_check_query()
 
 
 async def check_content_hashes(
     context: AppContext, account_id: UUID, content_hashes: list[str]
 ) -> CheckResult:
-    known_query = select(col(BlobRow.content_hash)).where(
-        col(BlobRow.account_id) == account_id,
-        is_in(BlobRow.content_hash, content_hashes),
-        col(BlobRow.status) == BlobStatus.READY,
-    )
-    media_query = select(col(ItemRow.content_hash)).where(
-        col(ItemRow.account_id) == account_id,
-        is_in(ItemRow.content_hash, content_hashes),
-        IS_MEDIA_ITEM,
-    )
-    purged_query = select(col(PurgedItemRow.content_hash)).where(
-        col(PurgedItemRow.account_id) == account_id,
-        is_in(PurgedItemRow.content_hash, content_hashes),
-        is_in(PurgedItemRow.kind, MEDIA_KINDS),
-    )
-    deleted_query = except_(
-        union(media_query.where(col(ItemRow.deleted_at).is_not(None)), purged_query),
-        media_query.where(col(ItemRow.deleted_at).is_(None)),
-    )
     async with context.database.connect() as session:
-        return CheckResult(
-            known=list(await session.scalars(known_query)),
-            deleted=list(await session.scalars(deleted_query)),
+        result = await session.execute(
+            CHECK_QUERY, {"account_id": account_id, "content_hashes": content_hashes}
         )
+    known, deleted = result.one()
+    return CheckResult(known=known, deleted=deleted)
 
 
 async def stream_item_content(

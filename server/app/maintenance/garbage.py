@@ -7,9 +7,10 @@ from sqlmodel import col
 
 from app.accounts.lock import lock_account
 from app.accounts.models import AccountRow
-from app.blobs.models import BlobPartRow, GarbageRow
+from app.blobs.models import BlobPartRow, BlobRow, GarbageRow
 from app.context import AppContext
-from app.database.bulk import is_in
+from app.database.account_index import is_account_row
+from app.database.bulk import get_table, is_in
 from app.storage.object_keys import ORPHAN_AGE, get_account_prefix, is_older_than
 
 GARBAGE_BATCH_SIZE = 1_000
@@ -61,8 +62,11 @@ async def sweep_orphans(context: AppContext, account_id: UUID) -> None:
     keys = await context.object_store.list_keys(get_account_prefix(account_id))
     async with lock_account(context, account_id) as lock:
         referenced_keys = await lock.session.scalars(
-            select(col(BlobPartRow.object_key)).where(
-                col(BlobPartRow.account_id) == account_id, col(BlobPartRow.object_key).is_not(None)
+            select(col(BlobPartRow.object_key))
+            .join(BlobRow)
+            .where(
+                is_account_row(get_table(BlobRow), account_id),
+                col(BlobPartRow.object_key).is_not(None),
             )
         )
         unreferenced_keys = set(keys).difference(referenced_keys)

@@ -12,7 +12,8 @@ from app.blobs.damage import find_faulty_keys
 from app.blobs.models import BlobPartRow, BlobRow, BlobStatus
 from app.blobs.removal import IS_REFERENCED, STORED_BYTES
 from app.context import AppContext
-from app.database.bulk import is_in
+from app.database.account_index import is_account_row
+from app.database.bulk import get_table, is_in
 from app.folders.models import FolderRow
 from app.folders.tree import load_folder_tree
 from app.items.models import ItemRow
@@ -26,15 +27,15 @@ async def list_account_ids(context: AppContext) -> list[UUID]:
 
 async def list_blob_id_batches(context: AppContext, account_id: UUID) -> Iterator[Sequence[UUID]]:
     async with context.database.connect() as session:
-        query = select(col(BlobRow.id)).where(col(BlobRow.account_id) == account_id)
+        query = select(col(BlobRow.id)).where(is_account_row(get_table(BlobRow), account_id))
         blob_ids = (await session.scalars(query)).all()
     starts = range(0, len(blob_ids), MAX_BATCH_ENTRY_COUNT)
     return (blob_ids[start : start + MAX_BATCH_ENTRY_COUNT] for start in starts)
 
 
 async def find_row_problems(lock: AccountLock) -> list[str]:
-    blob_ids = select(col(BlobRow.id)).where(col(BlobRow.account_id) == lock.account_id)
-    item_ids = select(col(ItemRow.id)).where(col(ItemRow.account_id) == lock.account_id)
+    blob_ids = select(col(BlobRow.id)).where(is_account_row(get_table(BlobRow), lock.account_id))
+    item_ids = select(col(ItemRow.id)).where(is_account_row(get_table(ItemRow), lock.account_id))
     part_bytes = (
         select(func.coalesce(func.sum(BlobPartRow.size), 0))
         .where(

@@ -97,8 +97,10 @@ class FilesystemObjectStore:
 
     async def delete_prefix(self, prefix: str) -> None:
         def delete_directory(directory: Path) -> None:
+            # Another instance can be deleting the same files, so only the outcome counts.
+            shutil.rmtree(directory, ignore_errors=True)
             if directory.exists():
-                shutil.rmtree(directory)
+                raise OSError(f"{directory} could not be removed")
 
         await run_file_operation(delete_directory, self._root_directory / prefix)
 

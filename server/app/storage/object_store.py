@@ -36,4 +36,7 @@ class ObjectStore(Protocol):
         """`prefix` ends with a slash."""
 
     async def check_availability(self) -> None:
-        """Raises ObjectStoreError if the store cannot be reached."""
+        """Raises ObjectStoreError if the directory or bucket is gone or unreachable.
+
+        Call it before concluding that an object is lost, because all of them then look absent.
+        """

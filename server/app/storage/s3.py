@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterable, AsyncIterator, Callable, Sequence
+from io import BytesIO
 from typing import TYPE_CHECKING, TypeVar
 
 from anyio import to_thread
@@ -7,11 +8,13 @@ from botocore.exceptions import BotoCoreError, ClientError
 from app.storage.object_store import CHUNK_BYTES, ObjectNotFoundError, ObjectStoreError
 
 if TYPE_CHECKING:
+    from botocore.response import StreamingBody
     from mypy_boto3_s3 import S3Client
 
 MAX_DELETE_KEY_COUNT = 1_000
 # HeadObject has no response body, so its error code is the status.
 NOT_FOUND_CODES = ("NoSuchKey", "404")
+INVALID_RANGE_CODE = "InvalidRange"
 
 ResultT = TypeVar("ResultT")
 
@@ -40,11 +43,7 @@ class S3ObjectStore:
         )
 
     async def read(self, key: str, start: int, end: int) -> AsyncIterator[bytes]:
-        byte_range = f"bytes={start}-{end - 1}"
-        response = await run_s3_operation(
-            lambda: self._client.get_object(Bucket=self._bucket, Key=key, Range=byte_range)
-        )
-        body = response["Body"]
+        body = await run_s3_operation(lambda: self._open_range(key, start, end))
         try:
             while chunk := await run_s3_operation(lambda: body.read(CHUNK_BYTES)):
                 yield chunk
@@ -76,6 +75,16 @@ class S3ObjectStore:
 
     async def check_availability(self) -> None:
         await run_s3_operation(lambda: self._client.head_bucket(Bucket=self._bucket))
+
+    def _open_range(self, key: str, start: int, end: int) -> "StreamingBody | BytesIO":
+        byte_range = f"bytes={start}-{end - 1}"
+        try:
+            return self._client.get_object(Bucket=self._bucket, Key=key, Range=byte_range)["Body"]
+        except ClientError as error:
+            if error.response["Error"]["Code"] != INVALID_RANGE_CODE:
+                raise
+            # The object was truncated before `start`.
+            return BytesIO()
 
     async def _delete_batch(self, keys: Sequence[str]) -> None:
         response = await run_s3_operation(

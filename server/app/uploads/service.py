@@ -3,14 +3,14 @@
 import math
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlmodel import col
 
-from app.accounts.lock import lock_account
+from app.accounts.lock import AccountLock, lock_account
 from app.auth.tokens import Caller
-from app.blobs.models import BlobPartRow, BlobRow, BlobStatus
-from app.blobs.removal import remove_blobs
+from app.blobs.models import DAMAGED_STATUSES, BlobPartRow, BlobRow, BlobStatus
+from app.blobs.removal import STORED_BYTES, remove_blobs
 from app.blobs.schemas import BlobVariant
 from app.blobs.staging import Staging
 from app.context import AppContext
@@ -22,7 +22,7 @@ from app.uploads.schemas import CreateUploadRequest, Upload
 
 
 async def load_upload(session: AsyncSession, account_id: UUID, upload_id: UUID) -> BlobRow:
-    blob = await session.get(BlobRow, (account_id, upload_id))
+    blob = await session.get(BlobRow, (upload_id, account_id))
     if blob is None:
         raise ApiError(ErrorCode.NOT_FOUND, "The upload does not exist")
     return blob
@@ -58,13 +58,25 @@ def is_replay(blob: BlobRow, request: CreateUploadRequest) -> bool:
     )
 
 
+async def get_damaged_bytes(lock: AccountLock, content_hash: str) -> int:
+    byte_count = await lock.session.scalar(
+        select(func.max(STORED_BYTES)).where(
+            col(BlobRow.account_id) == lock.account_id,
+            col(BlobRow.content_hash) == content_hash,
+            col(BlobRow.status).in_(DAMAGED_STATUSES),
+        )
+    )
+    return byte_count or 0
+
+
 async def create_upload(
     context: AppContext, account_id: UUID, request: CreateUploadRequest
 ) -> Upload:
     async with lock_account(context, account_id) as lock:
-        blob = await lock.session.get(BlobRow, (account_id, request.blob_id))
+        blob = await lock.session.get(BlobRow, (request.blob_id, account_id))
         if blob is None:
-            lock.reserve_bytes(request.enc_size)
+            damaged_bytes = await get_damaged_bytes(lock, request.content_hash)
+            lock.reserve_bytes(request.enc_size, replaced_bytes=damaged_bytes)
             blob = BlobRow(
                 account_id=account_id,
                 id=request.blob_id,
@@ -100,6 +112,6 @@ async def complete_upload(
 
 async def cancel_upload(context: AppContext, account_id: UUID, upload_id: UUID) -> None:
     async with lock_account(context, account_id) as lock:
-        blob = await lock.session.get(BlobRow, (account_id, upload_id))
+        blob = await lock.session.get(BlobRow, (upload_id, account_id))
         if blob and blob.status == BlobStatus.UPLOADING:
             await remove_blobs(lock, [upload_id])

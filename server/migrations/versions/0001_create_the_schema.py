@@ -57,8 +57,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "blobs",
-        sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("content_hash", sa.String(), nullable=False),
@@ -71,7 +71,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("blobs_account_id_fkey"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("account_id", "id", name=op.f("blobs_pkey")),
+        sa.PrimaryKeyConstraint("id", "account_id", name=op.f("blobs_pkey")),
+    )
+    op.create_index(
+        op.f("blobs_account_id_enc_size_idx"),
+        "blobs",
+        ["account_id", "enc_size"],
+        unique=False,
+        postgresql_where=sa.text("enc_size > 0"),
     )
     op.create_index(
         op.f("blobs_content_hash_account_id_idx"),
@@ -129,6 +136,7 @@ def upgrade() -> None:
         "face_clusters",
         ["account_id", "revision"],
         unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "folders",
@@ -155,7 +163,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "account_id", name=op.f("folders_pkey")),
     )
     op.create_index(
-        op.f("folders_account_id_revision_idx"), "folders", ["account_id", "revision"], unique=True
+        op.f("folders_account_id_revision_idx"),
+        "folders",
+        ["account_id", "revision"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_index(op.f("folders_parent_id_idx"), "folders", ["parent_id"], unique=False)
     op.create_table(
@@ -176,6 +188,7 @@ def upgrade() -> None:
         "purged_folders",
         ["account_id", "revision"],
         unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "purged_items",
@@ -197,6 +210,7 @@ def upgrade() -> None:
         "purged_items",
         ["account_id", "revision"],
         unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_index(
         op.f("purged_items_content_hash_idx"), "purged_items", ["content_hash"], unique=False
@@ -263,8 +277,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "blob_parts",
-        sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("blob_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("variant", sa.Text(), nullable=False),
         sa.Column("part_index", sa.Integer(), nullable=False),
         sa.Column("size", sa.Integer(), nullable=False),
@@ -277,7 +291,7 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint(
-            "account_id", "blob_id", "variant", "part_index", name=op.f("blob_parts_pkey")
+            "blob_id", "account_id", "variant", "part_index", name=op.f("blob_parts_pkey")
         ),
     )
     op.create_table(
@@ -309,7 +323,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "account_id", name=op.f("items_pkey")),
     )
     op.create_index(
-        op.f("items_account_id_revision_idx"), "items", ["account_id", "revision"], unique=True
+        op.f("items_account_id_revision_idx"),
+        "items",
+        ["account_id", "revision"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_index(op.f("items_blob_id_idx"), "items", ["blob_id"], unique=False)
     op.create_index(
