@@ -29,8 +29,11 @@ test('passcode', async ({ openDevice }) => {
 
 test('unreadable stores', async ({ openDevice }) => {
   const device = await openDevice('a', { library: 'empty' });
-  await device.control(({ app }) =>
-    app.session.state.setState({ status: 'unavailable', errorCode: 'secure_store_locked' }),
-  );
+  await device.control(({ app, phone }) => {
+    phone.secureStore.isLocked = true;
+    app.session.state.setState({ status: 'loading' });
+    return app.launch();
+  });
+  await getButton(device.page, 'Try again').waitFor();
   await device.capture('lock/unavailable');
 });

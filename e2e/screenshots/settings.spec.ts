@@ -106,7 +106,7 @@ test('many devices, and a server that stops answering', async ({ openDevice }) =
   await page.getByRole('tab', { name: 'Settings' }).click();
   await getButton(page, 'Devices 201').waitFor();
   await device.control(
-    ({ phone }) => void phone.network.injectFault({ proxyStatus: 502 }, { count: Infinity }),
+    ({ phone }) => void phone.network.injectFault('connectionFailure', { count: Infinity }),
   );
   await openSettingsRow(page, 'Devices');
   await page.getByText('This list may be out of date.').waitFor();

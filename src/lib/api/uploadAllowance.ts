@@ -3,7 +3,7 @@ const MIN_BYTES_PER_SECOND = 1_024;
 /** A smaller body is sent within the idle timeout even at the minimum rate. */
 const LARGE_BODY_BYTES = 32_768;
 
-export interface UploadAllowance {
+interface UploadAllowance {
   getAllowanceMs(bodyBytes: number): number;
   recordTimeout(bodyBytes: number): void;
 }

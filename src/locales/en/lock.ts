@@ -3,7 +3,7 @@ export const lock = {
   enterCurrent: 'Enter your current passcode',
   choose: 'Choose a 6-digit passcode',
   repeat: 'Repeat the new passcode',
-  mismatch: 'The passcodes didn’t match. Start again.',
+  mismatch: 'They didn’t match. Start again.',
   wrong_one: 'Wrong passcode. {{count}} try left.',
   wrong_other: 'Wrong passcode. {{count}} tries left.',
   blocked: 'Too many tries. Try again in {{time}}.',

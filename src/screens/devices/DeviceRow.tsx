@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, IconTile, Row, TextButton, type RowPosition } from '@/components';
 import type { Device } from '@/lib/api/generated';
@@ -40,7 +41,13 @@ export function DeviceRow(props: DeviceRowProps): ReactElement {
       leading={<IconTile icon={PLATFORM_ICONS[device.platform]} tone={isThisDevice ? 'accent' : 'neutral'} />}
       title={device.name}
       subtitle={describeActivity(t, props)}
-      trailing={isThisDevice && <Badge label={t('devices.thisDevice')} tone="success" />}
+      trailing={
+        isThisDevice && (
+          <View style={styles.badge}>
+            <Badge label={t('devices.thisDevice')} tone="success" />
+          </View>
+        )
+      }
       action={
         canUnlink && (
           <TextButton
@@ -54,3 +61,6 @@ export function DeviceRow(props: DeviceRowProps): ReactElement {
     />
   );
 }
+
+// With large text the badge wraps, instead of squeezing the name.
+const styles = StyleSheet.create({ badge: { maxWidth: 112 } });

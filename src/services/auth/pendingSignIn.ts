@@ -28,7 +28,7 @@ export interface VerifiedKey {
   keyCheck: string;
 }
 
-export interface Registration extends LinkedAccount {
+interface Registration extends LinkedAccount {
   accessToken: string;
 }
 

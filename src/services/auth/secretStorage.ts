@@ -5,7 +5,7 @@ import type { SecureStore } from '@/platform/keyValueStore';
 /** Every key that the app uses. The secure store cannot list its entries, so erasing relies on this list. */
 const SECRET_KEYS = ['deviceLink', 'deviceKey', 'wrappedMasterKey', 'indexKey', 'passcode'] as const;
 
-export interface Secret<Value> {
+interface Secret<Value> {
   get(secureStore: SecureStore): Promise<Value | null>;
   set(secureStore: SecureStore, value: Value): Promise<void>;
   remove(secureStore: SecureStore): Promise<void>;
