@@ -9,6 +9,7 @@ import {
   fromNativeTime,
   getNativeTimeForm,
 } from '@/lib/calendars/fromNativeEvent';
+import { getStandardOffsetMs } from '@/lib/calendars/inferTimeZone';
 import type {
   CreatedNativeEvent,
   NativeCalendar,
@@ -18,7 +19,7 @@ import type {
   PhoneSettings,
 } from '@/lib/calendars/nativeCalendarApi';
 import { applyOverride, listOccurrences } from '@/lib/calendars/occurrences';
-import { DAY_MS, getOffsetMs } from '@/lib/calendars/timeZones';
+import { DAY_MS, MINUTE_MS } from '@/lib/calendars/timeZones';
 import { toNativeEvent, toNativeTime } from '@/lib/calendars/toNativeEvent';
 import { AppError } from '@/lib/errors/appError';
 import type { DeviceInfo } from '@/platform/deviceInfo';
@@ -27,6 +28,13 @@ import type { FakePermission } from './fakePermission';
 
 const IOS_MAX_RANGE_MS = 4 * 365 * DAY_MS;
 const HORIZON_MS = Date.UTC(2060, 0);
+
+/** How iOS reads a zone for which the phone's language has no abbreviation. */
+function formatAbbreviation(timeZone: string): string {
+  const offsetMinutes = getStandardOffsetMs(timeZone, 2026) / MINUTE_MS;
+  const [hours, minutes] = [Math.floor(Math.abs(offsetMinutes) / 60), Math.abs(offsetMinutes) % 60];
+  return `GMT${offsetMinutes < 0 ? '-' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
+}
 
 /** A phone's calendar database, which holds whole events and shows them as lossily as expo-calendar does. */
 export class FakeCalendarApi implements NativeCalendarApi {
@@ -144,9 +152,7 @@ export class FakeCalendarApi implements NativeCalendarApi {
   private toNativeOccurrence(id: string, event: CalendarEvent): NativeOccurrence {
     const native = this.reduceRule(toNativeEvent(event, this.phone));
     const isIos = this.phone.operatingSystem === 'ios';
-    const abbreviation = event.start.endsWith('Z')
-      ? `GMT${getOffsetMs(native.timeZone ?? 'UTC', 0) / 3_600_000}`
-      : null;
+    const abbreviation = event.start.endsWith('Z') ? formatAbbreviation(native.timeZone ?? 'UTC') : null;
     return {
       ...native,
       id,

@@ -1,8 +1,8 @@
-import type { CreateContactRecord } from 'expo-contacts';
 import { v4 as createUuid } from 'uuid';
 
 import { createContact, type Contact, type ContactInput } from '@/lib/contacts/contact';
 import { fromNativeContact, toNativeContact } from '@/lib/contacts/nativeContact';
+import type { NativeContactRecord } from '@/lib/contacts/nativeContactRecord';
 import { AppError } from '@/lib/errors/appError';
 import { readLocalRecord } from '@/lib/records/localRecord';
 import type { CreatedRecord } from '@/lib/records/createdRecord';
@@ -13,7 +13,7 @@ import type { PermissionStatus } from '@/platform/permissions';
 import type { FakePermission } from './fakePermission';
 
 export interface FakeContact {
-  record: CreateContactRecord;
+  record: NativeContactRecord;
   photo?: string;
   /** Whether limited access includes it. */
   isShared?: boolean;
@@ -98,7 +98,7 @@ export class FakeContactStore implements ContactStore {
   }
 
   /** On iOS, only an app with Apple's entitlement reads or writes notes. */
-  private omitGuardedNote(record: CreateContactRecord): CreateContactRecord {
+  private omitGuardedNote(record: NativeContactRecord): NativeContactRecord {
     return this.phone.deviceInfo.operatingSystem === 'ios' ? { ...record, note: undefined } : record;
   }
 

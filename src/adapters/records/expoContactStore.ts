@@ -6,7 +6,8 @@ import { v4 as createUuid } from 'uuid';
 import { decodeBase64 } from '@/lib/bytes/encoding';
 import type { Contact } from '@/lib/contacts/contact';
 import { getContactName } from '@/lib/contacts/contactNames';
-import { fromNativeContact, toNativeContact, type NativeContact } from '@/lib/contacts/nativeContact';
+import { fromNativeContact, toNativeContact } from '@/lib/contacts/nativeContact';
+import type { NativeContact } from '@/lib/contacts/nativeContactRecord';
 import { toAppError } from '@/lib/errors/appError';
 import { readLocalRecord, type LocalRecord } from '@/lib/records/localRecord';
 import type { CreatedRecord, UnsupportedField } from '@/lib/records/createdRecord';
@@ -123,8 +124,10 @@ async function readPhoto(localId: string): Promise<string | undefined> {
 
 async function createContact(contact: Contact): Promise<CreatedRecord> {
   const { record, unsupportedFields } = toNativeContact(contact, operatingSystem);
-  const { note, birthday, nonGregorianBirthday, ...iosRecord } = record;
-  const created = await Contacts.Contact.create(operatingSystem === 'ios' ? iosRecord : record);
+  const { note, birthday, nonGregorianBirthday, ...sharedRecord } = record;
+  const created = await Contacts.Contact.create(
+    operatingSystem === 'ios' ? sharedRecord : { ...sharedRecord, note },
+  );
 
   // The contact exists from here on, so a field that the phone refuses must not fail it.
   // Despite their typings, the setters resolve to undefined on iOS.
@@ -145,7 +148,9 @@ async function createContact(contact: Contact): Promise<CreatedRecord> {
     // `create` drops birthdays, and a note needs an entitlement that Apple grants on request.
     if (birthday) await setField('birthday', () => created.setBirthday(birthday));
     if (nonGregorianBirthday) {
-      await setField('nonGregorianBirthday', () => created.setNonGregorianBirthday(nonGregorianBirthday));
+      await setField('nonGregorianBirthday', () =>
+        created.setNonGregorianBirthday(nonGregorianBirthday as Contacts.NonGregorianBirthday),
+      );
     }
     if (note) await setField('note', () => created.setNote(note));
   }

@@ -36,7 +36,7 @@ function parseStandardOffsetMs(abbreviation: string): number | undefined {
   return offsetHours === undefined ? undefined : offsetHours * HOUR_MS;
 }
 
-function getStandardOffsetMs(timeZone: string, year: number): number {
+export function getStandardOffsetMs(timeZone: string, year: number): number {
   return Math.min(getOffsetMs(timeZone, Date.UTC(year, 0)), getOffsetMs(timeZone, Date.UTC(year, 6)));
 }
 

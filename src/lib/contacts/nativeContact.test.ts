@@ -1,7 +1,8 @@
 import { IOS_CONTACT } from '@dev/testing/recordFixtures';
 
 import { createContact } from './contact';
-import { fromNativeContact, toNativeContact, type NativeContact } from './nativeContact';
+import { fromNativeContact, toNativeContact } from './nativeContact';
+import type { NativeContact } from './nativeContactRecord';
 
 const CONTACT = createContact({ ...IOS_CONTACT, photo: undefined });
 

@@ -1,12 +1,9 @@
 import { partition, pick } from 'es-toolkit';
-import type { ContactDate as NativeDate, CreateContactRecord, NonGregorianBirthday } from 'expo-contacts';
 
 import type { UnsupportedField } from '@/lib/records/createdRecord';
 
 import { createContact, type Contact, type ContactDate, type LabeledValue } from './contact';
-
-/** A contact as expo-contacts reads it. The native side returns null where the typings say undefined. */
-export type NativeContact = { [Key in keyof CreateContactRecord]?: CreateContactRecord[Key] | null };
+import type { NativeContact, NativeContactRecord } from './nativeContactRecord';
 
 const SHARED_TEXT_FIELDS = [
   'prefix',
@@ -30,7 +27,7 @@ const NICKNAME_LABEL = 'default';
 const MAIDEN_NAME_LABEL = 'maidenName';
 
 /** In `dates`, iOS reports a missing year as NSDateComponentUndefined, the largest integer. */
-function fromNativeDate({ year, month, day }: NativeDate): ContactDate {
+function fromNativeDate({ year, month, day }: ContactDate): ContactDate {
   return { year: year && year <= 9_999 ? year : undefined, month, day };
 }
 
@@ -77,7 +74,7 @@ export function fromNativeContact(native: NativeContact): Contact {
 }
 
 export interface NativeContactWrite {
-  record: CreateContactRecord;
+  record: NativeContactRecord;
   unsupportedFields: UnsupportedField[];
 }
 
@@ -85,7 +82,7 @@ function toNativeNames(entries: LabeledValue[]): { label: string; name: string }
   return entries.map(({ label, value }) => ({ label, name: value }));
 }
 
-function toSharedRecord(contact: Contact): CreateContactRecord {
+function toSharedRecord(contact: Contact): NativeContactRecord {
   return {
     ...pick(contact, SHARED_TEXT_FIELDS),
     phones: contact.phones.map(({ label, value }) => ({ label, number: value })),
@@ -106,12 +103,12 @@ function toIosContact(contact: Contact): NativeContactWrite {
   const unsupportedFields: UnsupportedField[] = [];
   if (contact.isFavorite) unsupportedFields.push('isFavorite');
   if (extraNames.length > 0) unsupportedFields.push('extraNames');
-  const record: CreateContactRecord = {
+  const record: NativeContactRecord = {
     ...toSharedRecord(contact),
     nickname: contact.nickname ?? promotedNames[0]?.value,
     maidenName: contact.maidenName,
     birthday: contact.birthday,
-    nonGregorianBirthday: contact.nonGregorianBirthday as NonGregorianBirthday | undefined,
+    nonGregorianBirthday: contact.nonGregorianBirthday,
     imAddresses: contact.instantMessages,
     socialProfiles: contact.socialProfiles,
   };
@@ -127,7 +124,7 @@ function toAndroidContact(contact: Contact): NativeContactWrite {
     ...(contact.birthday ? [{ label: BIRTHDAY_LABEL, ...contact.birthday }] : []),
     ...contact.dates,
   ];
-  const record: CreateContactRecord = {
+  const record: NativeContactRecord = {
     ...toSharedRecord(contact),
     isFavourite: contact.isFavorite,
     // The library rejects a year of fewer than four digits.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { AppError } from '@/lib/errors/appError';
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 export const formatVersionSchema = z.literal(RECORD_FORMAT_VERSION).default(RECORD_FORMAT_VERSION);
 

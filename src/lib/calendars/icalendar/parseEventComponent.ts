@@ -23,8 +23,13 @@ const STATUSES = new Map<string, EventDetails['status']>([
   ['CANCELLED', 'canceled'],
 ]);
 
+/** Returns the jCal values, before ical.js turns them into objects with its own zone handling. */
+function listRawValues(property: ICAL.Property | null): unknown[] {
+  return (property?.toJSON() as unknown[] | undefined)?.slice(3) ?? [];
+}
+
 export function getText(component: ICAL.Component, name: string): string | undefined {
-  const value: unknown = component.getFirstProperty(name)?.toJSON()[3];
+  const [value] = listRawValues(component.getFirstProperty(name));
   return typeof value === 'string' ? value : undefined;
 }
 
@@ -33,7 +38,7 @@ export function listTimes(component: ICAL.Component, name: string, readTime: Tim
   return component
     .getAllProperties(name)
     .flatMap((property) =>
-      (property.toJSON().slice(3) as (string | string[])[]).map((value) =>
+      (listRawValues(property) as (string | string[])[]).map((value) =>
         readTime([value].flat()[0] ?? '', property.getFirstParameter('tzid')),
       ),
     );
@@ -120,7 +125,7 @@ export function parseRule(
   start: ZonedTime,
   readTime: TimeReader,
 ): RecurrenceRule | undefined {
-  const rule = component.getFirstProperty('rrule')?.toJSON()[3] as JcalRule | undefined;
+  const rule = listRawValues(component.getFirstProperty('rrule'))[0] as JcalRule | undefined;
   if (!rule) return undefined;
   const unsupportedPart = ['byweekno', 'byhour', 'byminute', 'bysecond'].find(
     (part) => rule[part] !== undefined,

@@ -16,7 +16,7 @@ const STRUCTURED_NAMES = ['n', 'adr', 'org', 'x-android-custom'];
 /** With no value types, ical.js splits and joins lines, and leaves escapes alone: its own handling misses `\;`. */
 const DESIGN: typeof ICAL.design.vcard = {
   value: {},
-  param: ICAL.design.vcard.param,
+  param: ICAL.design.vcard.param as unknown,
   property: {},
   propertyGroups: true,
 };
