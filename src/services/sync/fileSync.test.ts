@@ -151,6 +151,18 @@ test('a full quota holds back only the new content', async () => {
   });
 });
 
+test('a file that exceeded the quota is sent again only once it fits', async () => {
+  const [a] = await createFilePair();
+  a.device.server.setQuota(100);
+  await a.writeFile('big.bin', createBytes(1_000));
+  await syncInOrder(a, a, a);
+
+  a.device.server.setQuota(2_000);
+  await a.sync();
+
+  expect([a.device.phone.network.countRequests(/batch/), await a.countPending()]).toEqual([2, 0]);
+});
+
 test('a rename sends no content', async () => {
   const [a] = await createFilePair({ 'f.txt': 'x'.repeat(100_000) });
   const { requests } = a.device.phone.network;

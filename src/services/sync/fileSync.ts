@@ -38,6 +38,7 @@ export function createFileSync(context: AccountContext, { feed }: { feed: FeedRe
     transfers: {},
   }));
   const failuresByTask = new Map<SerialTask, Map<string, ErrorCode>>();
+  const overQuotaHashes = new Set<string>();
   const retryTimer = createRetryTimer(platform.clock, requestSync);
   let subscriptions: Unsubscribe[] = [];
 
@@ -67,7 +68,7 @@ export function createFileSync(context: AccountContext, { feed }: { feed: FeedRe
     const task = createSerialTask(async () => {
       throwIfAborted(signal);
       const failures = new Map<string, ErrorCode>();
-      const isDone = await runTransfers({ context, signal, failures });
+      const isDone = await runTransfers({ context, signal, failures, overQuotaHashes });
       publishFailures(task, failures);
       if ((!isDone || failures.size > 0) && subscriptions.length > 0) retryTimer.schedule();
     });

@@ -1,11 +1,14 @@
-import { zip } from 'es-toolkit';
+import { partition, zip } from 'es-toolkit';
 
 import { getRemoteFiles } from '@/database/files/storedContents';
 import type { Item } from '@/database/schema/items';
+import { getCiphertextSize } from '@/lib/crypto/contentLayout';
 import { AppError, getErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import { indexById } from '@/lib/sync/folderTree';
+import { getUploadBytes } from '@/lib/sync/planPush';
 import { toRemoteMetadata } from '@/lib/sync/remoteMapping';
-import type { SyncNode } from '@/lib/sync/syncNode';
+import { needsContentUpload, type SyncNode } from '@/lib/sync/syncNode';
+import { refreshUsage } from '@/services/devices/accountUsage';
 import { openStoredContent } from '@/services/files/contentStore';
 import { hashContent } from '@/services/transfer/hashContent';
 import { isInterruption, type TransferOptions } from '@/services/transfer/transferOptions';
@@ -27,7 +30,7 @@ export async function pushFiles(
     ),
   );
   const uploads: ItemUpload[] = [];
-  for (const file of files) {
+  for (const file of await excludeOverQuota(run, files)) {
     try {
       uploads.push(await createUpload(run, file, remoteFiles.get(file.id)));
     } catch (error) {
@@ -38,12 +41,31 @@ export async function pushFiles(
   if (uploads.length === 0) return;
 
   const results = await uploadItems(run.context, uploads, { ...options, signal: run.signal });
-  for (const [{ id }, result] of zip(uploads, results)) {
+  for (const [{ id, metadata }, result] of zip(uploads, results)) {
     if (result.status !== 'failed') continue;
     // Deletes, renames and smaller files must still go through when one file does not fit.
-    if (isInterruption(result.error) && result.error.code !== 'quota_exceeded') throw result.error;
+    if (result.error.code === 'quota_exceeded') run.overQuotaHashes.add(metadata.sha256 ?? '');
+    else if (isInterruption(result.error)) throw result.error;
     recordFailure(run, id, result.error.code);
   }
+}
+
+/** Content that the server refused for its size is not read and sent again until there is room for it. */
+async function excludeOverQuota(run: PushRun, files: SyncNode[]): Promise<SyncNode[]> {
+  const getHash = (file: SyncNode): string => file.local.content?.sha256 ?? '';
+  const [refusedFiles, otherFiles] = partition(
+    files,
+    (file) => needsContentUpload(file) && run.overQuotaHashes.has(getHash(file)),
+  );
+  if (refusedFiles.length === 0) return files;
+  const { quotaBytes, usedBytes } = await refreshUsage(run.context);
+  const [fittingFiles, oversizedFiles] = partition(
+    refusedFiles,
+    (file) => getCiphertextSize(getUploadBytes(file)) <= quotaBytes - usedBytes,
+  );
+  for (const file of fittingFiles) run.overQuotaHashes.delete(getHash(file));
+  for (const { id } of oversizedFiles) recordFailure(run, id, 'quota_exceeded');
+  return [...otherFiles, ...fittingFiles];
 }
 
 async function createUpload(run: PushRun, file: SyncNode, remoteFile: Item | undefined): Promise<ItemUpload> {

@@ -22,6 +22,8 @@ export interface PushRun {
   signal: AbortSignal;
   /** The nodes that failed, which this run does not try again. */
   failures: Map<string, ErrorCode>;
+  /** The SHA-256 of each content that exceeded the quota. Shared by all runs. */
+  overQuotaHashes: Set<string>;
 }
 
 export function recordFailure(run: PushRun, id: string, errorCode: ErrorCode): void {
