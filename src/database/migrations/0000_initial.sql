@@ -1,3 +1,48 @@
+CREATE TABLE `changedClusters` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `clusterPeople` (
+	`clusterId` text PRIMARY KEY NOT NULL,
+	`personId` text NOT NULL,
+	`label` text,
+	`isHidden` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `clusterRecords` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `faceScans` (
+	`contentHash` text PRIMARY KEY NOT NULL,
+	`batchId` text NOT NULL,
+	`modelVersion` integer NOT NULL,
+	`editCount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `faceScans_batch` ON `faceScans` (`batchId`);--> statement-breakpoint
+CREATE TABLE `faceSyncRows` (
+	`id` text PRIMARY KEY NOT NULL,
+	`syncedVersion` integer DEFAULT 0 NOT NULL,
+	`pendingChangeCount` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `faces` (
+	`contentHash` text NOT NULL,
+	`faceIndex` integer NOT NULL,
+	`clusterId` text,
+	`area` real NOT NULL,
+	`box` text NOT NULL,
+	`embedding` text NOT NULL,
+	PRIMARY KEY(`contentHash`, `faceIndex`)
+);
+--> statement-breakpoint
+CREATE INDEX `faces_cluster` ON `faces` (`clusterId`,`contentHash`);--> statement-breakpoint
+CREATE TABLE `unreadablePhotos` (
+	`contentHash` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `storedContents` (
 	`sha256` text PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
