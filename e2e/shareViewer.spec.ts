@@ -28,6 +28,14 @@ function hashBytes(content: string | Uint8Array): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
+async function damageLastPart(sender: AccountServices, serverUrl: string, itemId: string): Promise<void> {
+  const item = await findItem(sender.context.database, itemId);
+  const objectPath = (await listBlobObjectPaths(serverUrl, item!.blobId)).at(-1)!;
+  const ciphertext = await readFile(objectPath);
+  ciphertext[100]! ^= 1;
+  await writeFile(objectPath, ciphertext);
+}
+
 async function getViewCount(sender: AccountServices): Promise<number | undefined> {
   await refreshShareLinks(sender.context);
   return (await getCachedShareLinks(sender.context))?.[0]?.views;
@@ -186,11 +194,7 @@ test('explains the 500 MB limit without a service worker', async ({ sender }) =>
 
 test('a streamed download fails when its last part is damaged', async ({ sender, server }) => {
   const { url, target } = await shareFiles(sender, { 'large.bin': randomBytes(STREAMED_BYTES) });
-  const item = await findItem(sender.context.database, target.itemIds[0]!);
-  const objectPath = (await listBlobObjectPaths(server.url, item!.blobId)).at(-1)!;
-  const ciphertext = await readFile(objectPath);
-  ciphertext[100]! ^= 1;
-  await writeFile(objectPath, ciphertext);
+  await damageLastPart(sender, server.url, target.itemIds[0]!);
   await page.goto(url);
 
   const download = await clickDownload(page, 'Download');
@@ -205,6 +209,15 @@ test('plays a video while it is decrypted', async ({ sender }) => {
 
   await expect(video).toHaveAttribute('src', /\/s\/stream\//);
   await expect(video).toHaveJSProperty('readyState', 4);
+});
+
+test('says that a video is damaged instead of playing it', async ({ sender, server }) => {
+  const { url, target } = await shareFiles(sender, { 'stream.mp4': readSample('videos/stream.mp4') });
+  await damageLastPart(sender, server.url, target.itemIds[0]!);
+
+  await page.goto(url);
+
+  await expect(page.getByRole('alert')).toContainText('damaged');
 });
 
 test('Back closes a preview, then leaves a folder', async ({ sender }) => {

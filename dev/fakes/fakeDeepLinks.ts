@@ -6,9 +6,11 @@ import { ListenerSet } from './listenerSet';
 export class FakeDeepLinks implements DeepLinks {
   /** The URL that launches the app. */
   initialUrl: string | null = null;
+  private hasAppStarted = false;
   private readonly listeners = new ListenerSet<[string]>();
 
   async getInitialUrl(): Promise<string | null> {
+    this.hasAppStarted = true;
     return this.initialUrl;
   }
 
@@ -16,8 +18,9 @@ export class FakeDeepLinks implements DeepLinks {
     return this.listeners.add(listener);
   }
 
-  /** Delivers `url` to the running app. */
+  /** Delivers `url` to the running app. Before the app has started, it becomes the initial URL. */
   openUrl(url: string): void {
-    this.listeners.emit(url);
+    if (this.hasAppStarted) this.listeners.emit(url);
+    else this.initialUrl = url;
   }
 }

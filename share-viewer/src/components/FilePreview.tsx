@@ -55,9 +55,10 @@ function PlayerPreview({
   const [source, setSource] = useState<{ url: string | null; error?: unknown }>();
   useEffect(() => {
     const controller = new AbortController();
-    openMediaSource(access, file, controller.signal).then(
+    const onError = (error: unknown): void => setSource({ url: null, error });
+    openMediaSource({ access, file, signal: controller.signal, onError }).then(
       (url) => setSource({ url }),
-      (error: unknown) => setSource({ url: null, error }),
+      onError,
     );
     return () => controller.abort();
   }, [access, file]);

@@ -12,11 +12,18 @@ import { enableStreaming, serveStream, type StreamResponse } from './streamHost'
 const PLAYBACK_REQUEST_BYTES = SEGMENT_BYTES;
 const PLAYBACK_REQUEST_COUNT = 3;
 
+interface Playback {
+  access: LinkAccess;
+  file: SharedFile;
+  /** Ends the source. */
+  signal: AbortSignal;
+  /** Gets the cause of a failed read, which the player would report only as a generic error. */
+  onError(error: unknown): void;
+}
+
 function respondToPlayer(
-  access: LinkAccess,
-  file: SharedFile,
+  { access, file, signal, onError }: Playback,
   rangeHeader: string | null,
-  pageSignal: AbortSignal,
 ): StreamResponse {
   const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(rangeHeader ?? '') ?? [];
   const offset = Number(first ?? 0);
@@ -25,9 +32,19 @@ function respondToPlayer(
 
   const length = lastOffset - offset + 1;
   const controller = new AbortController();
-  pageSignal.addEventListener('abort', () => controller.abort(), { signal: controller.signal });
+  signal.addEventListener('abort', () => controller.abort(), { signal: controller.signal });
   const ranges = splitRange({ file, offset, length }, PLAYBACK_REQUEST_BYTES);
   const readRanges = createRangeReader(access, ranges, PLAYBACK_REQUEST_COUNT, controller.signal);
+
+  async function* readChunks(): AsyncGenerator<Uint8Array, void> {
+    try {
+      yield* readRanges(ranges.length);
+    } catch (error) {
+      if (!controller.signal.aborted) onError(error);
+      throw error;
+    }
+  }
+
   return {
     status: 206,
     headers: {
@@ -37,20 +54,17 @@ function respondToPlayer(
       'Content-Range': `bytes ${offset}-${lastOffset}/${file.sizeBytes}`,
       'Content-Type': getMimeType(file.name),
     },
-    body: createChunkStream(readRanges(ranges.length), () => controller.abort()),
+    body: createChunkStream(readChunks(), () => controller.abort()),
   };
 }
 
 /** Returns a URL for a player that is valid until `signal` aborts, or null when the file is too large to play. */
-export async function openMediaSource(
-  access: LinkAccess,
-  file: SharedFile,
-  signal: AbortSignal,
-): Promise<string | null> {
+export async function openMediaSource(playback: Playback): Promise<string | null> {
+  const { access, file, signal } = playback;
   const canStream = await enableStreaming();
   signal.throwIfAborted();
   if (canStream) {
-    const { url, release } = serveStream((rangeHeader) => respondToPlayer(access, file, rangeHeader, signal));
+    const { url, release } = serveStream((rangeHeader) => respondToPlayer(playback, rangeHeader));
     signal.addEventListener('abort', release);
     return url;
   }

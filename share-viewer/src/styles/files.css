@@ -258,6 +258,11 @@ html:has(.preview-dialog) {
   }
   .grid {
     grid-template-columns: repeat(4, 1fr);
+    gap: 8px;
+    border-radius: 0;
+  }
+  .tile {
+    border-radius: var(--radius-button);
   }
   .actions {
     padding-inline: calc(50% - 210px);

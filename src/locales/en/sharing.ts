@@ -46,7 +46,7 @@ export const sharing = {
   myLinks: {
     title: 'My links',
     emptyTitle: 'No active links',
-    emptyMessage: 'Choose Share on a photo, file or folder to make a link that anyone can open.',
+    emptyMessage: 'Choose “Share link” on a photo, file or folder to make one that anyone can open.',
     views_one: '1 view',
     views_other: '{{count, number}} views',
     limitedViews_one: '{{views, number}} of 1 view',
