@@ -10,9 +10,12 @@ import { i18n } from '@/locales';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { SessionGate } from '@/screens/lock/SessionGate';
 import type { AppServices } from '@/services/appServices';
+import { batchQueryNotifications } from '@/state/queryNotifications';
 import { ServicesProvider, useAppServices } from '@/state/services';
 import { useSetting } from '@/state/settings';
 import { colorsByScheme } from '@/theme';
+
+batchQueryNotifications();
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();

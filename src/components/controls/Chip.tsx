@@ -15,6 +15,8 @@ interface ChipProps {
   /** Makes the chip a radio button. */
   isSelected?: boolean;
   onPress?: () => void;
+  /** Takes an equal share of the row's free width, so it needs less padding. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,11 +26,12 @@ export function Chip({
   iconColor = 'accentText',
   isSelected,
   onPress,
+  isStretched,
   style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const pill = (
-    <View style={[styles.pill, isSelected && styles.selected]}>
+    <View style={[styles.pill, isStretched && styles.narrowPadding, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={15} color={iconColor} />}
       <Text
         variant="subhead"
@@ -47,7 +50,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretched, style]}
     >
       {pill}
     </Touchable>
@@ -84,7 +87,7 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={!isScrollable && styles.stretched}
+          isStretched={!isScrollable}
         />
       ))}
     </View>
@@ -114,6 +117,7 @@ const useStyles = createStyles((colors) => ({
   group: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
   inset: { paddingHorizontal: spacing.lg },
+  narrowPadding: { paddingHorizontal: 6 },
   stretched: { flexGrow: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 }));

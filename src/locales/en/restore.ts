@@ -19,6 +19,7 @@ export const restore = {
     title_other: 'Restore {{count, number}} items?',
     message: 'Contacts will be merged, duplicates skipped.',
     space: 'Needs {{required}} of the {{free}} free.',
+    limitedContacts: 'Copal can see only some of your contacts, so it may add duplicates of the others.',
     confirm: 'Restore',
     notEnoughSpace: 'Not enough space.',
     notEnoughSpaceDetail:

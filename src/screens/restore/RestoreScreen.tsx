@@ -80,7 +80,7 @@ function RestoreForm({ sources, isOffered }: { sources: RestoreSource[]; isOffer
             isVisible={isConfirming}
             sourceDeviceId={sourceDeviceId}
             selection={selection}
-            selectedCount={summary.selectedCount}
+            summary={summary}
             onClose={() => setIsConfirming(false)}
             onConfirm={() => {
               setIsConfirming(false);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,10 +25,19 @@ interface ItemPickerListProps {
 export function ItemPickerList({ scope, category, searchText }: ItemPickerListProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useCurrentTimeMs();
-  const { data: rows, error, refetch, fetchNextPage } = useSelectionRows(scope, category, searchText);
+  const {
+    data: rows,
+    error,
+    isPlaceholderData,
+    refetch,
+    fetchNextPage,
+  } = useSelectionRows(scope, category, searchText);
   const categorySelection = useSelectionDraft((selection) => selection[category]);
   const isSelected = useMemo(() => createSelectionTest(categorySelection), [categorySelection]);
   const isMedia = isMediaCategory(category);
+  // Each result gets a new list: it starts at the top, and FlashList 2.0 can throw when rows vanish while it measures them.
+  const [listedSearchText, setListedSearchText] = useState(searchText);
+  if (!isPlaceholderData && listedSearchText !== searchText) setListedSearchText(searchText);
 
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   if (!rows) {
@@ -38,7 +47,7 @@ export function ItemPickerList({ scope, category, searchText }: ItemPickerListPr
       </View>
     );
   }
-  if (rows.length === 0 && searchText === '') {
+  if (rows.length === 0 && listedSearchText === '') {
     return <EmptyState icon={CATEGORY_ICONS[category]} tone="neutral" title={t('selection.empty')} />;
   }
   if (rows.length === 0) {
@@ -46,14 +55,14 @@ export function ItemPickerList({ scope, category, searchText }: ItemPickerListPr
       <EmptyState
         icon="search"
         tone="neutral"
-        title={t('selection.noMatches', { searchText })}
+        title={t('selection.noMatches', { searchText: listedSearchText })}
         message={t('selection.noMatchesHint')}
       />
     );
   }
   return (
     <FlashList
-      key={searchText}
+      key={listedSearchText}
       data={rows}
       numColumns={isMedia ? TILE_COLUMN_COUNT : 1}
       keyExtractor={(row) => row.id}

@@ -30,11 +30,19 @@ export function ItemPickerScreen({ route }: ItemPickerProps): ReactElement {
     totals?.defaultCount === totals?.itemCount ? 'common.selectAll' : 'selection.selectNew',
   );
 
+  function setMatchesSelected(ids: string[], isSelected: boolean): void {
+    // A search such as "IMG" can match the whole category, which needs no list of ids.
+    const coversCategory =
+      ids.length === totals?.itemCount && (!isSelected || ids.length === totals.defaultCount);
+    if (coversCategory) setDraftCategory(category, isSelected ? ALL_ITEMS : NO_ITEMS);
+    else setDraftItems(category, ids, isSelected);
+  }
+
   function setListedItemsSelected(isSelected: boolean): void {
     if (!isSearching) return setDraftCategory(category, isSelected ? ALL_ITEMS : NO_ITEMS);
     matchingIds.mutate(
       { scope, category, searchText },
-      { onSuccess: (ids) => setDraftItems(category, ids, isSelected), onError: showErrorToast },
+      { onSuccess: (ids) => setMatchesSelected(ids, isSelected), onError: showErrorToast },
     );
   }
 
