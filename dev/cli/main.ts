@@ -1,3 +1,5 @@
+import { monitorEventLoopDelay } from 'node:perf_hooks';
+
 import { getErrorCode } from '@/lib/errors/appError';
 import { createAppServices } from '@/services/appServices';
 
@@ -6,6 +8,8 @@ import type { CommandResult } from './commands';
 import { parseArguments } from './parseArguments';
 import { lockStateDirectory } from './stateDirectoryLock';
 
+const DELAY_SAMPLE_INTERVAL_MS = 2;
+
 async function runCommand(): Promise<CommandResult> {
   const { command, values, stateDirectory, libraryDirectory } = parseArguments(process.argv.slice(2));
   lockStateDirectory(stateDirectory);
@@ -13,10 +17,13 @@ async function runCommand(): Promise<CommandResult> {
   const app = createAppServices(platform);
   try {
     await app.launch();
+    const eventLoopDelay = monitorEventLoopDelay({ resolution: DELAY_SAMPLE_INTERVAL_MS });
+    eventLoopDelay.enable();
     const { isSuccess, output } = await command.run(app, values);
     const usage = {
       requestCount: platform.network.requests.length,
       peakMemoryBytes: process.resourceUsage().maxRSS * 1024,
+      eventLoopDelayP99Ms: Math.max(0, eventLoopDelay.percentile(99) / 1e6 - DELAY_SAMPLE_INTERVAL_MS),
     };
     return { isSuccess, output: { ...output, ...usage } };
   } finally {
