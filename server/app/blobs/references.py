@@ -19,10 +19,15 @@ async def repoint_items(lock: AccountLock, new_id_by_blob_id: Mapping[UUID, UUID
         )
     )
     rows = [
-        {"id": item_id, "blob_id": new_id_by_blob_id[blob_id], "revision": lock.allocate_revision()}
+        {
+            "id": item_id,
+            "account_id": lock.account_id,
+            "blob_id": new_id_by_blob_id[blob_id],
+            "revision": lock.allocate_revision(),
+        }
         for item_id, blob_id in items
     ]
-    await update_rows(lock.session, ItemRow, lock.account_id, rows)
+    await update_rows(lock.session, ItemRow, rows)
 
 
 async def revise_items(lock: AccountLock, blob_ids: Collection[UUID]) -> None:

@@ -3,7 +3,6 @@
 from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -65,10 +64,11 @@ def build_upsert(table: Table, names: tuple[str, ...]) -> Insert:
 @cache
 def build_update(table: Table, names: tuple[str, ...]) -> Update:
     values = select_array_parameters(table, names).subquery()
+    # With a constant account id and stale statistics, the planner scans the arrays once per row.
     return (
         update(table)
-        .where(table.c.account_id == bindparam("owner_id"), table.c.id == values.c.id)
-        .values({name: values.c[name] for name in names if name != "id"})
+        .where(*(column == values.c[column.name] for column in table.primary_key))
+        .values({name: values.c[name] for name in names if not table.c[name].primary_key})
     )
 
 
@@ -81,9 +81,9 @@ async def upsert_rows(
 
 
 async def update_rows(
-    session: AsyncSession, model: type[SQLModel], account_id: UUID, rows: Sequence[RowValues]
+    session: AsyncSession, model: type[SQLModel], rows: Sequence[RowValues]
 ) -> None:
-    """Sets the given columns of the account's rows, matched by `id`."""
+    """Each row holds its primary key and the columns to set."""
     if rows:
         statement = build_update(get_table(model), tuple(rows[0]))
-        await session.execute(statement, to_array_parameters(rows) | {"owner_id": account_id})
+        await session.execute(statement, to_array_parameters(rows))

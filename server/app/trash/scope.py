@@ -117,6 +117,7 @@ async def store_deletion_states(lock: AccountLock, nodes: Sequence[Node]) -> Non
         rows = [
             {
                 "id": node.id,
+                "account_id": lock.account_id,
                 "deleted_at": node.deleted_at,
                 "deletion_id": node.deletion_id,
                 "revision": lock.allocate_revision(),
@@ -124,4 +125,4 @@ async def store_deletion_states(lock: AccountLock, nodes: Sequence[Node]) -> Non
             for node in nodes
             if isinstance(node, node_class)
         ]
-        await update_rows(lock.session, model, lock.account_id, rows)
+        await update_rows(lock.session, model, rows)
