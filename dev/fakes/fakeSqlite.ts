@@ -63,7 +63,9 @@ export class FakeSqlite implements Sqlite {
   /** Runs one statement on the app's open connection. */
   query(sql: string, parameters: SqlValue[] = []): SqlValue[][] {
     if (!this.opened) throw new Error('the database is not open');
-    const statement = this.opened.database.prepare(sql);
+    // sql.js never frees the shared memory of a write-ahead log, and has no disk that would need one.
+    const statementSql = sql.replace(/^(pragma journal_mode = )wal$/i, '$1MEMORY');
+    const statement = this.opened.database.prepare(statementSql);
     const rows: SqlValue[][] = [];
     try {
       statement.bind(parameters);
@@ -71,7 +73,7 @@ export class FakeSqlite implements Sqlite {
     } finally {
       statement.free();
     }
-    if (/^\s*pragma\s+(?!user_version)\w+\s*=/i.test(sql)) this.opened.pragmas.add(sql);
+    if (/^\s*pragma\s+(?!user_version)\w+\s*=/i.test(sql)) this.opened.pragmas.add(statementSql);
     if (/^\s*begin/i.test(sql)) this.isInTransaction = true;
     if (/^\s*(commit|rollback(?!\s+to))/i.test(sql)) this.isInTransaction = false;
     if (!/^\s*select/i.test(sql)) {

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import {
   EmptyState,
   ErrorState,
+  FLOATING_BUTTON_CLEARANCE,
   PullToRefresh,
   showErrorToast,
   SkeletonRows,
@@ -25,7 +26,7 @@ interface FilesPlaceholderProps {
 
 /** What the Files tab shows while it has no rows. */
 export function FilesPlaceholder(props: FilesPlaceholderProps): ReactElement {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomClearance() + FLOATING_BUTTON_CLEARANCE;
   const syncNow = useSyncNow();
   return (
     <ScrollView
