@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 
+import { sum } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { getAllNodes } from '@/database/files/syncNodes';
 import { hasErrorCode } from '@/lib/errors/appError';
 import type { Cipher } from '@/platform/cipher';
 
+import { getRevision } from '../fakeApi/state';
 import { nodeCipher } from '../node/nodeCipher';
 import { createTestDevice } from '../testing/createTestDevice';
 import { syncInOrder } from '../testing/fileDriver';
@@ -119,11 +121,14 @@ async function settle(devices: SimulatedDevice[]): Promise<Record<string, string
     await device.relaunchIfKilled();
   }
   const [first] = devices as [SimulatedDevice];
-  const countWrites = (): number =>
-    first.device.server.requests.filter(({ operation }) => WRITE_OPERATIONS.includes(operation)).length;
-  for (let roundIndex = 0, writeCount = -1; writeCount !== countWrites(); roundIndex += 1) {
+  const { server } = first.device;
+  // Refused writes show only in the requests, and a write that was delayed from before only in the revision.
+  const countActivity = (): number =>
+    server.requests.filter(({ operation }) => WRITE_OPERATIONS.includes(operation)).length +
+    sum([...server.getState().accounts.values()].map(getRevision));
+  for (let roundIndex = 0, activityCount = -1; activityCount !== countActivity(); roundIndex += 1) {
     assert.ok(roundIndex <= MAX_SETTLE_ROUND_COUNT, 'The devices keep writing');
-    writeCount = countWrites();
+    activityCount = countActivity();
     await syncInOrder(...devices);
   }
 
