@@ -1,4 +1,4 @@
-import { hasSidecarData, isUneditedPhotoUri, toMediaAsset } from './assetMapping';
+import { escapeFileUri, toMediaAsset } from './assetMapping';
 
 const IOS_VIDEO = {
   id: 'ph://9F983DBA-EC35-42B8-8773-B597CF782EDD/L0/001',
@@ -48,20 +48,12 @@ test('maps an Android image without name, date or dimensions', () => {
   });
 });
 
-test.each([
-  [['highFrameRate'], true],
-  [['hdr', 'depthEffect'], true],
-  [['livePhoto', 'hdr'], false],
-])('subtypes %j have sidecar data: %s', (subtypes, expected) => {
-  expect(hasSidecarData(subtypes)).toBe(expected);
-});
+test.each(["Mum's birthday!.jpg", 'IMG_0001~2.jpg', 'Zoë (100%).heic'])(
+  'escapes %s to the characters in which Android finds an extension',
+  (fileName) => {
+    const escapedName = escapeFileUri(encodeURIComponent(fileName));
 
-test.each([
-  ['file:///var/mobile/Media/DCIM/100APPLE/IMG_0001.HEIC', true],
-  [
-    'file:///var/mobile/Media/PhotoData/Mutations/DCIM/100APPLE/IMG_0001/Adjustments/FullSizeRender.heic',
-    false,
-  ],
-])('%s is an unedited photo: %s', (uri, expected) => {
-  expect(isUneditedPhotoUri(uri)).toBe(expected);
-});
+    expect(escapedName).toMatch(/^[\w.()%-]+$/);
+    expect(decodeURIComponent(escapedName)).toBe(fileName);
+  },
+);

@@ -12,9 +12,6 @@ export interface LibraryAsset {
   modificationTime: number | null;
 }
 
-/** For these, iOS keeps data that a copy of the asset lacks: timing, depth or focus. */
-const SUBTYPES_WITH_SIDECAR = ['depthEffect', 'highFrameRate', 'videoCinematic'];
-
 export function toMediaAsset(asset: LibraryAsset): MediaAsset {
   const isVideo = asset.mediaType === 'video';
   return {
@@ -30,11 +27,22 @@ export function toMediaAsset(asset: LibraryAsset): MediaAsset {
   };
 }
 
-export function hasSidecarData(subtypes: string[]): boolean {
-  return subtypes.some((subtype) => SUBTYPES_WITH_SIDECAR.includes(subtype));
+/**
+ * The library does not list an asset's resources, so a RAW+JPEG pair and a burst look like one photo, and an edited
+ * video like an original. The camera cannot record RAW or a burst with a Live Photo, and a screenshot is neither.
+ */
+export function canHaveHiddenResources(subtypes: string[]): boolean {
+  const isLivePhotoOrScreenshot = subtypes.includes('livePhoto') || subtypes.includes('screenshot');
+  // A portrait's depth effect is an edit of its original.
+  return !isLivePhotoOrScreenshot || subtypes.includes('depthEffect');
 }
 
-/** iOS stores the rendered version of an edited photo apart from the camera's originals. */
-export function isUneditedPhotoUri(uri: string): boolean {
-  return !/\/(Mutations|Adjustments)\/|FullSizeRender/.test(uri);
+/** iOS stores the rendered version of an edited photo in another directory, under a name of its own. */
+export function isOriginalFileUri(uri: string, fileName: string): boolean {
+  return decodeURIComponent(uri).endsWith(`/${fileName}`) && !/\/(Mutations|Adjustments)\//.test(uri);
+}
+
+/** Android finds no extension in a URI with one of these characters, and refuses a file without a media type. */
+export function escapeFileUri(uri: string): string {
+  return uri.replace(/[!'*~]/g, (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`);
 }

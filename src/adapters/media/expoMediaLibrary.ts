@@ -8,7 +8,7 @@ import type { PermissionStatus } from '@/platform/permissions';
 
 import { toPermissionStatus } from '../permissionStatus';
 import { androidAssetReader } from './androidAssetReader';
-import { toMediaAsset } from './assetMapping';
+import { escapeFileUri, toMediaAsset } from './assetMapping';
 import { iosAssetReader } from './iosAssetReader';
 import { isDeletionDeclined, toLibraryError } from './libraryErrors';
 
@@ -46,7 +46,7 @@ async function listAssets({ offset, limit }: { offset: number; limit: number }):
 
 /** Reads field by field, because `getInfo` rejects an asset that the system cannot decode. */
 async function saveAsset(fileUri: string): Promise<MediaAsset> {
-  const asset = await Library.Asset.create(fileUri);
+  const asset = await Library.Asset.create(escapeFileUri(fileUri));
   const shape = await asset.getShape();
   return toMediaAsset({
     id: asset.id,

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
-import { Asset, MediaSubtype, MediaType } from 'expo-media-library';
+import { Asset, MediaSubtype } from 'expo-media-library';
 import { v4 as createUuid } from 'uuid';
 
 import { encodeHex } from '@/lib/bytes/encoding';
@@ -8,7 +8,8 @@ import { AppError } from '@/lib/errors/appError';
 import type { OpenedMediaFile } from '@/platform/mediaLibrary';
 
 import { expoFileSystem } from '../expoFileSystem';
-import { hasSidecarData, isUneditedPhotoUri } from './assetMapping';
+import { reportError } from '../reportError';
+import { canHaveHiddenResources, isOriginalFileUri } from './assetMapping';
 import type { AssetReader } from './assetReader';
 import { FORMAT_HEADER_BYTES, getContentFileName, replaceExtension } from './contentFileName';
 
@@ -32,9 +33,14 @@ async function createTemporaryCopy(
   }
 }
 
-/** The library reveals whether a photo was edited only through its path, and for a video not at all. */
+/** The library reveals an edit only through the photo's path. A backup needs no path, so a failure only means false. */
 async function isUneditedPhoto(asset: Asset): Promise<boolean> {
-  return (await asset.getMediaType()) === MediaType.IMAGE && isUneditedPhotoUri(await asset.getUri());
+  try {
+    return isOriginalFileUri(await asset.getUri(), await asset.getFilename());
+  } catch (error) {
+    reportError(error);
+    return false;
+  }
 }
 
 /** iOS gives access to an asset's bytes only through a copy. */
@@ -44,7 +50,8 @@ export const iosAssetReader: AssetReader = {
     const subtypes = await asset.getMediaSubtypes();
     const isInCloud = await asset.getIsInCloud();
     // `getUri` would download an asset that is in iCloud.
-    const hasUnreadableParts = isInCloud || hasSidecarData(subtypes) || !(await isUneditedPhoto(asset));
+    const hasUnreadableParts =
+      isInCloud || canHaveHiddenResources(subtypes) || !(await isUneditedPhoto(asset));
     const isLivePhoto = subtypes.includes(MediaSubtype.LIVE_PHOTO);
     return { isInCloud, isLivePhoto, hasUnreadableParts, sizeBytes: null };
   },
