@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { orderBy, partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import {
 import type { Device } from '@/lib/api/generated';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useDevices, useDevicesRequest, useThisDeviceId } from '@/state/devices';
 import { useIsOffline } from '@/state/network';
@@ -83,7 +83,7 @@ export function DevicesScreen(): ReactElement {
           <Notice tone="neutral" title={t('devices.outdated')} message={getErrorMessage(request.error)} />
         </View>
       )}
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={(entry) => entry.device.id}
         renderItem={renderEntry}
@@ -95,7 +95,6 @@ export function DevicesScreen(): ReactElement {
           )
         }
         refreshControl={<PullToRefresh onRefresh={request.refetch} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomClearance }}
       />
       <UnlinkSheet device={deviceToUnlink} onClose={() => setDeviceToUnlink(null)} />
