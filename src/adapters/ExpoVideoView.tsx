@@ -17,8 +17,15 @@ export function ExpoVideoView({ uri, isActive, onError }: VideoViewProps): React
     else player.pause();
   }, [player, isActive]);
 
-  // Android's default surface ignores the viewer's transforms and opacity.
   return (
-    <VideoView player={player} style={StyleSheet.absoluteFill} nativeControls surfaceType="textureView" />
+    <VideoView
+      player={player}
+      style={StyleSheet.absoluteFill}
+      nativeControls
+      // The full-screen player is presented outside the app's views, where the passcode lock cannot cover it.
+      fullscreenOptions={{ enable: false }}
+      // Android's default surface ignores the viewer's transforms and opacity.
+      surfaceType="textureView"
+    />
   );
 }

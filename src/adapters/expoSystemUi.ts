@@ -1,14 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Linking, Platform, Share } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
-import type { HapticFeedback, SystemUi } from '@/platform/systemUi';
+import type { HapticFeedback, PickedFile, SystemUi } from '@/platform/systemUi';
 
+import { expoFileSystem } from './expoFileSystem';
 import { reportError } from './reportError';
 
 const HAPTICS: Record<HapticFeedback, () => Promise<void>> = {
@@ -17,16 +19,19 @@ const HAPTICS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
 };
 
+/** Takes over the picker's copy. On iOS it is outside the cache directory, where no cleanup would find it. */
+async function movePickedFile({ uri: copyUri, name, mimeType }: DocumentPickerAsset): Promise<PickedFile> {
+  const uri = `${expoFileSystem.cacheDirectoryUri}picked-${createUuid()}`;
+  await expoFileSystem.move(copyUri, uri);
+  return { uri, name, mimeType: mimeType ?? null, sizeBytes: new File(uri).size };
+}
+
 export const expoSystemUi: SystemUi = {
   async pickFiles() {
-    // File handles cannot read a document provider's URI reliably, so the picker copies.
-    const result = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-    return (result.assets ?? []).map(({ uri, name, mimeType }) => ({
-      uri,
-      name,
-      mimeType: mimeType ?? null,
-      sizeBytes: new File(uri).size,
-    }));
+    // File handles cannot read an Android provider's URI reliably. iOS always returns a copy, and would make a second.
+    const copyToCacheDirectory = Platform.OS === 'android';
+    const result = await getDocumentAsync({ multiple: true, copyToCacheDirectory });
+    return Promise.all((result.assets ?? []).map(movePickedFile));
   },
 
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
