@@ -188,6 +188,18 @@ describe('sign-out', () => {
     expect(getState(device)).toEqual({ status: 'signedOut', reason: null, email: null });
   });
 
+  test('unlinks the device when the network returns', async () => {
+    const owner = await createTestDevice();
+    const device = await owner.linkDevice({ isStarted: true });
+    device.phone.network.setConnectionType('none');
+    await device.waitFor(device.app.session.signOut());
+
+    device.phone.network.setConnectionType('wifi');
+    await device.clock.waitUntilIdle();
+
+    expect((await refreshDevices(owner.context))[1]?.status).toBe('unlinked');
+  });
+
   test('erases every store offline, and keeps the appearance', async () => {
     const device = await createTestDevice();
     await fillStores(device);

@@ -6,7 +6,7 @@ import { isInterruption } from '@/services/transfer/transferOptions';
 
 import { presentRefreshToken, revokeRefreshToken } from './accountConnection';
 import { checkServer } from './checkServer';
-import { deviceLinkSecret, loadLinkedAccount } from './deviceLink';
+import { deviceLinkSecret, loadLinkedAccount, type DeviceLink } from './deviceLink';
 import type { SessionLifecycle } from './sessionLifecycle';
 import type { SessionState } from './sessionState';
 import { createSignInFlow, type SignInFlow } from './signInFlow';
@@ -17,7 +17,7 @@ export interface SessionService extends SignInFlow {
   setServerUrl(addressText: string): Promise<void>;
   /** Presents the refresh token, and erases the device if it was unlinked. Offline it changes nothing. */
   checkDevice(): Promise<void>;
-  /** Erases the device, also offline, and tells the server if it is reachable. */
+  /** Erases the device, also offline. If the server is unreachable, `checkDevice` tells it later in this process. */
   signOut(): Promise<void>;
   deleteAccount(password: string): Promise<void>;
   /** Resolves when no transition is in progress. */
@@ -30,6 +30,18 @@ function rethrowUnlessInterruption(error: unknown): void {
 
 export function createSessionService(lifecycle: SessionLifecycle): SessionService {
   const { platform, settings, state, mutex } = lifecycle;
+  // In memory only, because an erased device must hold no token.
+  const unrevokedLinks = new Set<DeviceLink>();
+
+  async function revokeLink(link: DeviceLink): Promise<void> {
+    unrevokedLinks.delete(link);
+    try {
+      await revokeRefreshToken(platform, link);
+    } catch (error) {
+      rethrowUnlessInterruption(error);
+      unrevokedLinks.add(link);
+    }
+  }
 
   async function moveLink(serverUrl: string): Promise<void> {
     const account = await loadLinkedAccount(platform);
@@ -57,6 +69,7 @@ export function createSessionService(lifecycle: SessionLifecycle): SessionServic
   }
 
   async function checkDevice(): Promise<void> {
+    for (const link of [...unrevokedLinks]) revokeLink(link).catch(platform.reportError);
     if (state.getState().status === 'unavailable') return;
     const link = await deviceLinkSecret.get(platform.secureStore);
     if (link === null) return;
@@ -76,7 +89,7 @@ export function createSessionService(lifecycle: SessionLifecycle): SessionServic
         const link = await deviceLinkSecret.get(platform.secureStore).catch(platform.reportError);
         await lifecycle.erase(null);
         await lifecycle.publishSignedOut();
-        if (link) revocation = revokeRefreshToken(platform, link).catch(rethrowUnlessInterruption);
+        if (link) revocation = revokeLink(link);
       }),
     );
     await revocation;
