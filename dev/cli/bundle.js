@@ -18,6 +18,8 @@ async function buildBundle() {
     mainFields: ['module', 'main'],
     // These load binaries from their own directories.
     external: ['node-sqlite3-wasm', 'sharp'],
+    // The modules of dev/node find the models and LiteRT relative to their directory.
+    define: { __dirname: JSON.stringify(path.join(__dirname, '../node')) },
     write: false,
   });
   await esbuild.stop();

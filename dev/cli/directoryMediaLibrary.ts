@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync, type Stats } from 'node:fs';
 import { copyFile, link, mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -95,7 +95,7 @@ export class DirectoryMediaLibrary implements MediaLibrary {
       const localId = copyIndex === 0 ? fileName : `${name} (${copyIndex})${ext}`;
       try {
         await link(sourcePath, path.join(this.directory, localId));
-        return this.describeAsset(localId);
+        return this.describeAsset(localId, statSync(sourcePath));
       } catch (error) {
         if (!hasSystemErrorCode(error, 'EEXIST')) throw error;
       }
@@ -106,13 +106,15 @@ export class DirectoryMediaLibrary implements MediaLibrary {
     if (!existsSync(this.directory)) return [];
     return readdirSync(this.directory, { recursive: true, encoding: 'utf8' })
       .filter((localId) => !localId.split(path.sep).some((name) => name.startsWith('.')))
-      .filter((localId) => statSync(path.join(this.directory, localId), { throwIfNoEntry: false })?.isFile())
-      .map((localId) => this.describeAsset(localId))
+      .flatMap((localId) => {
+        const stats = statSync(path.join(this.directory, localId), { throwIfNoEntry: false });
+        return stats?.isFile() ? this.describeAsset(localId, stats) : [];
+      })
       .sort((left, right) => (right.createdAtMs ?? 0) - (left.createdAtMs ?? 0));
   }
 
-  private describeAsset(localId: string): MediaAsset {
-    const modifiedAtMs = Math.floor(statSync(path.join(this.directory, localId)).mtimeMs);
+  private describeAsset(localId: string, stats: Stats): MediaAsset {
+    const modifiedAtMs = Math.floor(stats.mtimeMs);
     return {
       localId,
       kind: mime.getType(localId)?.startsWith('video/') ? 'video' : 'photo',

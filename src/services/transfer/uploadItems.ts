@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { partition, uniq } from 'es-toolkit';
 
 import { checkItems } from '@/lib/api/generated';
@@ -90,20 +91,20 @@ function prepareWrite(
     : prepareInlineContent(context, upload, newContent);
 }
 
-/** Rejects only on an interruption. Any other error fails just the uploads that it concerns. */
-async function sendBatch(
+/** Rethrows an interruption. Any other error fails just the uploads that it concerns. */
+function recordFailure(results: UploadResults, writes: { upload: ItemUpload }[], error: unknown): void {
+  if (isInterruption(error)) throw error;
+  for (const { upload } of writes) {
+    if (!results.has(upload)) results.set(upload, { status: 'failed', error: toAppError(error) });
+  }
+}
+
+async function prepareBatch(
   context: AccountContext,
   batch: PlannedWrite[],
   options: TransferOptions,
   results: UploadResults,
-): Promise<void> {
-  function recordFailure(writes: { upload: ItemUpload }[], error: unknown): void {
-    if (isInterruption(error)) throw error;
-    for (const { upload } of writes) {
-      if (!results.has(upload)) results.set(upload, { status: 'failed', error: toAppError(error) });
-    }
-  }
-
+): Promise<PreparedEntry[]> {
   const yieldIfDue = createTimeSlicer(context.platform.clock);
   const entries: PreparedEntry[] = [];
   for (const write of batch) {
@@ -112,12 +113,10 @@ async function sendBatch(
     try {
       entries.push(await prepareWrite(context, write, options));
     } catch (error) {
-      recordFailure([write], error);
+      recordFailure(results, [write], error);
     }
   }
-  await writeEntries(context, entries, options, results).catch((error: unknown) =>
-    recordFailure(entries, error),
-  );
+  return entries;
 }
 
 async function sendUploads(
@@ -129,10 +128,19 @@ async function sendUploads(
   if (uploads.length === 0) return;
   const { writes, duplicates } = await planUploads(context, uploads, options, results);
   const [largeWrites, smallWrites] = partition(writes, needsParts);
-  const batches = splitIntoBatches(smallWrites, PART_BYTES, estimateBytes);
-  await runInSlots(context, 'upload', batches, (batch) => sendBatch(context, batch, options, results));
+  // Batches are encrypted one after another, so that the first is on the network while the next is prepared.
+  const preparationMutex = new Mutex();
+
+  async function sendBatch(batch: PlannedWrite[]): Promise<void> {
+    const entries = await preparationMutex.runExclusive(() => prepareBatch(context, batch, options, results));
+    await writeEntries(context, entries, options, results).catch((error: unknown) =>
+      recordFailure(results, entries, error),
+    );
+  }
+
+  await runInSlots(context, 'upload', splitIntoBatches(smallWrites, PART_BYTES, estimateBytes), sendBatch);
   // These take no slot themselves, because their parts do.
-  for (const write of largeWrites) await sendBatch(context, [write], options, results);
+  for (const write of largeWrites) await sendBatch([write]);
   await sendUploads(context, duplicates, options, results);
 }
 
