@@ -6,6 +6,7 @@ import { DEMO_LOGIN } from '../dev/logins';
 import { findFreePort, runScript, stopProcess } from '../dev/node/childProcesses';
 import { environment } from '../dev/node/environment';
 import { spawnExpo } from '../dev/node/expoProcess';
+import { publishLiteRt } from '../dev/node/liteRtFiles';
 import { spawnDevelopmentServer, waitUntilServing } from '../dev/node/serverProcess';
 import { buildShareViewer } from '../dev/node/shareViewerBuild';
 import { generateSampleLibrary } from '../dev/sampleLibrary/generateSampleLibrary';
@@ -38,7 +39,7 @@ async function startProcesses(children: ChildProcess[]): Promise<void> {
   const previewPort = await getPort('PREVIEW_PORT');
   const serverUrl = `http://${getServerHost()}:${serverPort}`;
   const previewUrl = `http://localhost:${previewPort}`;
-  await Promise.all([generateSampleLibrary(), buildShareViewer()]);
+  await Promise.all([generateSampleLibrary(), publishLiteRt(), buildShareViewer()]);
 
   const server = spawnDevelopmentServer({ PORT: serverPort });
   children.push(server);

@@ -22,11 +22,21 @@ function readLicenseText(directory: string): string | null {
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 
-const licenses = Object.keys(readManifest('.').dependencies ?? {}).map((name) => {
+const packageLicenses = Object.keys(readManifest('.').dependencies ?? {}).map((name) => {
   const directory = `node_modules/${name}`;
   const { license } = readManifest(directory);
   if (license === undefined) throw new Error(`${directory}/package.json has no "license" field`);
   return { name, license, text: readLicenseText(directory) };
 });
+
+const licenses = [
+  ...packageLicenses,
+  { name: 'MediaPipe face detector', license: 'Apache-2.0', text: readLicenseText('assets/models/detector') },
+  {
+    name: 'dlib face recognition model',
+    license: 'CC0-1.0',
+    text: readLicenseText('assets/models/embedder'),
+  },
+];
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { findFreePort, ROOT_DIRECTORY, waitForSuccess } from '@dev/node/childProcesses';
 import { spawnExpo } from '@dev/node/expoProcess';
+import { publishLiteRt } from '@dev/node/liteRtFiles';
 import { buildShareViewer } from '@dev/node/shareViewerBuild';
 import { generateSampleLibrary } from '@dev/sampleLibrary/generateSampleLibrary';
 
@@ -9,7 +10,7 @@ import { generateSampleLibrary } from '@dev/sampleLibrary/generateSampleLibrary'
 export default async function setUpPreview(): Promise<(() => Promise<void>) | undefined> {
   await buildShareViewer();
   if (process.env.PREVIEW_URL) return undefined;
-  await generateSampleLibrary();
+  await Promise.all([generateSampleLibrary(), publishLiteRt()]);
   await waitForSuccess(spawnExpo(['export', 'dev', '--platform', 'web'], ['ignore', 'ignore', 'inherit']));
 
   const { preview } = await import('vite');
