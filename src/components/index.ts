@@ -32,7 +32,7 @@ export { Row } from './lists/Row';
 export { getRowPosition, RowSurface, type RowPosition } from './lists/RowSurface';
 export { ProgressBar } from './progress/ProgressBar';
 export { ProgressRing } from './progress/ProgressRing';
-export { STORAGE_COLORS, StorageBar, type StorageCategory } from './progress/StorageBar';
+export { STORAGE_COLORS, StorageBar } from './progress/StorageBar';
 export { ActionSheet } from './sheets/ActionSheet';
 export { ChoiceSheet } from './sheets/ChoiceSheet';
 export { Confirmation, ConfirmationSheet } from './sheets/ConfirmationSheet';

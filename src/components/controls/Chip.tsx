@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { radii, sizes, spacing, type ColorName } from '@/theme';
 
@@ -17,7 +17,6 @@ interface ChipProps {
   onPress?: () => void;
   /** Takes an equal share of the row's free width, so it needs less padding. */
   isStretched?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -27,7 +26,6 @@ export function Chip({
   isSelected,
   onPress,
   isStretched,
-  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const pill = (
@@ -50,7 +48,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.target, isStretched && styles.stretched, style]}
+      style={[styles.target, isStretched && styles.stretched]}
     >
       {pill}
     </Touchable>

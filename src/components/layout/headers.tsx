@@ -11,13 +11,15 @@ import { Text } from '../text/Text';
 
 interface LargeTitleHeaderProps {
   title: string;
+  /** Moves actions that do not fit to a second line, instead of truncating the title. */
+  isWrapping?: boolean;
   /** The actions at the right. */
   children?: ReactNode;
 }
 
-export function LargeTitleHeader({ title, children }: LargeTitleHeaderProps): ReactElement {
+export function LargeTitleHeader({ title, isWrapping, children }: LargeTitleHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isWrapping && styles.wrapping]}>
       <Text variant="largeTitle" role="heading" numberOfLines={1} style={styles.largeTitle}>
         {title}
       </Text>
@@ -58,7 +60,7 @@ export function BackHeader({
       </View>
       <View style={styles.titles}>
         {title ? (
-          <Text weight="semibold" role="heading" numberOfLines={1} isCentered>
+          <Text weight="semibold" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} isCentered>
             {title}
           </Text>
         ) : null}
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  wrapping: { flexWrap: 'wrap' },
   largeTitle: { flexGrow: 1, flexShrink: 1 },
   // Equal sides center the title, whose width is capped to leave them room.
   side: { flex: 1, minWidth: sizes.touchTarget },

@@ -9,7 +9,7 @@ import { createStyles } from '../theme/createStyles';
 
 const CATEGORIES = ['photos', 'videos', 'files', 'other'] as const;
 
-export type StorageCategory = (typeof CATEGORIES)[number];
+type StorageCategory = (typeof CATEGORIES)[number];
 
 export const STORAGE_COLORS: Record<StorageCategory, string> = {
   photos: palette.amber,

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Chip, showErrorToast, type IconName } from '@/components';
 import type { AutoUploadStatus } from '@/lib/jobs/viewTypes';
@@ -34,16 +33,8 @@ export function AutoUploadChip(): ReactElement {
 
   return (
     <>
-      <Chip
-        {...STATUS_ICONS[status]}
-        label={t(`home.autoUpload.${status}`)}
-        onPress={handlePress}
-        style={styles.chip}
-      />
+      <Chip {...STATUS_ICONS[status]} label={t(`home.autoUpload.${status}`)} onPress={handlePress} />
       <AutoUploadSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }
-
-// Leaves the title its full width on a small phone.
-const styles = StyleSheet.create({ chip: { maxWidth: '63%' } });

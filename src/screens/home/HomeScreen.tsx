@@ -87,7 +87,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={() => refreshOverview.mutateAsync()}
       header={
         <>
-          <LargeTitleHeader title={t('home.title')}>
+          <LargeTitleHeader title={t('home.title')} isWrapping>
             <AutoUploadChip />
           </LargeTitleHeader>
           <OfflineBanner />
