@@ -9,10 +9,12 @@ import type { FakeNetwork } from '../fakes/fakeNetwork';
 import { createFakePhone } from '../fakes/fakePhone';
 import { createDirectoryCalendarStore } from '../node/directoryCalendarStore';
 import { createDirectoryContactStore } from '../node/directoryContactStore';
+import { lazyFaceModels } from '../node/lazyFaceModels';
 import { nodeCipher } from '../node/nodeCipher';
 import { nodeFetch } from '../node/nodeFetch';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 import { createNodeSqlite } from '../node/nodeSqlite';
+import { sharpImageDecoder } from '../node/sharpImageDecoder';
 import { sharpRenditionRenderer } from '../node/sharpRenditionRenderer';
 import { DirectoryMediaLibrary } from './directoryMediaLibrary';
 import { createJsonFileStore } from './jsonFileStore';
@@ -34,7 +36,9 @@ export function createCliPlatform(stateDirectory: string, libraryDirectory: stri
     cipher: nodeCipher,
     clock,
     contacts: createDirectoryContactStore(path.join(libraryDirectory, 'contacts')),
+    faceModels: lazyFaceModels,
     fileSystem: createNodeFileSystem(stateDirectory),
+    imageDecoder: sharpImageDecoder,
     mediaLibrary: new DirectoryMediaLibrary(path.join(libraryDirectory, 'media')),
     preferences: createJsonFileStore(path.join(stateDirectory, 'preferences.json')),
     renditionRenderer: sharpRenditionRenderer,

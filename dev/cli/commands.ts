@@ -10,6 +10,7 @@ import type { ManualJobRequest } from '@/services/jobs/jobRunner';
 
 import { getAccountServices, signInDevice, signUpDevice } from '../accountSetup';
 import { runJob } from '../runJob';
+import { indexFaces } from './indexFaces';
 
 export interface CommandResult {
   isSuccess: boolean;
@@ -79,4 +80,8 @@ export const COMMANDS: Record<string, Command> = {
   verify: defineCommand({ depth: z.enum(['quick', 'full']).default('full') }, (app, { depth }) =>
     runJobCommand(app, { type: 'verify', depth }),
   ),
+  'index-faces': defineCommand({}, async (app) => {
+    const output = await indexFaces(getAccountServices(app));
+    return { isSuccess: output.done + output.skippedCount === output.total, output };
+  }),
 };

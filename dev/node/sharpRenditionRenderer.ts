@@ -1,17 +1,9 @@
 import { fileURLToPath } from 'node:url';
 
-import { once } from 'es-toolkit';
-
 import type { RenditionRenderer } from '@/platform/renditionRenderer';
 import { getPreviewSize, getThumbnailSize, RENDITION_JPEG_QUALITY } from '@/platform/renditionSizes';
 
-/** Loaded on first use, so that a command without new photos starts sooner. */
-const loadSharp = once(async () => {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  return sharp;
-});
+import { loadSharp } from './loadSharp';
 
 /** Renders photos only: sharp decodes neither video nor HEVC. */
 export const sharpRenditionRenderer: RenditionRenderer = {

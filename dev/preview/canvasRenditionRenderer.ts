@@ -8,13 +8,17 @@ import {
 
 import type { FakeFileSystem } from '../fakes/fakeFileSystem';
 
-export async function encodeJpeg(image: ImageBitmap, { width, height }: ImageSize): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
+export function createCanvasContext({ width, height }: ImageSize): OffscreenCanvasRenderingContext2D {
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('the browser has no 2D canvas');
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(image, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: RENDITION_JPEG_QUALITY });
+  return context;
+}
+
+export async function encodeJpeg(image: ImageBitmap, size: ImageSize): Promise<Uint8Array> {
+  const context = createCanvasContext(size);
+  context.drawImage(image, 0, 0, size.width, size.height);
+  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: RENDITION_JPEG_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 }
 

@@ -10,8 +10,10 @@ import { AdjustableClock } from '../fakes/adjustableClock';
 import { FakeDeviceInfo } from '../fakes/fakeDeviceInfo';
 import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
 import { FakeSqlite } from '../fakes/fakeSqlite';
+import { browserFaceModels } from './browserFaceModels';
 import { chooseBrowserFiles, downloadBrowserFile } from './browserFiles';
 import { BrowserVideoView } from './BrowserVideoView';
+import { canvasImageDecoder } from './canvasImageDecoder';
 import { createCanvasRenditionRenderer } from './canvasRenditionRenderer';
 import type { PhoneStorage } from './phoneStorage';
 import type { PreviewOptions } from './previewOptions';
@@ -69,6 +71,8 @@ export async function createPreviewPhone(
     ...phone,
     cipher: webCipher,
     clock,
+    faceModels: browserFaceModels,
+    imageDecoder: canvasImageDecoder,
     renditionRenderer: createCanvasRenditionRenderer(phone.fileSystem),
     reportError: (error) => reportError(error),
     sqlite: await createSqlite(storage),

@@ -9,6 +9,8 @@ import { FakeDeviceInfo } from '../fakes/fakeDeviceInfo';
 import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
 import { FakeRenditionRenderer } from '../fakes/fakeRenditionRenderer';
 import { FakeSqlite } from '../fakes/fakeSqlite';
+import { lazyFaceModels } from '../node/lazyFaceModels';
+import { sharpImageDecoder } from '../node/sharpImageDecoder';
 import { testCipher } from './testCipher';
 
 export const TEST_SERVER_URL = 'https://copal.test';
@@ -50,6 +52,8 @@ export function createTestPhone(
     ...phone,
     cipher: options.cipher ?? testCipher,
     clock,
+    faceModels: lazyFaceModels,
+    imageDecoder: sharpImageDecoder,
     renditionRenderer: new FakeRenditionRenderer(phone.fileSystem),
     reportedErrors,
     reportError: (error) => void reportedErrors.push(error),

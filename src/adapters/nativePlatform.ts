@@ -15,6 +15,8 @@ import { expoSecureStore } from './expoSecureStore';
 import { expoSqlite } from './expoSqlite';
 import { expoSystemUi } from './expoSystemUi';
 import { ExpoVideoView } from './ExpoVideoView';
+import { nitroImageDecoder } from './faces/nitroImageDecoder';
+import { tfliteFaceModels } from './faces/tfliteFaceModels';
 import { expoMediaLibrary } from './media/expoMediaLibrary';
 import { nativeAppLifecycle } from './nativeAppLifecycle';
 import { nativeClock } from './nativeClock';
@@ -34,9 +36,11 @@ export const nativePlatform: Platform = {
   contacts: expoContactStore,
   deepLinks: nativeDeepLinks,
   deviceInfo: expoDeviceInfo,
+  faceModels: tfliteFaceModels,
   // Unlike React Native's own, it passes byte arrays without base64.
   fetch: (url, init) => fetch(url, { ...init, credentials: 'omit' }),
   fileSystem: expoFileSystem,
+  imageDecoder: nitroImageDecoder,
   mediaLibrary: expoMediaLibrary,
   network: expoNetwork,
   power: expoPower,

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useMutation,
   useQuery,
+  type QueryMeta,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -27,9 +28,17 @@ import { useAccountServices } from './services';
 const UNUSED_PAGE_LIFETIME_MS = 5_000;
 const NEIGHBOR_RADIUS = 12;
 
+function getScopeMeta(scope: TileScope): QueryMeta {
+  return { topics: scope.type === 'person' ? ['people'] : [] };
+}
+
 export function useMonths(scope: TileScope): UseQueryResult<MonthSummary[]> {
   const { database } = useAccountServices().context;
-  return useQuery({ queryKey: ['items', 'months', scope], queryFn: () => listMonths(database, scope) });
+  return useQuery({
+    queryKey: ['items', 'months', scope],
+    queryFn: () => listMonths(database, scope),
+    meta: getScopeMeta(scope),
+  });
 }
 
 export function useTilePage(scope: TileScope, monthIndex: number, pageIndex: number): UseQueryResult<Item[]> {
@@ -37,6 +46,7 @@ export function useTilePage(scope: TileScope, monthIndex: number, pageIndex: num
   return useQuery({
     queryKey: ['items', 'tilePage', scope, monthIndex, pageIndex],
     queryFn: () => listTilePage(database, scope, monthIndex, pageIndex),
+    meta: getScopeMeta(scope),
     staleTime: Infinity,
     gcTime: UNUSED_PAGE_LIFETIME_MS,
   });
@@ -48,6 +58,7 @@ export function useTilesAround(scope: TileScope, anchor: Item): UseQueryResult<I
   return useQuery({
     queryKey: ['items', 'tilesAround', scope, anchor.id],
     queryFn: () => listTilesAround(database, scope, anchor, NEIGHBOR_RADIUS),
+    meta: getScopeMeta(scope),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -3,6 +3,7 @@ import { and, asc, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { TILES_PER_PAGE, type MonthSummary, type TileScope } from '@/lib/gallery/tileScope';
 
 import type { QueryExecutor } from '../database';
+import { showsPerson } from '../faces/personQueries';
 import { items, type Item } from '../schema/items';
 
 const SORT_COLUMNS = [items.monthIndex, items.wallClockTimeMs, items.id];
@@ -17,6 +18,8 @@ function matchScope(scope: TileScope): SQL {
       return IS_TILE;
     case 'device':
       return sql`deviceId = ${scope.deviceId} and ${IS_DEVICE_TILE}`;
+    case 'person':
+      return sql`${IS_TILE} and ${showsPerson(scope.personId)}`;
   }
 }
 

@@ -1,5 +1,6 @@
 /** The photos and videos that a grid shows, and that its viewer moves through. */
-export type TileScope = { type: 'all' } | { type: 'device'; deviceId: string };
+export type TileScope =
+  { type: 'all' } | { type: 'device'; deviceId: string } | { type: 'person'; personId: string };
 
 export interface MonthSummary {
   monthIndex: number;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet, showErrorToast, showToast, type Action } from '@/components';
 import type { TileScope } from '@/lib/gallery/tileScope';
 import type { ShareTarget } from '@/lib/sharing/shareTarget';
+import { RejectPhotosSheet } from '@/screens/people/RejectPhotosSheet';
 import { ShareLinkSheet } from '@/screens/sharing/ShareLinkSheet';
 import { useDeleteMedia, useUndeleteMedia } from '@/state/trash';
 
@@ -16,7 +17,7 @@ interface TileActions {
   sheets: ReactElement;
 }
 
-/** Save, share and delete, for a selection or for the tile in the viewer. */
+/** Save, share, delete and "Not this person", for a selection or for the tile in the viewer. */
 export function useTileActions(scope: TileScope, tiles: SelectedTile[], onDone?: () => void): TileActions {
   const { t } = useTranslation();
   const deleteMedia = useDeleteMedia();
@@ -24,6 +25,7 @@ export function useTileActions(scope: TileScope, tiles: SelectedTile[], onDone?:
   const { save, cellularSheet } = useSaveTiles(scope, onDone);
   const [shareTarget, setShareTarget] = useState<ShareTarget | null>(null);
   const [idsToDelete, setIdsToDelete] = useState<string[] | null>(null);
+  const [idsToReject, setIdsToReject] = useState<string[] | null>(null);
   const itemIds = tiles.map(({ id }) => id);
   const isDisabled = tiles.length === 0;
 
@@ -35,7 +37,14 @@ export function useTileActions(scope: TileScope, tiles: SelectedTile[], onDone?:
     });
   }
 
+  const rejectAction: Action = {
+    icon: 'person-remove-outline',
+    label: t('people.reject.action'),
+    isDisabled,
+    onPress: () => setIdsToReject(itemIds),
+  };
   const actions: Action[] = [
+    ...(scope.type === 'person' ? [rejectAction] : []),
     { icon: 'download-outline', label: t('gallery.save'), isDisabled, onPress: () => save(tiles) },
     {
       icon: 'link-outline',
@@ -49,6 +58,14 @@ export function useTileActions(scope: TileScope, tiles: SelectedTile[], onDone?:
     <>
       {cellularSheet}
       <ShareLinkSheet target={shareTarget} onClose={() => setShareTarget(null)} />
+      {scope.type === 'person' && (
+        <RejectPhotosSheet
+          personId={scope.personId}
+          itemIds={idsToReject}
+          onClose={() => setIdsToReject(null)}
+          onDone={onDone}
+        />
+      )}
       <ConfirmationSheet
         isVisible={idsToDelete !== null}
         onClose={() => setIdsToDelete(null)}

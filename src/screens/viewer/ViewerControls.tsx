@@ -10,13 +10,13 @@ import { toWallClockDate } from '@/lib/items/wallClock';
 import { useTileActions } from '@/screens/gallery/useTileActions';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useGalleryDevices } from '@/state/gallery';
-import { palette } from '@/theme';
+import { palette, spacing } from '@/theme';
 
 import { DetailsSheet } from './DetailsSheet';
 import { Filmstrip } from './Filmstrip';
 import type { ViewerPosition } from './useViewerPosition';
 
-const ACTION_BAR_WIDTH = 270;
+const ACTION_WIDTH = 90;
 
 interface ViewerControlsProps {
   scope: TileScope;
@@ -35,7 +35,7 @@ export function ViewerControls({ scope, position, width, onClose }: ViewerContro
   const { actions, sheets } = useTileActions(scope, [current]);
   const [isDetailsVisible, setIsDetailsVisible] = useState(false);
   const takenAt = toWallClockDate(current.wallClockTimeMs);
-  const barMargin = (width - ACTION_BAR_WIDTH) / 2;
+  const barMargin = Math.max((width - actions.length * ACTION_WIDTH) / 2, spacing.sm);
 
   return (
     <>

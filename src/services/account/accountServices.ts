@@ -1,4 +1,6 @@
 import { createAutoUploadService, type AutoUploadService } from '@/services/autoUpload/autoUploadService';
+import { createFaceIndexer, type FaceIndexer } from '@/services/faces/faceIndexer';
+import { createFaceSync, type FaceSync } from '@/services/faces/faceSync';
 import { createFeedReader, type FeedReader } from '@/services/feed/feedReader';
 import { createJobRunner, type JobRunner } from '@/services/jobs/jobRunner';
 import { followFeed } from '@/services/push/followFeed';
@@ -13,6 +15,8 @@ import type { AccountContext } from './accountContext';
 export interface AccountServices {
   context: AccountContext;
   autoUpload: AutoUploadService;
+  faceIndexer: FaceIndexer;
+  faceSync: FaceSync;
   feed: FeedReader;
   fileSync: FileSync;
   jobs: JobRunner;
@@ -31,6 +35,8 @@ export function createAccountServices(context: AccountContext): AccountServices 
   const automaticServices = {
     jobs,
     autoUpload: createAutoUploadService(context, { jobs }),
+    faceIndexer: createFaceIndexer(context, { feed, jobs }),
+    faceSync: createFaceSync(context, { feed }),
     fileSync: createFileSync(context, { feed }),
     records: createRecordIndexer(context),
   };

@@ -1,0 +1,4 @@
+declare module '*.tflite' {
+  const assetModule: number;
+  export default assetModule;
+}

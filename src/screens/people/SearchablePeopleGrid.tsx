@@ -1,0 +1,41 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, SearchField } from '@/components';
+import { getSearchKey } from '@/lib/files/sortKey';
+import { spacing } from '@/theme';
+
+import { PeopleGrid } from './PeopleGrid';
+
+/** Fewer names than this fit on one screen. */
+const MIN_NAME_COUNT_FOR_SEARCH = 10;
+
+export function SearchablePeopleGrid({
+  people,
+  ...gridProps
+}: ComponentProps<typeof PeopleGrid>): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const hasSearch = people.filter(({ label }) => label !== null).length >= MIN_NAME_COUNT_FOR_SEARCH;
+  const searchText = hasSearch ? getSearchKey(query.trim()) : '';
+  const matches = searchText
+    ? people.filter(({ label }) => getSearchKey(label ?? '').includes(searchText))
+    : people;
+  return (
+    <>
+      {hasSearch && (
+        <View style={styles.search}>
+          <SearchField placeholder={t('people.search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      {matches.length > 0 ? (
+        <PeopleGrid {...gridProps} people={matches} />
+      ) : (
+        <EmptyState icon="search" title={t('people.noMatchTitle')} message={t('people.noMatchMessage')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
