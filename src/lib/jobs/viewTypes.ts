@@ -188,6 +188,6 @@ export interface FreeSpaceResult {
   freedBytes: number;
   /** Requested assets that failed the last comparison, and stay on the phone. */
   keptCount: number;
-  /** The user declined the system's prompt. */
+  /** The user declined a system prompt. Assets of earlier prompts are in `deletedCount`. */
   isDeclined: boolean;
 }

@@ -7,12 +7,20 @@ import { isInterruption } from '@/services/transfer/transferOptions';
 const DEADLINES_MS = { android: 9 * 60_000, ios: 4 * 60_000 };
 
 function listSteps(services: AccountServices): (() => Promise<void>)[] {
-  const { feed, autoUpload, jobs, fileSync } = services;
-  return [feed.pull, autoUpload.checkLibrary, jobs.wake, fileSync.syncAll, jobs.waitUntilIdle];
+  const { feed, autoUpload, jobs, fileSync, faceIndexer, faceSync } = services;
+  return [
+    feed.pull,
+    autoUpload.checkLibrary,
+    jobs.wake,
+    fileSync.syncAll,
+    jobs.waitUntilIdle,
+    faceIndexer.indexAll,
+    faceSync.syncAll,
+  ];
 }
 
 /**
- * The body of the periodic task: reads the feed, queues new media, runs jobs and syncs files, without React.
+ * The body of the periodic task: reads the feed, queues new media, runs jobs, syncs files and indexes faces.
  * Every finished part and item is already saved, so the deadline loses only the requests in flight.
  */
 export async function runBackgroundTask(app: AppServices): Promise<void> {

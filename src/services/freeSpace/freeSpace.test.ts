@@ -4,6 +4,7 @@ import { listStoredItems } from '@dev/testing/backupState';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import type { TestDevice } from '@dev/testing/testDevice';
 
+import { localItems } from '@/database/schema/jobs';
 import { deleteTargets } from '@/lib/api/generated';
 
 import { listFreeSpaceCandidates } from './freeSpaceCandidates';
@@ -80,6 +81,19 @@ describe('deleting', () => {
     library.isDeletionConfirmed = false;
 
     expect(await deleteAll(device)).toMatchObject({ deletedCount: 0, isDeclined: true });
+  });
+
+  test('asks for at most 2,000 assets per prompt, and stops at a declined one', async () => {
+    const content = createUniqueContent(10);
+    const { device, library } = await backUpOldPhoto({ content });
+    library.addAssets(2_001, { content, createdAtMs: OLD_DATE_MS });
+    await device.services.jobs.scan(['photo']);
+    // The copies have the verified content, so the index can be told their hash without a backup.
+    const [item] = await listStoredItems(device);
+    await device.context.database.update(localItems).set({ contentHash: item?.contentHash });
+    jest.spyOn(library, 'deleteAssets').mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+
+    expect(await deleteAll(device)).toMatchObject({ deletedCount: 2_000, keptCount: 0, isDeclined: true });
   });
 
   test('keeps a photo whose bytes changed without a new date, and the next backup stores it', async () => {

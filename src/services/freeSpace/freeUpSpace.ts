@@ -14,6 +14,9 @@ import { confirmStoredItems, MAX_BLOBS_PER_REQUEST } from '@/services/verify/blo
 
 import { getCutoffMs, isStoredInPart } from './freeSpaceCandidates';
 
+/** Android rejects a delete request for more. */
+const MAX_ASSETS_PER_PROMPT = 2_000;
+
 export interface FreeSpaceRequest {
   minAgeDays: number;
   /** The assets that the user has seen and chosen. */
@@ -82,19 +85,26 @@ export async function freeUpSpace(
     return (await listVerifiedMedia(database, cutoffMs)).filter((row) => localIds.has(row.localId));
   }
 
-  const matchingIds = new Set<string>();
+  const matchingIds: string[] = [];
   for (const [index, row] of (await listEligibleRows(new Set(request.localIds))).entries()) {
-    if (await hasSameBytes(context, row, signal)) matchingIds.add(row.localId);
+    if (await hasSameBytes(context, row, signal)) matchingIds.push(row.localId);
     throwIfAborted(signal);
     onProgress?.(index + 1);
   }
-  // Hashing can take minutes, in which an asset may have been edited here or deleted on another device.
-  const rows = await keepConfirmed(context, await listEligibleRows(matchingIds), signal);
-  throwIfAborted(signal);
-  const keptCount = request.localIds.length - rows.length;
-  const isDeclined =
-    rows.length > 0 && !(await platform.mediaLibrary.deleteAssets(rows.map((row) => row.localId)));
-  const deletedRows = isDeclined ? [] : rows;
+
+  const deletedRows: LocalItem[] = [];
+  let keptCount = request.localIds.length - matchingIds.length;
+  let isDeclined = false;
+  for (const localIds of chunk(matchingIds, MAX_ASSETS_PER_PROMPT)) {
+    // During the hashing or an earlier prompt, an asset may have been edited here or deleted on another device.
+    const rows = await keepConfirmed(context, await listEligibleRows(new Set(localIds)), signal);
+    throwIfAborted(signal);
+    keptCount += localIds.length - rows.length;
+    isDeclined =
+      rows.length > 0 && !(await platform.mediaLibrary.deleteAssets(rows.map((row) => row.localId)));
+    if (isDeclined) break;
+    deletedRows.push(...rows);
+  }
   await jobs.scan(MEDIA_CATEGORIES);
   changes.notify('localItems');
   return {
