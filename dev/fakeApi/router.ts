@@ -12,7 +12,7 @@ import { trashRoutes } from './routes/trashRoutes';
 import { uploadRoutes } from './routes/uploadRoutes';
 import { versionedRowRoutes } from './routes/versionedRowRoutes';
 
-export const ROUTES = {
+const ROUTES = {
   ...feedRoutes,
   ...itemRoutes,
   ...uploadRoutes,

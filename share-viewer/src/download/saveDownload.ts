@@ -49,7 +49,8 @@ async function saveThroughWorker(
     await body.pipeTo(writable, { signal });
   } catch (error) {
     // A download that the user cancels in the browser ends the pipe without a reason.
-    throw error ?? new AppError('aborted', 'The browser canceled the download');
+    if (error === undefined) throw new AppError('aborted', 'The browser canceled the download');
+    throw error;
   } finally {
     release();
     setTimeout(() => frame.remove(), CLEANUP_DELAY_MS);

@@ -171,7 +171,7 @@ a:active {
 }
 .field > input {
   flex: 1;
-  min-width: 0;
+  width: 0;
   min-height: 49px;
   outline: 0;
 }

@@ -105,7 +105,7 @@ export function createNodeStyleCipher(crypto: NodeStyleCrypto): Cipher {
     derivePbkdf2Key: (password, salt, iterationCount) =>
       new Promise((resolve, reject) => {
         crypto.pbkdf2(password, salt, iterationCount, KEY_BYTES, 'sha256', (error, key) =>
-          key ? resolve(toPlainBytes(key)) : reject(error),
+          key ? resolve(toPlainBytes(key)) : reject(new Error('PBKDF2 failed', { cause: error })),
         );
       }),
   };

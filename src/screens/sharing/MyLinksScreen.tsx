@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +17,7 @@ import {
 } from '@/components';
 import { getErrorMessage } from '@/lib/errors';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import type { ListedShareLink } from '@/services/sharing/shareLinks';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useIsOffline } from '@/state/network';
@@ -92,12 +92,11 @@ export function MyLinksScreen(): ReactElement {
             message={t('sharing.myLinks.emptyMessage')}
           />
         ) : (
-          <FlashList
+          <RecyclingList
             data={links}
             keyExtractor={(link) => link.id}
             renderItem={({ item, index }) => renderRow(item, index, links.length)}
             refreshControl={<PullToRefresh onRefresh={request.refetch} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ ...styles.margin, paddingBottom }}
           />
         )}

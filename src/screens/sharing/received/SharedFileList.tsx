@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { describeFiles, getContentKind } from '@/lib/sharing/describeShare';
 import { listSharedFolder, type SharedSubfolder } from '@/lib/sharing/sharedFolder';
 import type { SharedFile } from '@/lib/sharing/shareFormat';
 import { FileTile } from '@/screens/files/FileTile';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import type { LinkAccess, OpenedLink } from '@/services/sharing/linkContents';
 import { useSharedRendition } from '@/state/sharedFiles';
 import { palette, radii, spacing } from '@/theme';
@@ -127,11 +127,10 @@ export function SharedFileList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       getItemType={(entry) => (Array.isArray(entry) ? 'tiles' : 'row')}
       renderItem={({ item, index }) => renderEntry(item, index)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );
