@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import * as Library from 'expo-media-library';
 import { Platform } from 'react-native';
 
@@ -17,6 +18,13 @@ const MEDIA_TYPES: ('photo' | 'video')[] = ['photo', 'video'];
 
 const assetReader = Platform.OS === 'ios' ? iosAssetReader : androidAssetReader;
 
+const changeListeners = new Set<() => void>();
+
+/** Waits for the permission, because on iOS an observer would show the system's prompt by itself. */
+const observeLibrary = once(() => {
+  Library.addListener(() => changeListeners.forEach((listener) => listener()));
+});
+
 async function getPermission(): Promise<PermissionStatus> {
   return toPermissionStatus(await Library.getPermissionsAsync(false, MEDIA_TYPES));
 }
@@ -27,6 +35,7 @@ async function runWithPermission<T>(defaultCode: ErrorCode, operation: () => Pro
   if (status !== 'granted' && status !== 'limited') {
     throw new AppError('permission_denied', `media library permission is ${status}`);
   }
+  observeLibrary();
   try {
     return await operation();
   } catch (error) {
@@ -86,7 +95,7 @@ export const expoMediaLibrary: MediaLibrary = {
   saveAsset: (fileUri) => runWithPermission('save_failed', () => saveAsset(fileUri)),
   deleteAssets: (localIds) => runWithPermission('unknown', () => deleteAssets(localIds)),
   addChangeListener(listener) {
-    const subscription = Library.addListener(() => listener());
-    return () => subscription.remove();
+    changeListeners.add(listener);
+    return () => void changeListeners.delete(listener);
   },
 };
