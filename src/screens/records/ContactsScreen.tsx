@@ -41,7 +41,7 @@ function ContactList({ rows, searchText, onRefresh }: RecordListProps): ReactEle
         }),
     );
   }, [rows]);
-  // A new key starts each search at the top. FlashList 2.0 can also throw when rows vanish while it measures them.
+  // A new key starts each search at the top.
   return <SectionedList key={searchText} entries={entries} onRefresh={onRefresh} />;
 }
 
