@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ComponentProps, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import {
 } from '@/components';
 import type { FileEntry } from '@/lib/files/fileEntry';
 import type { NodeKind } from '@/lib/files/fileNames';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { spacing } from '@/theme';
 
@@ -77,7 +77,7 @@ export function FileList({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={listItems}
       renderItem={renderItem}
       keyExtractor={(item) => (item.type === 'row' ? item.entry.id : item.kind)}
@@ -85,7 +85,6 @@ export function FileList({
       onEndReached={onEndReached}
       onEndReachedThreshold={4}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

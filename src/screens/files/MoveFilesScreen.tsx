@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ import {
   showToast,
   SkeletonRows,
 } from '@/components';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { useCreateFolder, useMoveNodes } from '@/state/fileActions';
 import { useFileEntries } from '@/state/files';
 import { spacing } from '@/theme';
@@ -106,7 +106,7 @@ function FolderChoices({ folderId, movedIds, onOpenFolder }: FolderChoicesProps)
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={folders.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item: { id, name, childCount }, index }) => (

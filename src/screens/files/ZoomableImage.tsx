@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getContainedSize, type Size } from '@/lib/gallery/zoomGeometry';
 import { useZoom } from '@/screens/viewer/useZoom';
+import { useZoomableImageStyle } from '@/screens/viewer/useZoomableImageStyle';
 
 interface ZoomableImageProps {
   uri: string;
@@ -18,6 +19,7 @@ export function ZoomableImage({ uri, name, onError }: ZoomableImageProps): React
   const [aspectRatio, setAspectRatio] = useState(1);
   const zoom = useZoom(viewport, getContainedSize(aspectRatio, viewport), true);
   const { scale, translationX, translationY, panBy, fling } = zoom;
+  const imageStyle = useZoomableImageStyle();
   const pan = Gesture.Pan()
     .enabled(zoom.isZoomed)
     .averageTouches(true)
@@ -44,12 +46,11 @@ export function ZoomableImage({ uri, name, onError }: ZoomableImageProps): React
             source={{ uri }}
             cachePolicy="none"
             contentFit="contain"
-            allowDownscaling={!zoom.isZoomed}
             alt={name}
             accessibilityLabel={name}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             onError={onError}
-            style={StyleSheet.absoluteFill}
+            style={imageStyle}
           />
         </Animated.View>
       </View>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import { formatBytes, joinDetails } from '@/lib/format';
 import { getTrashDaysLeft, TRASH_RETENTION_DAYS } from '@/lib/sync/syncLimits';
 import { FileTile } from '@/screens/files/FileTile';
 import { ItemThumbnail } from '@/screens/shared/ItemThumbnail';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import type { MultiSelect } from '@/screens/shared/useMultiSelect';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useSyncNow } from '@/state/fileSync';
@@ -76,7 +76,7 @@ export function TrashList({ category, entries, selection }: TrashListProps): Rea
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
@@ -88,7 +88,6 @@ export function TrashList({ category, entries, selection }: TrashListProps): Rea
       onEndReached={() => void entries.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={4}
       refreshControl={<PullToRefresh onRefresh={syncNow.mutateAsync} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.list, paddingBottom }}
     />
   );
