@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme';
 
 /** The distance from the screen's lower edge to a floating bar. */
 export function useFloatingBarOffset(): number {
-  return Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.md);
+  // The iOS inset has spare room above the home indicator. Android's can be filled by navigation buttons.
+  const insetGap = Platform.OS === 'android' ? spacing.sm : -spacing.sm;
+  return Math.max(useSafeAreaInsets().bottom + insetGap, spacing.md);
 }
 
 /** The bottom padding that clears a floating bar. */

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { radii, spacing } from '@/theme';
 
+import { useFloatingBarOffset } from '../layout/clearance';
 import { useHardwareBack } from '../layout/useHardwareBack';
 import { createStyles } from '../theme/createStyles';
 
@@ -25,6 +26,7 @@ interface SheetPanelProps {
 export function SheetPanel({ isOpen, label, onClose, onExited, children }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useFloatingBarOffset();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const openFraction = useSharedValue(0);
@@ -88,7 +90,7 @@ export function SheetPanel({ isOpen, label, onClose, onExited, children }: Sheet
                   onContentSizeChange={(_width, height) => setContentHeight(height)}
                   contentContainerStyle={[
                     styles.content,
-                    { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.lg) },
+                    { paddingBottom: Math.max(bottomOffset, spacing.lg) },
                   ]}
                 >
                   {children}

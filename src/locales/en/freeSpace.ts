@@ -10,9 +10,9 @@ export const freeSpace = {
   unverifiedTitle: 'Check your backup first',
   runFullCheck: 'Run full check',
   partial_one:
-    '{{count, number}} item stays, because the backup may not hold all of it, such as the original under an edit. On iPhone, that includes every video.',
+    '{{count, number}} item stays, because the backup may not hold all of it, such as a RAW file or the original under an edit. On iPhone, only unedited Live Photos and screenshots can be removed.',
   partial_other:
-    '{{count, number}} items stay, because the backup may not hold all of them, such as the original under an edit. On iPhone, that includes every video.',
+    '{{count, number}} items stay, because the backup may not hold all of them, such as a RAW file or the original under an edit. On iPhone, only unedited Live Photos and screenshots can be removed.',
   listTitle: 'Selected items leave this phone',
   empty: 'Nothing to remove',
   emptyHint: 'Photos and videos of this age show here once they are backed up and have passed a full check.',
@@ -21,9 +21,9 @@ export const freeSpace = {
   nothingSelected: 'Nothing selected',
   checking: 'Comparing {{checked, number}} of {{total, number}}',
   removed_one:
-    'Removed {{count, number}} item ({{size}}). The space returns when your photo app empties its trash.',
+    'Removed {{count, number}} item ({{size}}). If your photo app has a trash, the space returns when it is emptied.',
   removed_other:
-    'Removed {{count, number}} items ({{size}}). The space returns when your photo app empties its trash.',
+    'Removed {{count, number}} items ({{size}}). If your photo app has a trash, the space returns when it is emptied.',
   kept_one: '{{count, number}} item stayed on this phone, because it no longer matches its backup.',
   kept_other: '{{count, number}} items stayed on this phone, because they no longer match their backup.',
 } as const;

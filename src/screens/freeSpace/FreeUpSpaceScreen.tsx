@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { sumBy, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
 } from '@/components';
 import { formatBytes, joinDetails } from '@/lib/format';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { SelectableTile, TILE_COLUMN_COUNT, TILE_GRID_PADDING } from '@/screens/shared/SelectableTile';
 import { useFreeSpaceCandidates, useFreeUpSpace } from '@/state/freeSpace';
 import { spacing } from '@/theme';
@@ -102,7 +102,7 @@ export function FreeUpSpaceScreen(): ReactElement {
       </View>
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {candidates && !error && (
-        <FlashList
+        <RecyclingList
           data={candidates.assets}
           numColumns={TILE_COLUMN_COUNT}
           keyExtractor={(asset) => asset.localId}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { EmptyState, ErrorState, getRowPosition, SkeletonRows } from '@/componen
 import { isMediaCategory, type Category } from '@/lib/jobs/categories';
 import { createSelectionTest } from '@/lib/jobs/selection';
 import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
+import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { TILE_COLUMN_COUNT, TILE_GRID_PADDING } from '@/screens/shared/SelectableTile';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useSelectionRows, type SelectionScope } from '@/state/selection';
@@ -35,7 +35,7 @@ export function ItemPickerList({ scope, category, searchText }: ItemPickerListPr
   const categorySelection = useSelectionDraft((selection) => selection[category]);
   const isSelected = useMemo(() => createSelectionTest(categorySelection), [categorySelection]);
   const isMedia = isMediaCategory(category);
-  // Each result gets a new list: it starts at the top, and FlashList 2.0 can throw when rows vanish while it measures them.
+  // Each result gets a new list, which starts at the top.
   const [listedSearchText, setListedSearchText] = useState(searchText);
   if (!isPlaceholderData && listedSearchText !== searchText) setListedSearchText(searchText);
 
@@ -61,7 +61,7 @@ export function ItemPickerList({ scope, category, searchText }: ItemPickerListPr
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       key={listedSearchText}
       data={rows}
       numColumns={isMedia ? TILE_COLUMN_COUNT : 1}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,8 @@ import {
   type RowPosition,
 } from '@/components';
 import { spacing } from '@/theme';
+
+import { RecyclingList } from './RecyclingList';
 
 interface ListEntry {
   key: string;
@@ -66,7 +67,7 @@ export function SectionedList({
 }: SectionedListProps): ReactElement {
   const paddingBottom = useBottomClearance();
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
