@@ -107,7 +107,6 @@ export function FreeUpSpaceScreen(): ReactElement {
           numColumns={TILE_COLUMN_COUNT}
           keyExtractor={(asset) => asset.localId}
           ListHeaderComponent={<CandidateSummary candidates={candidates} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { localId, fileName, sizeBytes, durationMs } }) => (
             <SelectableTile
               source="library"

@@ -80,7 +80,6 @@ export function SectionedList({
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
   );
