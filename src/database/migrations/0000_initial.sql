@@ -121,7 +121,10 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_content` ON `items` (`contentHash`,`kind`,`deletedAtMs`,`isDamaged`);--> statement-breakpoint
-CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`sourceLocalId`);--> statement-breakpoint
+CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`deletedAtMs`,`wallClockTimeMs`);--> statement-breakpoint
+CREATE INDEX `items_records` ON `items` (`kind`,`deletedAtMs`,`contentHash`,`deviceId`,`id`) WHERE kind in ('contact', 'calendarEvent');--> statement-breakpoint
+CREATE INDEX `items_deleted` ON `items` (`kind`,`deletedAtMs`) WHERE deletedAtMs is not null;--> statement-breakpoint
+CREATE INDEX `items_parent` ON `items` (`parentFolderId`) WHERE parentFolderId is not null;--> statement-breakpoint
 CREATE INDEX `items_revision` ON `items` (`kind`,`revision`);--> statement-breakpoint
 CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind`) WHERE isTile = 1;--> statement-breakpoint
 CREATE INDEX `items_device_tiles` ON `items` (`deviceId`,`monthIndex`,`wallClockTimeMs`,`id`) WHERE kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0;--> statement-breakpoint
@@ -214,7 +217,7 @@ CREATE TABLE `localItems` (
 );
 --> statement-breakpoint
 CREATE INDEX `local_items_by_category` ON `localItems` (`category`);--> statement-breakpoint
-CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`);--> statement-breakpoint
+CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`,`isPresent`,`category`,`pairedContentHash`,`errorCode`);--> statement-breakpoint
 CREATE INDEX `local_items_by_paired_content` ON `localItems` (`pairedContentHash`);--> statement-breakpoint
 CREATE TABLE `verifiedBlobs` (
 	`blobId` text PRIMARY KEY NOT NULL
