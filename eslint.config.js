@@ -22,6 +22,11 @@ const DEVELOPMENT_IMPORTS = {
   message: 'The phone has no such module.',
 };
 
+const FLASH_LIST_IMPORT = {
+  name: '@shopify/flash-list',
+  message: 'Use RecyclingList, which sets the props that every list needs on a phone.',
+};
+
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
@@ -107,6 +112,12 @@ module.exports = defineConfig(
     },
   },
   Object.entries(FORBIDDEN_IMPORTS).map(createLayerConfig),
+  {
+    files: ['src/**'],
+    ignores: ['src/screens/shared/RecyclingList.tsx'],
+    // The core rule, because a second use of the TypeScript rule would replace the layers' patterns.
+    rules: { 'no-restricted-imports': ['error', FLASH_LIST_IMPORT] },
+  },
   {
     files: TEST_FILES,
     extends: [typescriptEslint.configs.disableTypeChecked],
