@@ -14,6 +14,14 @@ export function getContainedSize(aspectRatio: number, viewport: Size): Size {
   return { width, height: width / aspectRatio };
 }
 
+/** Android cannot draw a bitmap above 100 MiB, which is 26 million pixels. */
+const MAX_BITMAP_PIXEL_COUNT = 24_000_000;
+
+/** Returns the largest factor by which a decoded picture may exceed the screen, whose size is in pixels. */
+export function getDecodeScale(screen: Size): number {
+  return Math.sqrt(MAX_BITMAP_PIXEL_COUNT / (screen.width * screen.height));
+}
+
 /** Limits a translation along one axis, so that no gap opens between the picture and the viewport's edge. */
 export function clampTranslation(translation: number, scaledLength: number, viewportLength: number): number {
   'worklet';

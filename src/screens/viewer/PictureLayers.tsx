@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/database/schema/items';
 import { useRendition } from '@/state/renditions';
+
+import { useZoomableImageStyle } from './useZoomableImageStyle';
 
 interface LayerProps {
   uri: string | undefined;
@@ -12,17 +13,17 @@ interface LayerProps {
 
 /** Decrypted pictures must not reach the image library's disk cache. */
 export function PictureLayer({ uri, onError }: LayerProps): ReactElement | null {
+  const style = useZoomableImageStyle();
   if (uri === undefined) return null;
   return (
     <Image
       source={{ uri }}
       contentFit="contain"
       cachePolicy="none"
-      allowDownscaling={false}
       draggable={false}
       alt=""
       onError={onError}
-      style={StyleSheet.absoluteFill}
+      style={style}
     />
   );
 }

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFloatingBarClearance } from '@/components';
@@ -25,6 +25,19 @@ interface ViewerPagerProps {
   zoom: Zoom;
   transition: ViewerTransition;
   onTap: () => void;
+}
+
+interface PageSlotProps {
+  /** The value of `scrollX` at which the page fills the viewport. */
+  offsetX: number;
+  scrollX: SharedValue<number>;
+  children: ReactNode;
+}
+
+/** Each page moves by itself: Android sends no touch to a native view, such as a player, outside its parent's bounds. */
+function PageSlot({ offsetX, scrollX, children }: PageSlotProps): ReactElement {
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX - scrollX.get() }] }));
+  return <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>{children}</Animated.View>;
 }
 
 /** Mounts the current page and its two neighbors, which thereby load their previews in advance. */
@@ -51,37 +64,31 @@ export function ViewerPager({ position, viewport, zoom, transition, onTap }: Vie
     .runOnJS(true)
     .onEnd(onTap);
   const gesture = Gesture.Race(Gesture.Simultaneous(pan, zoom.pinch), Gesture.Exclusive(zoom.doubleTap, tap));
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
   function renderPage(item: Item | undefined, step: number): ReactElement | null {
     if (!item) return null;
     const isCurrent = step === 0;
     return (
-      <Animated.View
-        key={item.id}
-        testID={isCurrent ? 'viewer-page' : undefined}
-        aria-hidden={!isCurrent}
-        style={[
-          styles.page,
-          { left: (pageOffset + step) * pageWidth, width: viewport.width },
-          isCurrent && transition.pictureStyle,
-        ]}
-      >
-        {item.kind === 'video' ? (
-          <VideoPage item={item} isCurrent={isCurrent} playerInsets={playerInsets} />
-        ) : (
-          <PhotoPage item={item} isCurrent={isCurrent} zoom={zoom} />
-        )}
-      </Animated.View>
+      <PageSlot key={item.id} offsetX={(pageOffset + step) * pageWidth} scrollX={scrollX}>
+        <Animated.View
+          testID={isCurrent ? 'viewer-page' : undefined}
+          aria-hidden={!isCurrent}
+          style={[styles.page, isCurrent && transition.pictureStyle]}
+        >
+          {item.kind === 'video' ? (
+            <VideoPage item={item} isCurrent={isCurrent} playerInsets={playerInsets} />
+          ) : (
+            <PhotoPage item={item} isCurrent={isCurrent} zoom={zoom} />
+          )}
+        </Animated.View>
+      </PageSlot>
     );
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
-          {[renderPage(previous, -1), renderPage(current, 0), renderPage(next, 1)]}
-        </Animated.View>
+        {[renderPage(previous, -1), renderPage(current, 0), renderPage(next, 1)]}
       </View>
     </GestureDetector>
   );
@@ -89,5 +96,5 @@ export function ViewerPager({ position, viewport, zoom, transition, onTap }: Vie
 
 const styles = StyleSheet.create({
   viewport: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  page: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
