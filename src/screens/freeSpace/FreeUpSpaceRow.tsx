@@ -3,20 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components';
-import { formatBytes } from '@/lib/format';
-import { useFreeSpaceCandidates } from '@/state/freeSpace';
 
-import { DEFAULT_MIN_AGE_DAYS } from './minAge';
-
+/** Shows no total, which on iOS would take several library calls for every photo, after each change. */
 export function FreeUpSpaceRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const totalBytes = useFreeSpaceCandidates(DEFAULT_MIN_AGE_DAYS).data?.totalBytes;
   return (
     <Row
       icon="sparkles-outline"
       title={t('freeSpace.title')}
-      value={totalBytes ? formatBytes(totalBytes) : undefined}
       hasChevron
       onPress={() => navigation.navigate('FreeUpSpace')}
     />
