@@ -29,11 +29,13 @@ export async function createCrashGuard(database: Database): Promise<CrashGuard> 
     // A suspect runs alone, so that a second crash blames no item that merely ran beside it.
     const weight = crashCount > 0 ? MAX_CONCURRENT_CALLS : 1;
     return semaphore.runExclusive(async () => {
-      await setCrashMarker(database, { itemKey, stage, attemptCount: crashCount + 1 });
+      await database.writeWithoutSync((executor) =>
+        setCrashMarker(executor, { itemKey, stage, attemptCount: crashCount + 1 }),
+      );
       try {
         return await call();
       } finally {
-        await removeCrashMarker(database, itemKey, stage);
+        await database.writeWithoutSync((executor) => removeCrashMarker(executor, itemKey, stage));
       }
     }, weight);
   };
