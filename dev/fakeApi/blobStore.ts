@@ -10,8 +10,11 @@ export function getBlobSize(blob: BlobRow): number {
   return sum(Object.values(blob.sizes));
 }
 
-export function checkQuota(account: AccountRow, additionalBytes: number): void {
-  const missingBytes = account.usedBytes + additionalBytes - account.quotaBytes;
+/** A damaged blob with the same `contentHash` does not count, so that a full account can be repaired. */
+export function checkQuota(account: AccountRow, additionalBytes: number, contentHash = ''): void {
+  const stored = findBlobByContentHash(account, contentHash);
+  const replacedBytes = stored?.damaged ? getBlobSize(stored) : 0;
+  const missingBytes = account.usedBytes + additionalBytes - replacedBytes - account.quotaBytes;
   if (additionalBytes > 0 && missingBytes > 0) throw new ApiError('quota_exceeded', missingBytes);
 }
 
@@ -20,7 +23,7 @@ export function addBlob(
   account: AccountRow,
   fields: Pick<BlobRow, 'id' | 'kind' | 'contentHash' | 'wrappedKey' | 'encSize' | 'keepUntilMs'>,
 ): BlobRow {
-  checkQuota(account, fields.encSize);
+  checkQuota(account, fields.encSize, fields.contentHash);
   const blob = {
     ...fields,
     sizes: { content: fields.encSize },

@@ -24,7 +24,7 @@ import {
   type ItemRow,
 } from './state';
 import type { Caller } from './tokens';
-import { LIVE_FIELDS, RETENTION_DAYS, undeleteItem } from './trash';
+import { collectBlobs, LIVE_FIELDS, RETENTION_DAYS, undeleteItem } from './trash';
 
 export type EntryPayloads = Partial<Record<'content' | 'thumbnail' | 'preview', Uint8Array>>;
 
@@ -79,6 +79,7 @@ function addInlineBlob(
   checkQuota(
     account,
     sumBy(Object.values(payloads), (payload) => payload?.length ?? 0),
+    item.contentHash,
   );
   const row = addBlob(account, { ...blob, kind: item.kind, contentHash: item.contentHash, keepUntilMs: 0 });
   setObject(account, row, 'content', payloads.content ?? null);
@@ -94,7 +95,9 @@ function storeBlob(
     ? addInlineBlob(account, blob, item, payloads)
     : requireFinishedUpload(account, uploadId ?? '', item.contentHash);
   const { thumbnail = null, preview = null } = payloads;
+  // An inline blob's renditions were checked together with it.
   const fitsQuota =
+    Boolean(blob) ||
     account.usedBytes + (thumbnail?.length ?? 0) + (preview?.length ?? 0) <= account.quotaBytes;
   setObject(account, row, 'thumbnail', fitsQuota ? thumbnail : null);
   setObject(account, row, 'preview', fitsQuota ? preview : null);
@@ -121,7 +124,10 @@ function resolveBlob(
   }
   if (isReference) throw new ApiError('blob_missing');
   const blob = storeBlob(account, entry, payloads);
-  if (stored) reviseItemsOfBlob(server, account, stored.id, blob.id);
+  if (stored) {
+    reviseItemsOfBlob(server, account, stored.id, blob.id);
+    collectBlobs(server, account, [stored]);
+  }
   return blob;
 }
 

@@ -56,12 +56,16 @@ export function purgeRow(server: Server, account: AccountRow, row: TrashRow): vo
 }
 
 /** Removes expired uploads, and the blobs that no item or live link references. */
-export function collectBlobs(server: Server, account: AccountRow): void {
+export function collectBlobs(
+  server: Server,
+  account: AccountRow,
+  candidates = [...account.blobs.values()],
+): void {
   const liveEntries = [...account.shares.values()]
     .filter((share) => isShareLive(server, share))
     .flatMap((share) => share.entries.filter((entry) => account.items.has(entry.itemId)));
   const referencedIds = new Set([...account.items.values(), ...liveEntries].map((row) => row.blobId));
-  for (const blob of account.blobs.values()) {
+  for (const blob of candidates) {
     if (!referencedIds.has(blob.id) && blob.keepUntilMs <= server.clock.getTimeMs())
       removeBlob(account, blob);
   }

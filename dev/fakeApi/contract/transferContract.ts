@@ -171,4 +171,33 @@ export function defineTransferContract(getServer: () => ContractServer): void {
 
     expect(confirmation).toEqual({ damagedBlobIds: [], unknownBlobIds: [unknownId] });
   });
+
+  describe('a full account with a damaged blob', () => {
+    let item: api.Item;
+
+    beforeEach(async () => {
+      item = await storeItem(device);
+      await getServer().setQuota(device.email, item.encSize);
+      await api.reportDamagedBlobs({ client: device.client, body: { blobIds: [item.blobId] } });
+    });
+
+    test('replaces it inline, and counts only the replacement', async () => {
+      await storeItem(device, createBlobWrite({ contentHash: item.contentHash }));
+
+      expect(await api.getAccount({ client: device.client })).toMatchObject({ usedBytes: item.encSize });
+    });
+
+    test('starts an upload in parts of that content, and of no other', async () => {
+      const createUpload = (contentHash: string): Promise<api.Upload> => {
+        const { kind, wrappedKey, encSize } = item;
+        const body = { blobId: randomUUID(), kind, contentHash, wrappedKey, encSize };
+        return api.createUpload({ client: device.client, body });
+      };
+
+      await expect(createUpload(createItemWrite().contentHash)).rejects.toMatchObject({
+        code: 'quota_exceeded',
+      });
+      await expect(createUpload(item.contentHash)).resolves.toMatchObject({ storedPartIndexes: [] });
+    });
+  });
 }
