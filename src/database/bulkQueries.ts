@@ -27,7 +27,8 @@ export async function replaceRows<Table extends SQLiteTable>(
     sql`, `,
   );
   const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  await executor.run(
-    sql`insert or replace into ${table} (${names}) select ${values} from json_each(${JSON.stringify(tuples)})`,
-  );
+  // As materialized JSONB, each tuple is parsed once and not once for each column.
+  await executor.run(sql`
+    with tuples as materialized (select jsonb(value) as value from json_each(${JSON.stringify(tuples)}))
+    insert or replace into ${table} (${names}) select ${values} from tuples`);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 
 import { isInList, replaceRows } from '../bulkQueries';
 import type { Database, QueryExecutor } from '../database';
@@ -13,6 +14,9 @@ import {
 } from '../schema/items';
 import { feedCursor, feedGeneration, feedRevision, isFeedComplete } from './feedProperties';
 
+/** The rows of a statement are serialized without yielding. */
+const ITEMS_PER_STATEMENT = 500;
+
 export interface MirrorRows {
   items: Item[];
   folders: Folder[];
@@ -21,39 +25,59 @@ export interface MirrorRows {
   rejectedRows: (typeof rejectedRows.$inferSelect)[];
 }
 
+export type VersionedTable = typeof items | typeof folders | typeof faceClusters;
+
 export interface FeedPosition {
   cursor: string;
   revision: number;
   hasMore: boolean;
 }
 
-/** Returns the stored version of each item, folder and face cluster among `ids`. */
+export interface RowVersion {
+  id: string;
+  version: number;
+  /** Only an item has one. */
+  contentHash?: string;
+}
+
+/** Returns the stored version of each of `rows` that `table` has. That of a tombstone is above every other. */
 export async function getStoredVersions(
   executor: QueryExecutor,
-  ids: string[],
-): Promise<Map<string, number>> {
-  const versions = new Map<string, number>();
-  for (const table of [items, folders, faceClusters]) {
-    const rows = await executor
-      .select({ id: table.id, version: table.version })
-      .from(table)
-      .where(isInList(table.id, ids));
-    for (const row of rows) versions.set(row.id, row.version);
-  }
-  return versions;
+  table: VersionedTable,
+  rows: { id: string }[],
+): Promise<Map<string, RowVersion>> {
+  if (rows.length === 0) return new Map();
+  const ids = rows.map((row) => row.id);
+  const storedRows: RowVersion[] = await executor
+    .select({
+      id: table.id,
+      version: table.version,
+      ...(table === items && { contentHash: items.contentHash }),
+    })
+    .from(table)
+    .where(isInList(table.id, ids));
+  const purgedRows = await executor
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(isInList(tombstones.id, ids));
+  const versions = [...storedRows, ...purgedRows.map(({ id }) => ({ id, version: Infinity }))];
+  return new Map(versions.map((row) => [row.id, row]));
 }
 
 /**
- * Picks the tile of each content: the item with the earliest date, because a restored copy can carry
- * the date of its restore. Content that is a Live Photo's video on any device gets no tile.
+ * The tile of a content is the item with the earliest date, because a restored copy can carry the date of its
+ * restore. Content that is a Live Photo's video on any device gets no tile.
  */
+const IS_TILE = sql`(not isLivePhotoVideo and id is (
+  select id from items as other indexed by items_content
+  where other.contentHash = items.contentHash and kind in ('photo', 'video') and deletedAtMs is null
+  order by isLivePhotoVideo desc, wallClockTimeMs, id limit 1))`;
+
+/** Writes only the rows whose `isTile` is wrong, which few are in a first read of the feed. */
 async function updateTiles(executor: QueryExecutor, contentHashes: string[]): Promise<void> {
   await executor.run(sql`
-    update items set isTile = not isLivePhotoVideo and id is (
-      select id from items as other indexed by items_content
-      where other.contentHash = items.contentHash and kind in ('photo', 'video') and deletedAtMs is null
-      order by isLivePhotoVideo desc, wallClockTimeMs, id limit 1
-    ) where ${isInList(items.contentHash, contentHashes)}`);
+    update items set isTile = not isTile
+    where ${isInList(items.contentHash, contentHashes)} and isTile <> ${IS_TILE}`);
 }
 
 /** Stores rows together with the position after them, so that a kill skips none. */
@@ -70,7 +94,7 @@ export async function writeMirrorRows(
     contentHash && (kind === 'photo' || kind === 'video') ? [contentHash] : [],
   );
   await database.transaction(async (transaction) => {
-    await replaceRows(transaction, items, rows.items);
+    for (const slice of chunk(rows.items, ITEMS_PER_STATEMENT)) await replaceRows(transaction, items, slice);
     await replaceRows(transaction, folders, rows.folders);
     await replaceRows(transaction, faceClusters, rows.faceClusters);
     await replaceRows(transaction, tombstones, rows.tombstones);

@@ -18,16 +18,12 @@ export interface LocalCounts {
 }
 
 export async function countLocalItems(executor: QueryExecutor, category: Category): Promise<LocalCounts> {
-  const counts = await executor
-    .select({
-      localItemCount: sql<number>`count(*)`,
-      notBackedUpCount: sql<number>`count(*) filter (where ${NEEDS_BACKUP})`,
-      attentionCount: sql<number>`count(*) filter (where ${NEEDS_ATTENTION})`,
-    })
-    .from(localItems)
-    .where(and(eq(localItems.category, category), eq(localItems.isPresent, true)))
-    .get();
-  return counts ?? { localItemCount: 0, notBackedUpCount: 0, attentionCount: 0 };
+  // This index covers the rows that are backed up, and has the order of the index in which each is looked up.
+  const [row] = await executor.values<[number, number, number]>(sql`
+    select count(*), count(*) filter (where ${NEEDS_BACKUP}), count(*) filter (where ${NEEDS_ATTENTION})
+    from localItems indexed by local_items_by_content where category = ${category} and isPresent`);
+  const [localItemCount = 0, notBackedUpCount = 0, attentionCount = 0] = row ?? [];
+  return { localItemCount, notBackedUpCount, attentionCount };
 }
 
 export async function getLastBackupTimes(executor: QueryExecutor): Promise<Map<Category, number>> {

@@ -10,8 +10,9 @@ import { localItems } from '../schema/jobs';
 import { isSelected } from './localItemStatus';
 import type { LocalItem } from './scanQueries';
 
-const SIZE_WITH_LIVE_PHOTO_VIDEO = sql.raw(`sizeBytes + coalesce(
-  (select paired.sizeBytes from items paired where paired.id = items.metadata ->> 'pairedItemId'), 0)`);
+/** `instr` spares the other items the parsing of their metadata. */
+const SIZE_WITH_LIVE_PHOTO_VIDEO = sql.raw(`sizeBytes + iif(instr(metadata, '"pairedItemId"'), coalesce(
+  (select paired.sizeBytes from items paired where paired.id = items.metadata ->> 'pairedItemId'), 0), 0)`);
 
 /**
  * Selects id, name, searchText, sortMs, sizeBytes, contentHash and metadata of what a restore offers.
@@ -21,16 +22,21 @@ export function selectRestorableItems(category: Category, sourceDeviceId: string
   const isFromSource = sourceDeviceId === null ? sql`true` : sql`deviceId = ${sourceDeviceId}`;
   const condition = sql`kind = ${category} and deletedAtMs is null and ${isFromSource}`;
   if (isMediaCategory(category)) {
-    const isShown = sourceDeviceId === null ? sql`isTile = 1` : sql`true`;
+    // A tile is live and no Live Photo's video. The plus sign leads SQLite to the index of tiles, which covers a count.
+    const isShown =
+      sourceDeviceId === null
+        ? sql`isTile = 1 and +kind = ${category}`
+        : sql`${condition} and not isLivePhotoVideo`;
     return sql`select id, name, searchText, wallClockTimeMs as sortMs, ${SIZE_WITH_LIVE_PHOTO_VIDEO} as sizeBytes,
         contentHash, metadata
-      from items where ${condition} and ${isShown} and not isLivePhotoVideo`;
+      from items where ${isShown}`;
   }
   const sortMs = category === 'contact' ? sql`null` : sql`wallClockTimeMs`;
-  return sql`select min(id) as id, name, searchText, ${sortMs} as sortMs, sizeBytes, contentHash, metadata
-    from (select *, row_number() over (partition by contentHash, deviceId order by id) as copyNumber
-      from items where ${condition})
-    group by contentHash, copyNumber`;
+  const copies = sql`select id, contentHash,
+      row_number() over (partition by contentHash, deviceId order by id) as copyNumber
+    from items indexed by items_records where kind in ('contact', 'calendarEvent') and ${condition}`;
+  return sql`select id, name, searchText, ${sortMs} as sortMs, sizeBytes, contentHash, metadata
+    from (select min(id) as id from (${copies}) group by contentHash, copyNumber) left join items using (id)`;
 }
 
 export async function countRestorableItems(
@@ -51,7 +57,7 @@ function selectChosenItems(
 ): SQL {
   return sql`select ${category} as category, id as itemKey, name, sizeBytes, contentHash
     from (${selectRestorableItems(category, sourceDeviceId)})
-    where ${isSelected(selection, sql`id`, sql`true`)} order by sortMs desc, searchText`;
+    where ${isSelected(selection, sql`id`, sql`true`)}`;
 }
 
 export function addSelectedStoredItems(
@@ -60,7 +66,8 @@ export function addSelectedStoredItems(
   source: { category: Category; deviceId: string | null },
   selection: CategorySelection,
 ): Promise<void> {
-  return addJobItems(transaction, jobId, selectChosenItems(source.category, source.deviceId, selection));
+  const chosenItems = selectChosenItems(source.category, source.deviceId, selection);
+  return addJobItems(transaction, jobId, sql`${chosenItems} order by sortMs desc, searchText`);
 }
 
 /** `query` selects sizeBytes and contentHash. The largest item counts twice, for its temporary copy. */
@@ -77,8 +84,8 @@ export function getRequiredBytesOfSelection(
   sourceDeviceId: string | null,
   selection: Selection,
 ): Promise<number> {
-  const queries = MEDIA_CATEGORIES.map(
-    (category) => sql`select * from (${selectChosenItems(category, sourceDeviceId, selection[category])})`,
+  const queries = MEDIA_CATEGORIES.map((category) =>
+    selectChosenItems(category, sourceDeviceId, selection[category]),
   );
   return getRequiredBytes(executor, sql.join(queries, sql` union all `));
 }

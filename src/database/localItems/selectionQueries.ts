@@ -53,9 +53,11 @@ export async function listSelectionRows(
   list: SelectionList,
   page: Page,
 ): Promise<SelectionRow[]> {
+  // In a restore every row is selected by default. Without that term, an index gives the order.
+  const defaultFirst = list.scope.type === 'backup' ? sql`isDefault desc,` : sql``;
   const rows = await executor.values<RowValues>(sql`
     select id, name, detail, dateMs, sizeBytes, durationMs, status, ${IS_DEFAULT} as isDefault from ${selectMatchingRows(list)}
-    order by isDefault desc, sortMs desc, searchText, id limit ${page.limit} offset ${page.offset}`);
+    order by ${defaultFirst} sortMs desc, searchText, id limit ${page.limit} offset ${page.offset}`);
   return rows.map(([id, name, detail, dateMs, sizeBytes, durationMs, status, isDefault]) => ({
     id,
     name,

@@ -43,7 +43,16 @@ export const items = sqliteTable(
   },
   (table) => [
     index('items_content').on(table.contentHash, table.kind, table.deletedAtMs, table.isDamaged),
-    index('items_source').on(table.kind, table.deviceId, table.sourceLocalId),
+    index('items_source').on(table.kind, table.deviceId, table.deletedAtMs, table.wallClockTimeMs),
+    index('items_records')
+      .on(table.kind, table.deletedAtMs, table.contentHash, table.deviceId, table.id)
+      .where(sql`kind in ('contact', 'calendarEvent')`),
+    index('items_deleted')
+      .on(table.kind, table.deletedAtMs)
+      .where(sql`deletedAtMs is not null`),
+    index('items_parent')
+      .on(table.parentFolderId)
+      .where(sql`parentFolderId is not null`),
     index('items_revision').on(table.kind, table.revision),
     index('items_tiles')
       .on(table.monthIndex, table.wallClockTimeMs, table.id, table.kind)

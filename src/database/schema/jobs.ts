@@ -89,7 +89,13 @@ export const localItems = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.localId, table.category] }),
     index('local_items_by_category').on(table.category),
-    index('local_items_by_content').on(table.contentHash),
+    index('local_items_by_content').on(
+      table.contentHash,
+      table.isPresent,
+      table.category,
+      table.pairedContentHash,
+      table.errorCode,
+    ),
     index('local_items_by_paired_content').on(table.pairedContentHash),
   ],
 );

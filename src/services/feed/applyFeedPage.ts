@@ -1,4 +1,11 @@
-import { getStoredVersions, writeMirrorRows, type MirrorRows } from '@/database/items/mirrorWrites';
+import {
+  getStoredVersions,
+  writeMirrorRows,
+  type MirrorRows,
+  type RowVersion,
+  type VersionedTable,
+} from '@/database/items/mirrorWrites';
+import { faceClusters, folders, items } from '@/database/schema/items';
 import type { FeedPage } from '@/lib/api/generated';
 import { hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import { createTimeSlicer } from '@/lib/time/timers';
@@ -6,26 +13,35 @@ import type { AccountContext } from '@/services/account/accountContext';
 
 import { decryptCluster, decryptFolder, decryptItem } from './decryptRows';
 
+/** A write that lost a conflict is validly encrypted too, under the same version as the winner. */
+function isRollback(row: RowVersion, stored: RowVersion | undefined): boolean {
+  if (!stored) return false;
+  return row.version === stored.version
+    ? row.contentHash !== stored.contentHash
+    : row.version < stored.version;
+}
+
 async function decryptPage(context: AccountContext, page: FeedPage): Promise<MirrorRows> {
-  const ids = [...page.items, ...page.folders, ...page.faceClusters].map((row) => row.id);
-  const storedVersions = await getStoredVersions(context.database, ids);
   const yieldIfDue = createTimeSlicer(context.platform.clock);
   const rejectedRows: MirrorRows['rejectedRows'] = [];
 
   // One forged or unreadable row must not hide the rows after it.
-  async function decryptRows<Encrypted extends { id: string; version: number }, Decrypted>(
+  async function decryptRows<Encrypted extends RowVersion, Decrypted>(
+    table: VersionedTable,
     rows: Encrypted[],
     decryptRow: (context: AccountContext, row: Encrypted) => Promise<Decrypted>,
   ): Promise<Decrypted[]> {
+    const storedVersions = await getStoredVersions(context.database, table, rows);
     const decryptedRows: Decrypted[] = [];
     for (const row of rows) {
       await yieldIfDue();
-      if (row.version < (storedVersions.get(row.id) ?? 0)) {
+      if (isRollback(row, storedVersions.get(row.id))) {
         rejectedRows.push({ id: row.id, errorCode: 'integrity_failure' });
         continue;
       }
       try {
         decryptedRows.push(await decryptRow(context, row));
+        storedVersions.set(row.id, row);
       } catch (error) {
         if (!hasErrorCode(error, 'integrity_failure', 'unsupported_format')) throw error;
         rejectedRows.push({ id: row.id, errorCode: error.code });
@@ -35,9 +51,9 @@ async function decryptPage(context: AccountContext, page: FeedPage): Promise<Mir
   }
 
   return {
-    items: await decryptRows(page.items, decryptItem),
-    folders: await decryptRows(page.folders, decryptFolder),
-    faceClusters: await decryptRows(page.faceClusters, decryptCluster),
+    items: await decryptRows(items, page.items, decryptItem),
+    folders: await decryptRows(folders, page.folders, decryptFolder),
+    faceClusters: await decryptRows(faceClusters, page.faceClusters, decryptCluster),
     tombstones: [
       ...page.purgedItems,
       ...page.purgedFolders.map((row) => ({ ...row, kind: null, contentHash: null })),

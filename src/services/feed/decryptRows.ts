@@ -25,6 +25,8 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
   if (!parsed.success) throw new AppError('unsupported_format', `The metadata of item ${row.id} is invalid`);
   const metadata = parsed.data;
   const wallClockTimeMs = getWallClockTimeMs(metadata);
+  const isLivePhotoVideo = row.kind === 'video' && metadata.pairedItemId !== undefined;
+  const isMedia = row.kind === 'photo' || row.kind === 'video';
   return {
     id: row.id,
     kind: row.kind,
@@ -48,8 +50,9 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
     searchText: getSearchKey(name),
     wallClockTimeMs,
     monthIndex: getMonthIndex(wallClockTimeMs),
-    isLivePhotoVideo: row.kind === 'video' && metadata.pairedItemId !== undefined,
-    isTile: false,
+    isLivePhotoVideo,
+    // `writeMirrorRows` corrects this where several items share the content.
+    isTile: isMedia && !isLivePhotoVideo && row.deletedAt === null,
   };
 }
 

@@ -10,8 +10,10 @@ import type { AccountContext } from '@/services/account/accountContext';
 
 import { applyFeedPage } from './applyFeedPage';
 
-/** A page is parsed and stored without yielding, so its size bounds the stall of the JavaScript thread. */
-const PAGE_ROW_COUNT = 500;
+/** Small, so that the first tiles appear early. */
+const FIRST_PAGE_ROW_COUNT = 500;
+/** A page is parsed without yielding, so its size bounds the stall of the JavaScript thread. */
+const LATER_PAGE_ROW_COUNT = 1_000;
 
 export interface FeedState {
   isPulling: boolean;
@@ -29,15 +31,18 @@ export interface FeedReader {
   stop(): Promise<void>;
 }
 
-function fetchPage(context: AccountContext, since: string | undefined): Promise<FeedPage> {
-  return getFeed({ client: context.api, query: { since, limit: PAGE_ROW_COUNT } });
+function fetchPage(context: AccountContext, since: string | undefined, limit: number): Promise<FeedPage> {
+  return getFeed({ client: context.api, query: { since, limit } });
 }
 
 async function readToEnd(context: AccountContext): Promise<void> {
-  let page = await fetchPage(context, await feedCursor.get(context.database));
+  let page = await fetchPage(context, await feedCursor.get(context.database), FIRST_PAGE_ROW_COUNT);
   while (page.hasMore) {
     // The next page downloads while this one is decrypted. Both settle before either error is thrown.
-    const steps = [fetchPage(context, page.cursor), applyFeedPage(context, page)] as const;
+    const steps = [
+      fetchPage(context, page.cursor, LATER_PAGE_ROW_COUNT),
+      applyFeedPage(context, page),
+    ] as const;
     await Promise.allSettled(steps);
     const [nextPage] = await Promise.all(steps);
     if (nextPage.hasMore && nextPage.revision <= page.revision) {
