@@ -12,7 +12,8 @@ import type { AccountContext } from '@/services/account/accountContext';
 import { NATIVE_CALL_TIMEOUT_MS } from '@/services/backup/readAsset';
 
 const DAY_MS = 24 * 60 * 60_000;
-const CONCURRENT_CALL_COUNT = 100;
+/** On iOS each call loads a screen-sized image. */
+const CONCURRENT_CALL_COUNT = 8;
 
 export function getCutoffMs(clock: Clock, minAgeDays: number): number {
   return clock.getTimeMs() - minAgeDays * DAY_MS;
