@@ -19,7 +19,7 @@ async function openViewer(page, tile = getTiles(page).first()) {
 
 function listViewerFiles(device) {
   return device.control(({ phone }) =>
-    phone.fileSystem.listFileUris().filter((uri) => uri.includes('/viewer/')),
+    phone.fileSystem.listFileUris().filter((uri) => uri.includes('/temporary/')),
   );
 }
 

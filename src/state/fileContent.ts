@@ -10,8 +10,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { encodeText } from '@/lib/files/textEncoding';
 import { exportFile, openMedia, openText, type OpenedText } from '@/services/files/readFiles';
-import type { TemporaryFile } from '@/services/files/temporaryFile';
 import { saveFile } from '@/services/files/writeFiles';
+import type { TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 
 import { useAccountServices, useAppServices } from './services';
 

@@ -5,11 +5,12 @@ import { type DecodedText, decodeText } from '@/lib/files/textEncoding';
 import type { AccountContext } from '@/services/account/accountContext';
 import { downloadFile } from '@/services/sync/downloadFiles';
 import type { SyncStore } from '@/services/sync/syncState';
+import type { TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
 import { openStoredContent } from './contentStore';
 import { requireNode } from './editTree';
-import { openTemporaryMedia, shareDecryptedFile, type TemporaryFile } from './temporaryFile';
+import { openTemporaryMedia, shareDecryptedFile } from './decryptedCopies';
 import type { FileVersion } from './writeFiles';
 
 export interface ReadOptions {

@@ -1,7 +1,6 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { Item } from '@/database/schema/items';
 import type { AccountContext } from '@/services/account/accountContext';
+import { allocateTemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 import { downloadToFile } from '@/services/transfer/downloadToFile';
 
 const SAFE_EXTENSION = /\.[a-z0-9]{1,8}$/i;
@@ -16,16 +15,15 @@ export interface OriginalFile {
 
 export function openOriginal(context: AccountContext, item: Item): OriginalFile {
   const { fileSystem } = context.platform;
-  const directoryUri = `${fileSystem.cacheDirectoryUri}viewer/${createUuid()}`;
   // Players choose the decoder by the extension.
-  const fileUri = `${directoryUri}/original${SAFE_EXTENSION.exec(item.name)?.[0] ?? ''}`;
+  const file = allocateTemporaryFile(fileSystem, `original${SAFE_EXTENSION.exec(item.name)?.[0] ?? ''}`);
   const abortController = new AbortController();
   let lastDownload: Promise<void> = Promise.resolve();
 
   return {
     async download(onProgress) {
       let bytesDone = 0;
-      lastDownload = downloadToFile(context, item, fileUri, {
+      lastDownload = downloadToFile(context, item, file.uri, {
         signal: abortController.signal,
         onProgress(_itemId, byteCount) {
           bytesDone += byteCount;
@@ -33,12 +31,12 @@ export function openOriginal(context: AccountContext, item: Item): OriginalFile 
         },
       });
       await lastDownload;
-      return fileSystem.getDisplayUri(fileUri);
+      return fileSystem.getDisplayUri(file.uri);
     },
     async release() {
       abortController.abort();
       await Promise.allSettled([lastDownload]);
-      await fileSystem.remove(directoryUri);
+      await file.remove();
     },
   };
 }

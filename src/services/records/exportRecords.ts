@@ -9,7 +9,7 @@ import type { RecordKind } from '@/lib/records/recordSummary';
 import { createTimeSlicer } from '@/lib/time/timers';
 import { i18n } from '@/locales';
 import type { AccountContext } from '@/services/account/accountContext';
-import { shareTemporaryFile } from '@/services/export/shareTemporaryFile';
+import { shareTemporaryFile } from '@/services/temporaryFiles/shareTemporaryFile';
 
 import { contactType } from './contactType';
 import { eventType } from './eventType';

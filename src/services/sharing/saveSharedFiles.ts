@@ -3,12 +3,8 @@ import { AppError } from '@/lib/errors/appError';
 import { getContentKind } from '@/lib/sharing/describeShare';
 import type { SharedFile } from '@/lib/sharing/shareFormat';
 import type { Platform } from '@/platform/platform';
-import {
-  openTemporaryMedia,
-  shareDecryptedFile,
-  type TemporaryFile,
-  writeTemporaryFile,
-} from '@/services/files/temporaryFile';
+import { openTemporaryMedia, shareDecryptedFile, writeDecryptedCopy } from '@/services/files/decryptedCopies';
+import type { TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
 import type { LinkAccess } from './linkContents';
@@ -69,7 +65,7 @@ export async function saveSharedMedia(
       transfer.onProgress(file.sizeBytes);
       continue;
     }
-    const copy = await writeTemporaryFile(platform, createSharedSource(transfer, file), file.name, signal);
+    const copy = await writeDecryptedCopy(platform, createSharedSource(transfer, file), file.name, signal);
     try {
       await platform.mediaLibrary.saveAsset(copy.uri, getContentKind(file) === 'video' ? 'video' : 'photo');
       savedIds.add(file.id);

@@ -1,20 +1,13 @@
-import { v4 as createUuid } from 'uuid';
-
 import { throwIfAborted } from '@/lib/errors/appError';
 import { getDiskName } from '@/lib/files/diskNames';
 import { splitName } from '@/lib/files/fileNames';
 import { getMimeType } from '@/lib/files/fileTypes';
 import type { Platform } from '@/platform/platform';
-import { shareTemporaryFile } from '@/services/export/shareTemporaryFile';
+import { shareTemporaryFile } from '@/services/temporaryFiles/shareTemporaryFile';
+import { createTemporaryFile, type TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
 import { assertFreeSpace, readParts } from './contentStore';
-
-/** A decrypted copy in the cache directory. */
-export interface TemporaryFile {
-  uri: string;
-  remove(): Promise<void>;
-}
 
 /** Decrypts an image or video for a viewer, which removes it when it closes. */
 export async function openTemporaryMedia(
@@ -25,7 +18,7 @@ export async function openTemporaryMedia(
 ): Promise<TemporaryFile> {
   // Android's player does not decode percent-escapes, so the user's name stays out of the path.
   const diskName = `content${splitName(name, 'file').extension.toLowerCase()}`;
-  const file = await writeTemporaryFile(platform, source, diskName, signal);
+  const file = await writeDecryptedCopy(platform, source, diskName, signal);
   return { ...file, uri: await platform.fileSystem.getDisplayUri(file.uri) };
 }
 
@@ -40,24 +33,15 @@ export function shareDecryptedFile(
   return shareTemporaryFile(platform, file, (uri) => writePlaintext(platform, source, uri, signal));
 }
 
-export async function writeTemporaryFile(
+export function writeDecryptedCopy(
   platform: Platform,
   source: ContentSource,
   name: string,
   signal: AbortSignal,
 ): Promise<TemporaryFile> {
-  const directoryUri = `${platform.fileSystem.cacheDirectoryUri}opened/${createUuid()}/`;
-  const file = {
-    uri: directoryUri + encodeURIComponent(getDiskName(name)),
-    remove: () => platform.fileSystem.remove(directoryUri),
-  };
-  try {
-    await writePlaintext(platform, source, file.uri, signal);
-  } catch (error) {
-    await file.remove();
-    throw error;
-  }
-  return file;
+  return createTemporaryFile(platform.fileSystem, getDiskName(name), (uri) =>
+    writePlaintext(platform, source, uri, signal),
+  );
 }
 
 async function writePlaintext(
