@@ -1,3 +1,4 @@
+import { getBackoffDelayMs, type BackoffPolicy } from '@/lib/time/backoff';
 import type { ConnectionType } from '@/platform/network';
 
 import type { Job, JobType } from './jobTypes';
@@ -11,8 +12,7 @@ export interface NetworkConditions {
 
 export type NetworkBlocker = 'network_unavailable' | 'wifi_required';
 
-const FIRST_RESUME_DELAY_MS = 15_000;
-const MAX_RESUME_DELAY_MS = 5 * 60_000;
+const RESUME_BACKOFF: BackoffPolicy = { firstDelayMs: 15_000, maxDelayMs: 5 * 60_000 };
 
 export function isManualJob(type: JobType): boolean {
   return type !== 'autoUpload';
@@ -43,8 +43,5 @@ export function getStartableJobs<Row extends Pick<Job, 'type' | 'state'>>(unfini
 
 /** Returns how long a job waits after `failureCount` runs in a row ended in a network or server error. */
 export function getResumeDelayMs(failureCount: number, retryAfterMs = 0): number {
-  return Math.max(
-    retryAfterMs,
-    Math.min(FIRST_RESUME_DELAY_MS * 2 ** (failureCount - 1), MAX_RESUME_DELAY_MS),
-  );
+  return getBackoffDelayMs(RESUME_BACKOFF, failureCount, retryAfterMs);
 }

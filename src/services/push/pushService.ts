@@ -1,12 +1,12 @@
 import { pollPush, registerPush } from '@/lib/api/generated';
 import { hasErrorCode, toAppError } from '@/lib/errors/appError';
+import { getBackoffDelayMs, type BackoffPolicy } from '@/lib/time/backoff';
 import { waitForDelay } from '@/lib/time/timers';
 import type { Unsubscribe } from '@/platform/clock';
 import type { AccountContext } from '@/services/account/accountContext';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_BACKOFF: BackoffPolicy = { firstDelayMs: 2_000, maxDelayMs: 60_000 };
 /** A running backup changes the account many times a second, and each message causes a feed request. */
 const MIN_MESSAGE_INTERVAL_MS = 750;
 
@@ -47,9 +47,8 @@ export function createLongPollPushService({ api: client, platform, signal }: Acc
         else if (!isInterruption(error)) platform.reportError(error);
         // The next answer then counts as a message, which repeats a feed read that may have failed too.
         knownRevision = null;
-        const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-        delayMs = Math.max(backoffMs, toAppError(error).retryAfterMs ?? 0);
         failureCount += 1;
+        delayMs = getBackoffDelayMs(RETRY_BACKOFF, failureCount, toAppError(error).retryAfterMs);
       }
       if (delayMs > 0) await waitForDelay(clock, delayMs, pollSignal);
     }

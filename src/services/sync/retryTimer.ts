@@ -1,7 +1,7 @@
+import { getBackoffDelayMs, type BackoffPolicy } from '@/lib/time/backoff';
 import type { Clock, Unsubscribe } from '@/platform/clock';
 
-const FIRST_DELAY_MS = 5_000;
-const MAX_DELAY_MS = 5 * 60_000;
+const RETRY_BACKOFF: BackoffPolicy = { firstDelayMs: 5_000, maxDelayMs: 5 * 60_000 };
 
 export interface RetryTimer {
   /** Starts the timer unless it is running. */
@@ -9,17 +9,17 @@ export interface RetryTimer {
   cancel(): void;
 }
 
-/** The delay doubles while retries keep failing, and starts over after a quiet period. */
+/** The delay doubles while retries keep failing, and resets after `maxDelayMs` without a retry. */
 export function createRetryTimer(clock: Clock, onRetry: () => void): RetryTimer {
   let cancelTimer: Unsubscribe | null = null;
-  let delayMs = FIRST_DELAY_MS;
+  let failureCount = 0;
   let lastRetryMs = -Infinity;
   return {
     schedule() {
       if (cancelTimer) return;
-      const isConsecutive = clock.getMonotonicTimeMs() - lastRetryMs < MAX_DELAY_MS;
-      delayMs = isConsecutive ? Math.min(delayMs * 2, MAX_DELAY_MS) : FIRST_DELAY_MS;
-      cancelTimer = clock.startTimer(delayMs, () => {
+      const isConsecutive = clock.getMonotonicTimeMs() - lastRetryMs < RETRY_BACKOFF.maxDelayMs;
+      failureCount = isConsecutive ? failureCount + 1 : 1;
+      cancelTimer = clock.startTimer(getBackoffDelayMs(RETRY_BACKOFF, failureCount), () => {
         cancelTimer = null;
         lastRetryMs = clock.getMonotonicTimeMs();
         onRetry();
