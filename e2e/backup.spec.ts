@@ -1,19 +1,14 @@
 import { setAccountQuota } from '@dev/serverControls';
 
-import {
-  blockAssetReads,
-  expectHeading,
-  getButton,
-  getSheetButton,
-  setAssetsUnreadable,
-} from './support/backupSteps';
+import { getButton } from './support/accountSteps';
+import { blockAssetReads, expectHeading, getSheetButton, setAssetsUnreadable } from './support/backupSteps';
 import { expect, test } from './support/fixtures';
 
 test('backs up only the selected photos, and counts the others as not backed up', async ({ openDevice }) => {
   const device = await openDevice('a', { library: 6 });
   await device.signUp();
-  await getButton(device, 'Choose what to back up').click();
-  await getButton(device, /^Photos Allow access/).click();
+  await getButton(device.page, 'Choose what to back up').click();
+  await getButton(device.page, /^Photos Allow access/).click();
 
   await device.page.getByRole('checkbox', { name: /New$/ }).nth(0).click();
   await device.page.getByRole('checkbox', { name: /New$/ }).nth(1).click();
@@ -21,26 +16,26 @@ test('backs up only the selected photos, and counts the others as not backed up'
     'aria-checked',
     'mixed',
   );
-  await getButton(device, /^Back up 4 items/).click();
+  await getButton(device.page, /^Back up 4 items/).click();
 
   await expectHeading(device, '2 items not backed up');
-  await expect(getButton(device, 'Photos, 4 items, 2 not backed up')).toBeVisible();
+  await expect(getButton(device.page, 'Photos, 4 items, 2 not backed up')).toBeVisible();
 });
 
 test('selects the matches of a search', async ({ openDevice }) => {
   const device = await openDevice('a', { library: 6 });
   await device.signUp();
   await device.control(({ phone }) => phone.mediaLibrary.addAsset({ fileName: 'Café terrace.JPG' }));
-  await getButton(device, 'Choose what to back up').click();
-  await getButton(device, /^Photos Allow access/).click();
-  await getButton(device, 'Clear').click();
+  await getButton(device.page, 'Choose what to back up').click();
+  await getButton(device.page, /^Photos Allow access/).click();
+  await getButton(device.page, 'Clear').click();
 
-  await getButton(device, /^Photos 0 of 7/).click();
+  await getButton(device.page, /^Photos 0 of 7/).click();
   await device.page.getByRole('searchbox').fill(' CAFE ');
-  await getButton(device, 'Select matches').click();
-  await getButton(device, 'Done').click();
+  await getButton(device.page, 'Select matches').click();
+  await getButton(device.page, 'Done').click();
 
-  await expect(getButton(device, /^Back up 1 item/)).toBeEnabled();
+  await expect(getButton(device.page, /^Back up 1 item/)).toBeEnabled();
 });
 
 test('a denied category opens the system settings and does not stop the others', async ({ openDevice }) => {
@@ -48,9 +43,9 @@ test('a denied category opens the system settings and does not stop the others',
   await device.signUp();
   await device.control(({ phone }) => void (phone.calendars.permission.promptResponse = 'denied'));
 
-  await getButton(device, 'Back up now').click();
-  await expect(getButton(device, 'Photos, 3 items, Just now')).toBeVisible();
-  await getButton(device, 'Calendars, 0 items, Access needed').click();
+  await getButton(device.page, 'Back up now').click();
+  await expect(getButton(device.page, 'Photos, 3 items, Just now')).toBeVisible();
+  await getButton(device.page, 'Calendars, 0 items, Access needed').click();
 
   await expect.poll(() => device.control(({ phone }) => phone.systemUi.appSettingsOpenCount)).toBe(1);
 });
@@ -60,9 +55,9 @@ test('limited photo access is shown and can be widened', async ({ openDevice }) 
   await device.signUp();
   await device.control(({ phone }) => void (phone.mediaLibrary.permission.promptResponse = 'limited'));
 
-  await getButton(device, 'Back up now').click();
-  await expect(getButton(device, 'Photos, 3 items, Limited access')).toBeVisible();
-  await getButton(device, 'Allow more photos').click();
+  await getButton(device.page, 'Back up now').click();
+  await expect(getButton(device.page, 'Photos, 3 items, Limited access')).toBeVisible();
+  await getButton(device.page, 'Allow more photos').click();
 
   await expectHeading(device, '5 items not backed up');
 });
@@ -71,19 +66,19 @@ test('a paused backup stays paused after a restart, and finishes when resumed', 
   const device = await openDevice('a', { library: 10 });
   await device.signUp();
   await blockAssetReads(device, 4);
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
   await expectHeading(device, 'Backing up photos');
 
-  await getButton(device, 'Pause').click();
+  await getButton(device.page, 'Pause').click();
   await expectHeading(device, 'Backup paused');
   await device.restart();
-  await getButton(device, 'Resume').click();
+  await getButton(device.page, 'Resume').click();
 
   await expectHeading(device, 'Backed up');
-  await expect(getButton(device, /^Photos, 10 items/)).toBeVisible();
+  await expect(getButton(device.page, /^Photos, 10 items/)).toBeVisible();
 });
 
-test('a backup over the quota pauses, and continues once the account has room', async ({
+test('a backup over the quota pauses, and continues once the account has free quota', async ({
   openDevice,
   server,
   login,
@@ -92,7 +87,7 @@ test('a backup over the quota pauses, and continues once the account has room', 
   await device.signUp();
   await setAccountQuota(server.url, login.email, 1_000);
 
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
   await expectHeading(device, 'Storage full');
   await expect(device.page.getByText(/^Needs [\d.]+ [KM]B more/)).toBeVisible();
   await setAccountQuota(server.url, login.email, 1e9);
@@ -106,13 +101,13 @@ test('asks before the first backup on cellular, and not before the second', asyn
   await device.signUp();
   await device.setConnectionType('cellular');
 
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
   await getSheetButton(device, 'Use cellular data').click();
   await expectHeading(device, 'Backed up');
   await device.takePhoto();
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
 
-  await expect(getButton(device, /^Photos, 3 items/)).toBeVisible();
+  await expect(getButton(device.page, /^Photos, 3 items/)).toBeVisible();
 });
 
 test('a backup without a network waits, and continues by itself', async ({ openDevice }) => {
@@ -120,7 +115,7 @@ test('a backup without a network waits, and continues by itself', async ({ openD
   await device.signUp();
   await device.setConnectionType('none');
 
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
   await expectHeading(device, 'Waiting for network');
   await device.setConnectionType('wifi');
 
@@ -131,20 +126,20 @@ test('failed items are listed with their reason, and can be retried or skipped',
   const device = await openDevice('a', { library: 5 });
   await device.signUp();
   await setAssetsUnreadable(device, 2, true);
-  await getButton(device, 'Back up now').click();
-  await getButton(device, 'Review 2 items').click();
+  await getButton(device.page, 'Back up now').click();
+  await getButton(device.page, 'Review 2 items').click();
   await expect(device.page.getByText('The phone could not read it.')).toHaveCount(2);
   await setAssetsUnreadable(device, 2, false);
 
-  await getButton(device, /^Skip IMG/)
+  await getButton(device.page, /^Skip IMG/)
     .first()
     .click();
-  await expect(getButton(device, /^Retry IMG/)).toHaveCount(1);
-  await getButton(device, /^Retry IMG/).click();
-  await getButton(device, 'Back').click();
+  await expect(getButton(device.page, /^Retry IMG/)).toHaveCount(1);
+  await getButton(device.page, /^Retry IMG/).click();
+  await getButton(device.page, 'Back').click();
 
-  await expect(getButton(device, /^Photos, 4 items/)).toBeVisible();
-  await expect(getButton(device, /^Review/)).toBeHidden();
+  await expect(getButton(device.page, /^Photos, 4 items/)).toBeVisible();
+  await expect(getButton(device.page, /^Review/)).toBeHidden();
 });
 
 test('Home warns when no backup has succeeded for seven days', async ({ openDevice }) => {

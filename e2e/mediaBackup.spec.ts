@@ -5,7 +5,8 @@ import sharp from 'sharp';
 
 import { listBlobObjectPaths } from '@dev/serverControls';
 
-import { expectHeading, getButton } from './support/backupSteps';
+import { getButton } from './support/accountSteps';
+import { expectHeading } from './support/backupSteps';
 import { expect, test } from './support/fixtures';
 import { getTiles, openGallery } from './support/gallery';
 import type { PreviewDevice } from './support/previewDevice';
@@ -24,7 +25,7 @@ test('photo backup: the job reaches 10 of 10, and Gallery shows 10 items', async
   const device = await openDevice('a', { library: 10 });
   await device.signUp();
 
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
 
   await expectHeading(device, 'Backed up');
   expect(await getLatestJob(device)).toMatchObject({ state: 'done', done: 10, total: 10 });
@@ -37,10 +38,10 @@ test('dedup: a second backup uploads 0 bytes and leaves the item count unchanged
   await device.signUp();
   await device.runJob();
 
-  await getButton(device, 'Back up now').click();
+  await getButton(device.page, 'Back up now').click();
 
   await expect.poll(() => getLatestJob(device)).toMatchObject({ state: 'done', bytesUploaded: 0 });
-  await expect(getButton(device, /^Photos, 10 items/)).toBeVisible();
+  await expect(getButton(device.page, /^Photos, 10 items/)).toBeVisible();
   await openGallery(device.page);
   await expect(getTiles(device.page)).toHaveCount(10);
 });
@@ -72,9 +73,9 @@ test('Wi-Fi-only auto-upload: a photo taken on cellular waits, then uploads on W
 }) => {
   const device = await openDevice('a', { library: 2 });
   await device.signUp();
-  await getButton(device, /^Auto-upload off/).click();
+  await getButton(device.page, /^Auto-upload off/).click();
   await device.page.getByRole('switch', { name: 'Auto-upload' }).click();
-  await getButton(device, 'Only new photos').click();
+  await getButton(device.page, 'Only new photos').click();
   await expect(device.page.getByRole('radio', { name: 'Wi-Fi only' })).toBeChecked();
   await device.page.getByRole('dialog').getByRole('button', { name: 'Close' }).first().click();
   await device.setConnectionType('cellular');
@@ -82,9 +83,9 @@ test('Wi-Fi-only auto-upload: a photo taken on cellular waits, then uploads on W
   await device.takePhoto();
 
   await expectHeading(device, 'Waiting for Wi-Fi');
-  await expect(getButton(device, /^Auto-upload needs Wi-Fi/)).toBeVisible();
+  await expect(getButton(device.page, /^Auto-upload needs Wi-Fi/)).toBeVisible();
   expect(await getLatestJob(device)).toMatchObject({ state: 'waitingNetwork', bytesUploaded: 0 });
   await device.setConnectionType('wifi');
-  await expect(getButton(device, /^Photos, 1 item/)).toBeVisible();
-  await expect(getButton(device, /^Auto-upload on Wi-Fi/)).toBeVisible();
+  await expect(getButton(device.page, /^Photos, 1 item/)).toBeVisible();
+  await expect(getButton(device.page, /^Auto-upload on Wi-Fi/)).toBeVisible();
 });

@@ -1,10 +1,5 @@
-import {
-  countAssets,
-  expectHeading,
-  getButton,
-  getSheetButton,
-  listAssetHashes,
-} from './support/backupSteps';
+import { getButton } from './support/accountSteps';
+import { countAssets, expectHeading, getSheetButton, listAssetHashes } from './support/backupSteps';
 import { expect, test as baseTest } from './support/fixtures';
 import type { PreviewDevice } from './support/previewDevice';
 
@@ -25,7 +20,7 @@ const test = baseTest.extend<{ source: PreviewDevice; target: PreviewDevice }>({
 });
 
 test('a new phone is offered the restore, and gets the same bytes', async ({ source, target }) => {
-  await getButton(target, 'Restore to this phone').click();
+  await getButton(target.page, 'Restore to this phone').click();
   await expect(target.page.getByRole('dialog')).toContainText('Contacts will be merged, duplicates skipped');
   await getSheetButton(target, 'Restore').click();
 
@@ -34,12 +29,12 @@ test('a new phone is offered the restore, and gets the same bytes', async ({ sou
 });
 
 test('restores only the selected photos', async ({ target }) => {
-  await getButton(target, 'Restore').click();
-  await getButton(target, /^Photos All 6/).click();
-  await getButton(target, 'Deselect all').click();
+  await getButton(target.page, 'Restore').click();
+  await getButton(target.page, /^Photos All 6/).click();
+  await getButton(target.page, 'Deselect all').click();
   await target.page.getByRole('checkbox', { name: /^IMG/ }).first().click();
-  await getButton(target, 'Done').click();
-  await getButton(target, /^Restore 1 item/).click();
+  await getButton(target.page, 'Done').click();
+  await getButton(target.page, /^Restore 1 item/).click();
   await getSheetButton(target, 'Restore').click();
 
   await expectHeading(target, 'Restore finished');
@@ -47,8 +42,8 @@ test('restores only the selected photos', async ({ target }) => {
 });
 
 test('the summary names the photos that the phone already has', async ({ source }) => {
-  await getButton(source, 'Restore').click();
-  await getButton(source, /^Restore 6 items/).click();
+  await getButton(source.page, 'Restore').click();
+  await getButton(source.page, /^Restore 6 items/).click();
   await getSheetButton(source, 'Restore').click();
 
   await expect(source.page.getByText('Already on this phone')).toHaveCount(PHOTO_COUNT);
@@ -58,7 +53,7 @@ test('the summary names the photos that the phone already has', async ({ source 
 test('a restore that is larger than the free space is refused before it starts', async ({ target }) => {
   await target.control(({ phone }) => void (phone.fileSystem.capacityBytes = 50_000));
 
-  await getButton(target, 'Restore to this phone').click();
+  await getButton(target.page, 'Restore to this phone').click();
 
   await expect(target.page.getByRole('alert')).toContainText('Not enough space');
   await expect(getSheetButton(target, 'Restore')).toBeDisabled();

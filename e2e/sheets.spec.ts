@@ -1,4 +1,4 @@
-import { getButton } from './support/backupSteps';
+import { getButton } from './support/accountSteps';
 import { expect, test as baseTest } from './support/fixtures';
 import type { PreviewDevice } from './support/previewDevice';
 
@@ -6,7 +6,7 @@ const test = baseTest.extend<{ device: PreviewDevice }>({
   device: async ({ openDevice }, provide) => {
     const device = await openDevice('a', { library: 'empty' });
     await device.signUp();
-    await getButton(device, 'Auto-upload off').click();
+    await getButton(device.page, 'Auto-upload off').click();
     await provide(device);
   },
 });
@@ -21,16 +21,16 @@ test('dragging a sheet down closes it', async ({ device: { page } }) => {
 });
 
 test('the screen below a sheet is hidden from screen readers until a tap outside', async ({ device }) => {
-  await expect(getButton(device, 'Back up now')).toBeHidden();
+  await expect(getButton(device.page, 'Back up now')).toBeHidden();
 
   await device.page.mouse.click(195, 100);
 
-  await expect(getButton(device, 'Back up now')).toBeVisible();
+  await expect(getButton(device.page, 'Back up now')).toBeVisible();
 });
 
 test('signing out removes an open sheet', async ({ device }) => {
   await device.control(({ app }) => app.session.signOut());
 
-  await expect(getButton(device, 'Create account')).toBeVisible();
+  await expect(getButton(device.page, 'Create account')).toBeVisible();
   await expect(device.page.getByRole('dialog')).toBeHidden();
 });

@@ -34,11 +34,11 @@ test('files', async ({ openDevice, server, login }) => {
   await submitName(page, 'Taxes 2026');
   await addFiles(page, { 'Packing list.txt': PACKING_LIST });
 
-  const other = await openDevice('b');
-  await other.signIn();
-  await expect(getRow(await openFilesTab(other), 'Packing list.txt')).toContainText('Just now');
+  const otherDevice = await openDevice('b');
+  await otherDevice.signIn();
+  await expect(getRow(await openFilesTab(otherDevice), 'Packing list.txt')).toContainText('Just now');
   await editOffline('Packing list.txt', [
-    [other, `${PACKING_LIST}\nSunglasses`],
+    [otherDevice, `${PACKING_LIST}\nSunglasses`],
     [device, `${PACKING_LIST}\nGuide book and map`],
   ]);
   await getRow(page, 'Packing list (conflict').click();

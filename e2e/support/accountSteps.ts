@@ -4,7 +4,7 @@ import type { PreviewDevice } from './previewDevice';
 
 export const PASSCODE = '246810';
 
-export function getButton(scope: Page | Locator, name: string): Locator {
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 

@@ -9,10 +9,6 @@ import type { PreviewDevice } from './previewDevice';
 
 const JOB_TIMEOUT_MS = 90_000;
 
-export function getButton({ page }: PreviewDevice, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getSheetButton({ page }: PreviewDevice, name: string): Locator {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
 }
@@ -20,11 +16,6 @@ export function getSheetButton({ page }: PreviewDevice, name: string): Locator {
 /** Waits long enough for a job to reach the state that `name` titles. */
 export async function expectHeading({ page }: PreviewDevice, name: string | RegExp): Promise<void> {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible({ timeout: JOB_TIMEOUT_MS });
-}
-
-export async function openSettingsRow(device: PreviewDevice, title: string): Promise<void> {
-  await device.page.getByRole('tab', { name: 'Settings' }).click();
-  await getButton(device, new RegExp(`^${title}`)).click();
 }
 
 /** Lets the library open `openCount` more assets, and blocks the rest until the returned function is called. */

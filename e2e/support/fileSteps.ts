@@ -4,6 +4,7 @@ import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
+import { getButton } from './accountSteps';
 import type { PreviewDevice } from './previewDevice';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/public/sample-library');
@@ -19,7 +20,7 @@ export async function openFilesTab({ page }: PreviewDevice): Promise<Page> {
 }
 
 export async function press(scope: Page | Locator, name: string): Promise<void> {
-  await scope.getByRole('button', { name, exact: true }).click();
+  await getButton(scope, name).click();
 }
 
 /** Presses a button of the open sheet. */
