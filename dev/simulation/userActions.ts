@@ -146,8 +146,8 @@ const chooseConflictVersion: Action = async (input) => {
   if (!copy) return 'has no conflict to resolve';
   const choice = random.pick(['original', 'copy', 'both'] as const)!;
   const { original } = await getConflict(context.database, copy.id);
-  const loser = { original: copy, copy: original, both: null }[choice];
-  for (const sha256 of loser ? await getSubtreeHashes(input, loser) : [])
+  const discardedEntry = { original: copy, copy: original, both: null }[choice];
+  for (const sha256 of discardedEntry ? await getSubtreeHashes(input, discardedEntry) : [])
     ledger.recordDelete(sha256, device.name);
   await resolveConflict(context, copy.id, choice);
   return `keeps ${choice} of ${describeNode(copy)}`;

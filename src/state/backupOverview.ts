@@ -22,7 +22,12 @@ export function useRefreshBackupOverview(): UseMutationResult<void, Error, void>
   return useMutation({
     async mutationFn() {
       await jobs.scan(CATEGORIES);
-      await Promise.all([autoUpload.checkLibrary(), jobs.wake(), feed.pull(), refreshUsage(context)]);
+      await Promise.all([
+        autoUpload.checkLibrary(),
+        jobs.retryWaitingJobs(),
+        feed.pull(),
+        refreshUsage(context),
+      ]);
     },
     onSettled: () => context.changes.notify('localItems'),
   });

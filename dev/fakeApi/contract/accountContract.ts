@@ -63,13 +63,13 @@ export function defineAccountContract(getServer: () => ContractServer): void {
 
   test('unlinks only another device, and only with the password', async () => {
     const { client, id, ...account } = await createAccountDevice(getServer());
-    const other = await linkDevice(getServer(), account);
+    const otherDevice = await linkDevice(getServer(), account);
 
     await expect(
       api.unlinkDevice({ client, path: { id }, body: { password: PASSWORD } }),
     ).rejects.toMatchObject({ code: 'cannot_unlink_self' });
     await expect(
-      api.unlinkDevice({ client, path: { id: other.id }, body: { password: 'wrong' } }),
+      api.unlinkDevice({ client, path: { id: otherDevice.id }, body: { password: 'wrong' } }),
     ).rejects.toMatchObject({ code: 'wrong_password' });
   });
 

@@ -72,14 +72,14 @@ export function defineItemContract(getServer: () => ContractServer): void {
 
   test('lets another device update a file, but not a contact', async () => {
     const items = [await storeItem(device), await storeItem(device, createBlobWrite({ kind: 'contact' }))];
-    const other = await linkDevice(getServer(), device);
+    const otherDevice = await linkDevice(getServer(), device);
 
     const results = await sendWrites(
-      other,
+      otherDevice,
       ...items.map(({ id, kind }) => createBlobWrite({ id, kind, baseVersion: 1 })),
     );
 
-    expect(results).toEqual([expect.objectContaining({ deviceId: other.id }), 'invalid_request']);
+    expect(results).toEqual([expect.objectContaining({ deviceId: otherDevice.id }), 'invalid_request']);
   });
 
   test('applies the quota to new content, and not to references', async () => {
@@ -129,9 +129,9 @@ export function defineItemContract(getServer: () => ContractServer): void {
   });
 
   test('rejects a cursor from another history', async () => {
-    const other = await createAccountDevice(getServer());
-    await Promise.all([storeItem(device), storeItem(other)]);
-    const { cursor } = await api.getFeed({ client: other.client });
+    const otherDevice = await createAccountDevice(getServer());
+    await Promise.all([storeItem(device), storeItem(otherDevice)]);
+    const { cursor } = await api.getFeed({ client: otherDevice.client });
 
     await expect(api.getFeed({ client: device.client, query: { since: cursor } })).rejects.toMatchObject({
       code: 'cursor_unknown',

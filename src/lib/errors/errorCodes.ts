@@ -36,7 +36,6 @@ type ClientErrorCode =
   | 'file_missing'
   | 'content_unavailable'
   | 'not_text'
-  | 'invalid_link'
   | 'nothing_to_share'
   | 'too_many_share_entries'
   | 'different_server'

@@ -8,7 +8,7 @@ test('gives no estimate before bytes have moved', () => {
   expect(estimator.estimateRemainingMs(1_000)).toBeNull();
 });
 
-test('forgets an earlier, faster rate', () => {
+test('discards an earlier, faster rate', () => {
   const estimator = createRateEstimator();
   estimator.addSample(0, 0);
   for (let second = 1; second <= 60; second += 1)

@@ -11,7 +11,7 @@ function listSteps(services: AccountServices): (() => Promise<void>)[] {
   return [
     feed.pull,
     autoUpload.checkLibrary,
-    jobs.wake,
+    jobs.retryWaitingJobs,
     fileSync.syncAll,
     jobs.waitUntilIdle,
     faceIndexer.indexAll,

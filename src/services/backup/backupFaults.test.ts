@@ -90,7 +90,7 @@ test('fails an item that the server accepted and the feed does not show', async 
   expect(await listAttention(device)).toMatchObject([{ errorCode: 'not_confirmed' }]);
 });
 
-describe('when the process dies twice on one asset', () => {
+describe('when the process is killed twice on one asset', () => {
   async function launchThreeTimes(device: TestDevice): Promise<void> {
     await startBackup(device);
     for (let crashCount = 0; crashCount < 2; crashCount += 1) {
@@ -162,8 +162,8 @@ test('a video whose process is killed again and again resumes at the next part',
   const storedParts = device.server.requests.filter((request) => request.operation === 'uploadPart');
   expect(storedParts).toHaveLength(13);
   expect(listTemporaryFiles(device)).toEqual([]);
-  const other = await device.linkDevice();
-  await other.runRestore();
-  const [restored] = await other.phone.mediaLibrary.readAllAssets();
+  const otherDevice = await device.linkDevice();
+  await otherDevice.runRestore();
+  const [restored] = await otherDevice.phone.mediaLibrary.readAllAssets();
   expect(Buffer.compare(restored!.bytes, await device.phone.mediaLibrary.readAsset(localId))).toBe(0);
 });

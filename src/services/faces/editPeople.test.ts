@@ -75,15 +75,15 @@ test('a merge takes the name of its target, and an undo restores both names', as
 test('"Not this person" survives re-indexing, and reaches another device', async () => {
   const device = await createIndexedDevice(['a0', 'a1', 'a2']);
   await renamePerson(device.context, (await getPerson(device, 'a0')).id, 'Mira');
-  const other = await device.linkDevice();
-  await syncFaces(device, other);
+  const otherDevice = await device.linkDevice();
+  await syncFaces(device, otherDevice);
 
   await rejectPhoto(device, 'a2');
   await indexAgain(device);
-  await syncFaces(device, other);
+  await syncFaces(device, otherDevice);
 
   expect(await describePeople(device)).toEqual(['a0 a1 (Mira)', 'a2']);
-  expect(await describePeople(other)).toEqual(['a0 a1 (Mira)', 'a2']);
+  expect(await describePeople(otherDevice)).toEqual(['a0 a1 (Mira)', 'a2']);
 });
 
 test('"Not this person" holds when the photos are scanned from nothing', async () => {
@@ -111,7 +111,7 @@ test('a merge brings back a photo that was rejected by mistake', async () => {
 
 test('an undone merge of two clusters of one face survives re-indexing, and reaches another device', async () => {
   const device = await createIndexedDevice(['a0', 'a1']);
-  const other = await device.linkDevice();
+  const otherDevice = await device.linkDevice();
   // Without the undo, the merge pass would join these two.
   const { contentHash } = await getPhoto(device, 'a1');
   await device.context.database
@@ -123,8 +123,8 @@ test('an undone merge of two clusters of one face survives re-indexing, and reac
   await undoMerge(device.context, ...ids);
 
   await indexAgain(device);
-  await syncFaces(device, other);
+  await syncFaces(device, otherDevice);
 
   expect(await describePeople(device)).toEqual(['a0', 'a1']);
-  expect(await describePeople(other)).toEqual(['a0', 'a1']);
+  expect(await describePeople(otherDevice)).toEqual(['a0', 'a1']);
 });

@@ -77,7 +77,7 @@ test('obeys Retry-After, also when the user returns to the app', async () => {
   device.phone.network.injectFault(fault, { match: BATCH_WRITE, count: 4 });
   await device.runBackup();
 
-  await device.services.jobs.wake();
+  await device.services.jobs.retryWaitingJobs();
 
   await waitForJobState(device, 'done');
   expect(getGapsMs(timesMs)).toEqual([120_000, 120_000, 120_000, 120_000]);

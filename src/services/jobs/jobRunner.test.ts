@@ -172,7 +172,7 @@ describe('when the quota is exceeded', () => {
     expect(device.phone.network.countRequests(BATCH_WRITE)).toBe(writeCount);
   });
 
-  test('it resumes by itself once the account has room', async () => {
+  test('it resumes by itself once the account has free quota', async () => {
     const { device } = await fillQuota();
 
     device.server.setQuota(1_000_000);

@@ -18,7 +18,7 @@ import { createJobScheduler } from './jobScheduler';
 import { createJobStore, type JobsState } from './jobStore';
 import { watchJobConditions } from './jobWatchers';
 import { scanLibrary, type ScanResult } from './scanLibrary';
-import { hasGainedRoom } from './storageQuota';
+import { hasFreeQuotaIncreased } from './storageQuota';
 
 export type ManualJobRequest = Exclude<JobRequest, { type: 'autoUpload' }>;
 
@@ -36,9 +36,9 @@ export interface JobRunner {
   confirmCellular(): Promise<void>;
   /** Starts whatever job can run. Call it after writing to the `jobs` table. */
   schedule(): Promise<void>;
-  /** Gives every waiting job another attempt, and resumes one paused by the quota if there is room. */
-  wake(): Promise<void>;
-  /** Stops the running job at its last checkpoint, and starts none before the next `wake`. */
+  /** Gives every waiting job another attempt, and resumes one paused by the quota if free quota has increased. */
+  retryWaitingJobs(): Promise<void>;
+  /** Stops the running job at its last checkpoint, and starts none before the next `retryWaitingJobs`. */
   suspend(): Promise<void>;
   /** Resolves when no job runs: each has ended, is paused or waits. */
   waitUntilIdle(): Promise<void>;
@@ -95,25 +95,25 @@ export function createJobRunner(context: AccountContext, { feed }: { feed: FeedR
     if (action === 'cancel' && !wasRunning) await cleanUpJob(context, await getJob(database, jobId));
   }
 
-  async function resumeIfRoomGained(): Promise<void> {
+  async function resumeIfQuotaFreed(): Promise<void> {
     const pausedJobs = store.state
       .getState()
       .unfinishedJobs.filter((job) => job.errorCode === 'quota_exceeded');
-    if (pausedJobs.length === 0 || !(await hasGainedRoom(context))) return;
+    if (pausedJobs.length === 0 || !(await hasFreeQuotaIncreased(context))) return;
     for (const job of pausedJobs) await control(job.id, 'resume');
   }
 
-  async function wake(): Promise<void> {
+  async function retryWaitingJobs(): Promise<void> {
     await scheduler.retryNow();
     await scheduler.setSuspended(false);
-    await resumeIfRoomGained();
+    await resumeIfQuotaFreed();
   }
 
   return {
     state: store.state,
     enqueue,
     control,
-    wake,
+    retryWaitingJobs,
     schedule: scheduler.schedule,
     waitUntilIdle: scheduler.waitUntilIdle,
     stop: scheduler.waitUntilIdle,
@@ -125,6 +125,10 @@ export function createJobRunner(context: AccountContext, { feed }: { feed: FeedR
       return scheduler.retryNow();
     },
     start: () =>
-      watchJobConditions(context, store.state, { wake, retryNow: scheduler.retryNow, resumeIfRoomGained }),
+      watchJobConditions(context, store.state, {
+        retryWaitingJobs,
+        retryNow: scheduler.retryNow,
+        resumeIfQuotaFreed,
+      }),
   };
 }

@@ -10,9 +10,9 @@ import type { JobsState } from './jobStore';
 const QUOTA_CHECK_INTERVAL_MS = 60_000;
 
 interface JobActions {
-  wake(): Promise<void>;
+  retryWaitingJobs(): Promise<void>;
   retryNow(): Promise<void>;
-  resumeIfRoomGained(): Promise<void>;
+  resumeIfQuotaFreed(): Promise<void>;
 }
 
 function isManualJobRunning({ currentJob }: JobsState): boolean {
@@ -34,16 +34,18 @@ export function watchJobConditions(
 
   function startQuotaTimer(): void {
     cancelQuotaTimer = platform.clock.startTimer(QUOTA_CHECK_INTERVAL_MS, () => {
-      run(actions.resumeIfRoomGained);
+      run(actions.resumeIfQuotaFreed);
       startQuotaTimer();
     });
   }
 
   const subscriptions = [
     platform.network.addChangeListener(() => run(actions.retryNow)),
-    platform.appLifecycle.addChangeListener((appState) => appState === 'active' && run(actions.wake)),
+    platform.appLifecycle.addChangeListener(
+      (appState) => appState === 'active' && run(actions.retryWaitingJobs),
+    ),
     settings.subscribe((current, previous) => current.network !== previous.network && run(actions.retryNow)),
-    changes.subscribe((topic) => topic === 'items' && run(actions.resumeIfRoomGained)),
+    changes.subscribe((topic) => topic === 'items' && run(actions.resumeIfQuotaFreed)),
     state.subscribe((current, previous) => {
       const isAwake = isManualJobRunning(current);
       if (isAwake !== isManualJobRunning(previous)) run(() => platform.power.setKeepAwake(isAwake));
@@ -55,5 +57,5 @@ export function watchJobConditions(
     platform.power.setKeepAwake(false).catch(platform.reportError);
   });
   startQuotaTimer();
-  run(actions.wake);
+  run(actions.retryWaitingJobs);
 }

@@ -35,8 +35,8 @@ export async function getMissingBytes(
   return Math.max(error.missingBytes ?? 0, pendingBytes - freeBytes);
 }
 
-/** Returns whether the account has more room than when a job last paused for lack of it. */
-export async function hasGainedRoom(context: AccountContext): Promise<boolean> {
+/** Returns whether the account has more free quota than when a job last paused for lack of it. */
+export async function hasFreeQuotaIncreased(context: AccountContext): Promise<boolean> {
   const freeBytes = await fetchFreeBytes(context);
   return freeBytes !== null && freeBytes > ((await freeBytesAtPause.get(context.database)) ?? 0);
 }

@@ -189,7 +189,7 @@ describe('restore', () => {
     expect(await device.runRestore()).toMatchObject({ done: 0, skippedCount: 10 });
   });
 
-  test('restores all ten when the process dies after the fourth', async () => {
+  test('restores all ten when the process is killed after the fourth', async () => {
     const device = await (await backUpEvents(TEN_EQUAL_EVENTS)).linkDevice();
     const { api, events } = device.phone.calendars;
     api.onCreate = () => (events.size === 4 ? createPendingPromise() : device.clock.jump(1_000));

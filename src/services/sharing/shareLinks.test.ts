@@ -59,11 +59,11 @@ test('refuses a folder without files', async () => {
 
 test('lists the same URL and title on another device, without the password', async () => {
   const { url } = await shareFiles(device.services, { 'a.txt': 'a' }, { password: 'secret' });
-  const other = await device.linkDevice();
+  const otherDevice = await device.linkDevice();
 
-  await refreshShareLinks(other.context);
+  await refreshShareLinks(otherDevice.context);
 
-  expect(await getCachedShareLinks(other.context)).toMatchObject([
+  expect(await getCachedShareLinks(otherDevice.context)).toMatchObject([
     { url, hasPassword: true, metadata: { title: 'a.txt' } },
   ]);
 });
@@ -81,11 +81,11 @@ test('lists a link that fails decryption, so that it can be revoked', async () =
 
 test('revokes one link, and keeps another to the same file', async () => {
   const revoked = await shareFiles(device.services, { 'a.txt': 'a' });
-  const kept = await shareTarget(device.services, revoked.target);
+  const activeLink = await shareTarget(device.services, revoked.target);
 
   await revokeShareLink(device.context, revoked.id);
 
-  expect(await getCachedShareLinks(device.context)).toMatchObject([{ id: kept.id }]);
+  expect(await getCachedShareLinks(device.context)).toMatchObject([{ id: activeLink.id }]);
   expect((await visitLink(device.platform, revoked.url)).state.getState()).toMatchObject({
     problem: 'unavailable',
   });

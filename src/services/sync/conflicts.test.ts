@@ -58,7 +58,7 @@ test('keeps both versions of two conflicts with equal size and time on one day',
   expect(await b.readTree()).toEqual(tree);
 });
 
-test('keeps three concurrent edits, with one suffix on each loser', async () => {
+test('keeps three concurrent edits, with one suffix on each conflict copy', async () => {
   const [a, b] = await createConflict();
   const c = new FileDriver(await a.device.linkDevice({ name: 'Phone C' }));
   await c.sync();

@@ -50,7 +50,7 @@ export async function pushFiles(
   }
 }
 
-/** Content that the server refused for its size is not read and sent again until there is room for it. */
+/** Content that the server refused for its size is not read and sent again until the free quota covers it. */
 async function excludeOverQuota(run: PushRun, files: SyncNode[]): Promise<SyncNode[]> {
   const getHash = (file: SyncNode): string => file.local.content?.sha256 ?? '';
   const [refusedFiles, otherFiles] = partition(

@@ -15,7 +15,7 @@ import { removePendingUploads } from './uploadInParts';
 import { addRenditions } from './uploadRenditions';
 import type { ItemUpload, UploadResult } from './uploadTypes';
 
-/** The server accepts 16 MiB. The rest is room for the manifest's fixed fields. */
+/** The server accepts 16 MiB. The rest is reserved for the manifest's fixed fields. */
 const MAX_FRAME_BYTES = 15 * 1024 * 1024;
 
 export type UploadResults = Map<ItemUpload, UploadResult>;

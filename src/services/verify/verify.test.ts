@@ -79,16 +79,16 @@ test('the next backup repairs the damaged items', async () => {
 
 test('damage that another device found is repaired by the phone that has the photos', async () => {
   const device = await createDamagedAccount();
-  const other = await device.linkDevice();
-  await other.runJob(FULL);
-  expect(await getLastVerification(other.context.database)).toMatchObject({
+  const otherDevice = await device.linkDevice();
+  await otherDevice.runJob(FULL);
+  expect(await getLastVerification(otherDevice.context.database)).toMatchObject({
     damagedCount: 2,
     repairableCount: 0,
   });
 
   await device.runBackup();
 
-  expect(await other.runJob(FULL)).toMatchObject({ failedCount: 0 });
+  expect(await otherDevice.runJob(FULL)).toMatchObject({ failedCount: 0 });
 });
 
 test('a network fault is not reported as damage', async () => {
