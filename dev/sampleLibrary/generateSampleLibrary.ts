@@ -6,6 +6,7 @@ import { format, subDays, subMinutes } from 'date-fns';
 import sharp from 'sharp';
 
 import type { FakeContent } from '../fakes/fakeAsset';
+import { addPortraits } from './addPortraits';
 import { MANIFEST_FILE_NAME, SAMPLE_LIBRARY_PATH, type SampleAsset } from './sampleAsset';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../public', SAMPLE_LIBRARY_PATH);
@@ -71,8 +72,8 @@ async function createPhoto(index: number, takenAt: Date): Promise<SampleAsset> {
   const width = Math.min(Math.round(height * (index % 4 === 3 ? 3 / 4 : 4 / 3)), source.width);
   const left = Math.round((source.width - width) * (variant === 0 ? 0.5 : getFraction(index, 0.755)));
   const top = Math.round((source.height - height) * getFraction(index, 0.57));
-  const bytes = await image
-    .extract({ left, top, width, height })
+  const crop = image.extract({ left, top, width, height });
+  const bytes = await addPortraits(crop, index, { width, height })
     .modulate({ brightness: 1 + (variant % 3) * 0.07, saturation: 1.1 - (variant % 4) * 0.1 })
     .withExif({
       IFD2: {

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { ClusterRecord } from '@/lib/faces/faceRecords';
 import { resolvePeople } from '@/lib/faces/resolvePeople';
@@ -61,8 +61,10 @@ export function markClustersChanged(executor: QueryExecutor, ids: string[]): Pro
   );
 }
 
+/** Prefers a cluster with a record, so that its constraints bind the merges that follow. */
 export async function findChangedClusterId(executor: QueryExecutor): Promise<string | undefined> {
-  return (await executor.select().from(changedClusters).limit(1).get())?.id;
+  const hasRecord = sql`${changedClusters.id} in (select id from ${clusterRecords})`;
+  return (await executor.select().from(changedClusters).orderBy(desc(hasRecord)).limit(1).get())?.id;
 }
 
 export async function markClusterChecked(executor: QueryExecutor, id: string): Promise<void> {

@@ -93,9 +93,23 @@ export async function listClusterEmbeddings(
   return rows.map(({ embedding }) => embedding);
 }
 
+function markFaceClustersChanged(
+  executor: QueryExecutor,
+  rows: { clusterId: string | null }[],
+): Promise<void> {
+  return markClustersChanged(
+    executor,
+    rows.flatMap(({ clusterId }) => clusterId ?? []),
+  );
+}
+
 export async function removeScans(executor: QueryExecutor, scans: BatchedScan[]): Promise<void> {
   const hashes = scans.map(({ contentHash }) => contentHash);
-  await executor.delete(faces).where(isInList(faces.contentHash, hashes));
+  const removedFaces = await executor
+    .delete(faces)
+    .where(isInList(faces.contentHash, hashes))
+    .returning({ clusterId: faces.clusterId });
+  await markFaceClustersChanged(executor, removedFaces);
   await executor.delete(faceScans).where(isInList(faceScans.contentHash, hashes));
 }
 
@@ -107,8 +121,5 @@ export async function writeScans(executor: QueryExecutor, scans: BatchedScan[]):
   await removeScans(executor, scans);
   await replaceRows(executor, faceScans, scans);
   await replaceRows(executor, faces, faceRows);
-  await markClustersChanged(
-    executor,
-    faceRows.flatMap(({ clusterId }) => clusterId ?? []),
-  );
+  await markFaceClustersChanged(executor, faceRows);
 }

@@ -25,7 +25,7 @@ export function addVector(sum: Float32Array, vector: Float32Array): void {
   for (let index = 0; index < EMBEDDING_LENGTH; index += 1) sum[index]! += vector[index]!;
 }
 
-export function normalizeVector(vector: Float32Array): Float32Array {
+function normalizeVector(vector: Float32Array): Float32Array {
   const length = Math.sqrt(getDotProduct(vector, vector));
   const unitVector = new Float32Array(EMBEDDING_LENGTH);
   for (let index = 0; index < EMBEDDING_LENGTH; index += 1) unitVector[index] = vector[index]! / length;

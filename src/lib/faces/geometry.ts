@@ -9,7 +9,7 @@ export interface Point {
 }
 
 /** Maps (x, y) to (a x - b y + offset.x, b x + a y + offset.y): a rotation, a uniform scale and a shift. */
-export interface SimilarityTransform {
+interface SimilarityTransform {
   a: number;
   b: number;
   offset: Point;

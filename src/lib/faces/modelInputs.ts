@@ -81,12 +81,21 @@ function sampleRow(pixels: Pixels, start: Point, step: Point, output: Float32Arr
   }
 }
 
-/** Returns the face turned upright and scaled, so that `keypoints` lie where the embedder expects them. */
-export async function createEmbedderInput(
+function mirrorRow(row: Float32Array, output: Float32Array): void {
+  const lastOffset = (EMBEDDER_INPUT_SIDE_PX - 1) * CHANNEL_COUNT;
+  for (let offset = 0; offset <= lastOffset; offset += CHANNEL_COUNT) {
+    output[offset] = row[lastOffset - offset]!;
+    output[offset + 1] = row[lastOffset - offset + 1]!;
+    output[offset + 2] = row[lastOffset - offset + 2]!;
+  }
+}
+
+/** Returns the face, turned and scaled so that `keypoints` lie where the embedder expects them, and its mirror image. */
+export async function createEmbedderInputs(
   image: DecodedImage,
   keypoints: Point[],
   yieldIfDue: () => Promise<void>,
-): Promise<Float32Array<ArrayBuffer>> {
+): Promise<Float32Array<ArrayBuffer>[]> {
   const side = EMBEDDER_INPUT_SIDE_PX;
   const toImage = fitSimilarityTransform(ALIGNED_KEYPOINTS, keypoints);
   const edges = [-2, side + 2];
@@ -99,11 +108,14 @@ export async function createEmbedderInput(
   const step = { x: toImage.a * scale.x, y: toImage.b * scale.y };
 
   const input = new Float32Array(side * side * CHANNEL_COUNT);
+  const mirroredInput = new Float32Array(input.length);
   for (let y = 0; y < side; y += 1) {
     await yieldIfDue();
     const point = transformPoint(toImage, { x: 0, y });
     const start = { x: (point.x - region.left) * scale.x, y: (point.y - region.top) * scale.y };
-    sampleRow(pixels, start, step, input.subarray(y * side * CHANNEL_COUNT));
+    const rowOffset = y * side * CHANNEL_COUNT;
+    sampleRow(pixels, start, step, input.subarray(rowOffset));
+    mirrorRow(input.subarray(rowOffset), mirroredInput.subarray(rowOffset));
   }
-  return input;
+  return [input, mirroredInput];
 }

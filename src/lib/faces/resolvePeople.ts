@@ -1,6 +1,6 @@
 import { EMPTY_CLUSTER_RECORD, getLaterEdit, type ClusterRecord } from './faceRecords';
 
-export interface ResolvedCluster {
+interface ResolvedCluster {
   clusterId: string;
   /** Shared by the clusters that the merge pass joined, which have one centroid. */
   centroidId: string;

@@ -64,8 +64,6 @@ export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridPr
       numColumns={COLUMN_COUNT}
       keyExtractor={({ id }) => id}
       renderItem={renderPerson}
-      // The order changes while faces are found, and the list should not follow one person down.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListFooterComponent={footer}

@@ -1,6 +1,6 @@
 import { faces } from '@/database/schema/faces';
 import { faceClusters } from '@/database/schema/items';
-import { deleteMedia, getDeletedMediaTargets, undeleteMedia } from '@/services/trash/mediaTrash';
+import { deleteMedia, undeleteMedia } from '@/services/trash/mediaTrash';
 import { purgeTrash } from '@/services/trash/purgeTrash';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import {
@@ -141,7 +141,7 @@ test('a photo deleted for good takes its face off the phone and the server', asy
   const { id, contentHash } = await getPhoto(device, 'a1');
   await deleteMedia(context, feed, [id]);
 
-  await purgeTrash(context, fileSync, await getDeletedMediaTargets(context, [id]));
+  await purgeTrash(context, fileSync, [id], device.login.password);
   await syncFaces(device);
 
   expect(await context.database.$count(faces)).toBe(1);

@@ -6,16 +6,19 @@ import {
   mergeDetections,
   type Detection,
 } from '@/lib/faces/detections';
-import { encodeEmbedding } from '@/lib/faces/embedding';
+import { addVector, EMBEDDING_LENGTH, encodeEmbedding } from '@/lib/faces/embedding';
 import { getArea, intersectRegions } from '@/lib/faces/geometry';
-import { createDetectorInput, createEmbedderInput } from '@/lib/faces/modelInputs';
+import { createDetectorInput, createEmbedderInputs } from '@/lib/faces/modelInputs';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { DecodedImage, ImageRegion } from '@/platform/imageDecoder';
 import type { Platform } from '@/platform/platform';
 
 /** A smaller face has too few pixels to tell who it is. */
 const MIN_FACE_WIDTH_PX = 48;
-const MIN_VISIBLE_FRACTION = 0.5;
+/** A face that the photo's edge cuts off resembles other such faces more than its owner. */
+const MIN_VISIBLE_FRACTION = 0.9;
+/** A close-up, which covers this much of the photo, may be cut off. */
+const CLOSE_UP_FRACTION = 0.25;
 
 export interface FoundFace {
   /** In fractions of the image's width and height. */
@@ -25,7 +28,8 @@ export interface FoundFace {
 
 function isRecognizable({ width, height }: DecodedImage, { box }: Detection): boolean {
   const visibleArea = getArea(intersectRegions(box, { left: 0, top: 0, width, height }));
-  return box.width >= MIN_FACE_WIDTH_PX && visibleArea > MIN_VISIBLE_FRACTION * getArea(box);
+  const minVisibleArea = Math.min(MIN_VISIBLE_FRACTION * getArea(box), CLOSE_UP_FRACTION * width * height);
+  return box.width >= MIN_FACE_WIDTH_PX && visibleArea > minVisibleArea;
 }
 
 function toFractions(image: DecodedImage, { left, top, width, height }: ImageRegion): ImageRegion {
@@ -51,9 +55,11 @@ export async function findFaces(
   const faces: FoundFace[] = [];
   for (const detection of mergeDetections(detections)) {
     if (!isRecognizable(image, detection)) continue;
-    const input = await createEmbedderInput(image, detection.keypoints, yieldIfDue);
-    const embedding = encodeEmbedding(await faceModels.runEmbedder(input));
-    faces.push({ box: toFractions(image, detection.box), embedding });
+    const sum = new Float32Array(EMBEDDING_LENGTH);
+    for (const input of await createEmbedderInputs(image, detection.keypoints, yieldIfDue)) {
+      addVector(sum, await faceModels.runEmbedder(input));
+    }
+    faces.push({ box: toFractions(image, detection.box), embedding: encodeEmbedding(sum) });
   }
   return faces;
 }

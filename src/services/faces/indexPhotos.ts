@@ -27,7 +27,8 @@ export interface IndexingRun {
 async function updateClusters({ context, clusterer, checkConditions }: IndexingRun): Promise<void> {
   let stepCount = 0;
   try {
-    while ((await clusterer.reassignNextPhoto()) || (await clusterer.checkNextCluster())) {
+    // Merges come first, so that a rejected face meets everything that belongs to the person who rejects it.
+    while ((await clusterer.checkNextCluster()) || (await clusterer.reassignNextPhoto())) {
       stepCount += 1;
       await checkConditions();
     }

@@ -10,7 +10,7 @@ import { unwrapBlobKey } from '@/services/transfer/blobKeys';
 import { fetchBlobBatch } from '@/services/transfer/fetchBlobBatch';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
-export interface Preview {
+interface Preview {
   contentHash: string;
   /** Returns null when the preview is missing, damaged or not an image. */
   decode(): Promise<DecodedImage | null>;
