@@ -19,7 +19,7 @@ import { sharpRenditionRenderer } from '../node/sharpRenditionRenderer';
 import { DirectoryMediaLibrary } from './directoryMediaLibrary';
 import { createJsonFileStore } from './jsonFileStore';
 
-export interface CliPlatform extends Platform {
+interface CliPlatform extends Platform {
   network: FakeNetwork;
 }
 

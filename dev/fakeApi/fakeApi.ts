@@ -12,7 +12,7 @@ import { runMaintenance } from './trash';
 
 const DEFAULT_QUOTA_BYTES = 100 * 1024 ** 3;
 
-export interface FakeApiRequest {
+interface FakeApiRequest {
   /** Null when no route matches. */
   operation: Operation | null;
   method: string;

@@ -12,7 +12,7 @@ import type { PermissionStatus } from '@/platform/permissions';
 
 import type { FakePermission } from './fakePermission';
 
-export interface FakeContact {
+interface FakeContact {
   record: NativeContactRecord;
   photo?: string;
   /** Whether limited access includes it. */

@@ -5,7 +5,7 @@ import type { Platform } from '@/platform/platform';
 import { ListenerSet } from './listenerSet';
 import { applyNetworkFault, type NetworkFault } from './networkFault';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   /** Method and path, as in `PUT /uploads/1/parts/0`. Patterns match against it. */
@@ -14,7 +14,7 @@ export interface RecordedRequest {
   connectionType: ConnectionType;
 }
 
-export type Interceptor = (request: RecordedRequest, send: () => Promise<Response>) => Promise<Response>;
+type Interceptor = (request: RecordedRequest, send: () => Promise<Response>) => Promise<Response>;
 
 interface FaultOptions {
   /** By default, every request. */

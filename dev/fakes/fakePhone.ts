@@ -38,7 +38,7 @@ export interface FakePhone {
 }
 
 /** Returns the map in which a fake keeps the state that outlives the app's process. */
-export type GetStorageMap = <Value>(name: string) => Map<string, Value>;
+type GetStorageMap = <Value>(name: string) => Map<string, Value>;
 
 interface FakePhoneOptions {
   clock: Clock;

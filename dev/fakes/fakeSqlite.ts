@@ -4,7 +4,7 @@ import type { Sqlite, SqliteConnection, SqlValue } from '@/platform/sqlite';
 
 import { ListenerSet } from './listenerSet';
 
-export interface StoredDatabase {
+interface StoredDatabase {
   keyHex: string;
   bytes: Uint8Array;
 }

@@ -11,7 +11,7 @@ export interface NamedFile {
   bytes: Uint8Array;
 }
 
-export type SystemUiEvent =
+type SystemUiEvent =
   | { type: 'shareFile'; file: NamedFile; mimeType: string }
   | { type: 'shareUrl'; url: string }
   | { type: 'copyText'; text: string }

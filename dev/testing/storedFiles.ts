@@ -15,7 +15,7 @@ import type { ItemUpload } from '@/services/transfer/uploadTypes';
 type FileContent = ContentSource | Uint8Array | string;
 
 /** Keys are names, and are stored unchecked, as another client could store them. A Map is a folder. */
-export type FileTree = Map<string, FileTree | FileContent>;
+type FileTree = Map<string, FileTree | FileContent>;
 
 export function createTree(entries: Record<string, FileTree | FileContent>): FileTree {
   return new Map(Object.entries(entries));

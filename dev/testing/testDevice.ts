@@ -24,7 +24,7 @@ export interface TestDeviceOptions extends TestPhoneOptions {
 }
 
 /** What the devices of one test share. */
-export interface TestEnvironment {
+interface TestEnvironment {
   server: FakeApi;
   serverClock: FakeClock;
   sqlJs: SqlJsStatic;

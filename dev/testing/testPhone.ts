@@ -13,7 +13,7 @@ import { lazyFaceModels } from '../node/lazyFaceModels';
 import { sharpImageDecoder } from '../node/sharpImageDecoder';
 import { testCipher } from './testCipher';
 
-export const TEST_SERVER_URL = 'https://copal.test';
+const TEST_SERVER_URL = 'https://copal.test';
 
 export interface TestPhoneOptions {
   name?: string;

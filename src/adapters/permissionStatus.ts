@@ -1,6 +1,6 @@
 import type { PermissionStatus } from '@/platform/permissions';
 
-export interface ExpoPermissionResponse {
+interface ExpoPermissionResponse {
   status: 'granted' | 'denied' | 'undetermined';
   accessPrivileges?: 'all' | 'limited' | 'none';
 }

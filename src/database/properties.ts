@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { QueryExecutor } from './database';
 import { properties } from './schema/properties';
 
-export interface Property<Value> {
+interface Property<Value> {
   get(executor: QueryExecutor): Promise<Value | undefined>;
   set(executor: QueryExecutor, value: Value): Promise<void>;
   remove(executor: QueryExecutor): Promise<void>;

@@ -18,7 +18,7 @@ import { useAccountServices } from './services';
 
 const SUMMARY_REFRESH_MS = 2_000;
 
-export interface CellularConfirmation {
+interface CellularConfirmation {
   isRequired(): Promise<boolean>;
   /** Holds until the app is closed, and releases a manual job that waits for Wi-Fi. */
   confirm(): void;

@@ -26,7 +26,7 @@ import type { RecordType } from '@/services/records/recordType';
 import { useAccountServices } from './services';
 
 /** While a search runs, the result of the previous one stays, so it names the text that it belongs to. */
-export interface RecordSearchResult {
+interface RecordSearchResult {
   rows: RecordListRow[];
   searchText: string;
 }

@@ -15,7 +15,7 @@ export type RenditionItem = Pick<
   'blobId' | 'contentHash' | 'wrappedKey' | 'hasThumbnail' | 'hasPreview'
 >;
 
-export interface Rendition {
+interface Rendition {
   /** A data URI, so that no plaintext reaches the disk. */
   uri: string | undefined;
   /** Also true when the item has no such rendition. */

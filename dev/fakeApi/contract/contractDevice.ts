@@ -24,7 +24,7 @@ export interface ContractDevice {
   client: ApiClient;
 }
 
-export interface Write {
+interface Write {
   entry: api.WriteEntry;
   payloads: Uint8Array[];
 }

@@ -1,7 +1,7 @@
 import type { MediaAsset } from '@/platform/mediaLibrary';
 
 /** The fields of expo-media-library's `AssetMetadata` that the app uses. Times are in milliseconds. */
-export interface LibraryAsset {
+interface LibraryAsset {
   id: string;
   filename: string | null;
   mediaType: string;

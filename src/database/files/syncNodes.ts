@@ -17,7 +17,7 @@ const WRITE_BATCH_SIZE = 250;
 
 export const isLiveRow = isNull(syncNodes.deletedAtMs);
 // SQLite uses a partial index only if the query repeats its condition without parameters.
-export const isFolderRow = sql`${syncNodes.kind} = 'folder'`;
+const isFolderRow = sql`${syncNodes.kind} = 'folder'`;
 export const isPendingRow = sql`${syncNodes.isPending} = 1`;
 
 export function hasParent(parentId: string | null): SQL {

@@ -4,7 +4,7 @@ import { isInList } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
 import { crashMarkers, jobItems } from '../schema/jobs';
 
-export type CrashMarker = typeof crashMarkers.$inferSelect;
+type CrashMarker = typeof crashMarkers.$inferSelect;
 
 export function listCrashMarkers(executor: QueryExecutor): Promise<CrashMarker[]> {
   return executor.select().from(crashMarkers);

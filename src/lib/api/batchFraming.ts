@@ -4,7 +4,7 @@ import { AppError } from '@/lib/errors/appError';
 
 const LENGTH_PREFIX_BYTES = 4;
 
-export interface BatchFrame<Manifest> {
+interface BatchFrame<Manifest> {
   manifest: Manifest;
   /** Views into the decoded frame, in manifest order. */
   payloads: Uint8Array[];

@@ -14,7 +14,7 @@ import { inferTimeZone } from './inferTimeZone';
 import type { NativeOccurrence, NativePerson, PhoneSettings } from './nativeCalendarApi';
 import { isIanaTimeZone } from './timeZones';
 
-export interface NativeEventSource {
+interface NativeEventSource {
   calendar: Calendar;
   /** An occurrence that was not edited, if there is one. */
   template: NativeOccurrence;

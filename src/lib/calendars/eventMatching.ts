@@ -13,7 +13,7 @@ export interface EventCandidate {
   deviceIds: string[];
 }
 
-export interface MatchingScope {
+interface MatchingScope {
   timeZone: string;
   /** How far series are followed. */
   endMs: number;

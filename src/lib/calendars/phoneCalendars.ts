@@ -11,7 +11,7 @@ import { applyOverride, listExceptionStarts, listRuleStarts } from './occurrence
 import { readPhoneEvents } from './readPhoneEvents';
 import { listUnsupportedEventFields, toNativeEvent, toNativeTime } from './toNativeEvent';
 
-export interface PhoneEnvironment {
+interface PhoneEnvironment {
   deviceInfo: Pick<DeviceInfo, 'operatingSystem' | 'getTimeZone'>;
   clock: Pick<Clock, 'getTimeMs'>;
 }

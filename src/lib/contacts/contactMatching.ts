@@ -38,7 +38,7 @@ function listPortableDetails(contact: Contact): string[] {
   return texts.flatMap((text) => (text ? [normalizeForMatching(text)] : []));
 }
 
-export interface ContactIndex {
+interface ContactIndex {
   add(contact: Contact): void;
   /** Looks for a contact with the same name and a shared phone number, or e-mail address if `contact` has no number. */
   hasDuplicate(contact: Contact): boolean;

@@ -73,7 +73,7 @@ export function fromNativeContact(native: NativeContact): Contact {
   });
 }
 
-export interface NativeContactWrite {
+interface NativeContactWrite {
   record: NativeContactRecord;
   unsupportedFields: UnsupportedField[];
 }

@@ -3,7 +3,7 @@ import type { Cipher } from '@/platform/cipher';
 import type { AccountKeys } from './accountKeys';
 import { decryptJson, decryptText, encryptJson, encryptText, type MessageContext } from './message';
 
-export interface ItemBinding {
+interface ItemBinding {
   id: string;
   kind: string;
   deviceId: string;
@@ -12,13 +12,13 @@ export interface ItemBinding {
   contentHash: string;
 }
 
-export interface FolderBinding {
+interface FolderBinding {
   id: string;
   version: number;
   parentId: string | null;
 }
 
-export interface FaceClusterBinding {
+interface FaceClusterBinding {
   id: string;
   version: number;
 }

@@ -3,7 +3,7 @@ import type { Cipher } from '@/platform/cipher';
 import type { AccountKeys } from './accountKeys';
 import { decryptFromBase64, encryptToBase64, KEY_BYTES, type MessageContext } from './message';
 
-export interface BlobBinding {
+interface BlobBinding {
   blobId: string;
   contentHash: string;
 }

@@ -13,7 +13,7 @@ const KDF_SALT_BYTES = 32;
 const KEY_CHECK_INPUT = encodeUtf8('copal/v1/key-check');
 
 /** What the server stores so that another device can derive the master key. Binary values are base64. */
-export interface KeyParameters<Algorithm extends string = string> {
+interface KeyParameters<Algorithm extends string = string> {
   kdfSalt: string;
   kdfParams: { algorithm: Algorithm; iterations: number };
   keyCheck: string;
@@ -111,7 +111,7 @@ export async function wrapMasterKeyWithPassphrase(
 }
 
 /** Both values are base64, for the secure store. */
-export interface DeviceWrappedMasterKey {
+interface DeviceWrappedMasterKey {
   deviceKey: string;
   wrappedMasterKey: string;
 }

@@ -18,7 +18,7 @@ interface GcmTransform {
 }
 
 /** The subset of `node:crypto` that react-native-quick-crypto also implements. */
-export interface NodeStyleCrypto {
+interface NodeStyleCrypto {
   randomBytes(length: number): Uint8Array;
   createCipheriv(
     algorithm: 'aes-256-gcm',

@@ -7,7 +7,7 @@ import { MIN_KDF_ITERATIONS } from './masterKey';
 import { KEY_BYTES } from './message';
 import { normalizePassphrase } from './passphrase';
 
-export interface ShareKeys {
+interface ShareKeys {
   encryptionKey: Uint8Array;
   /** Presented to the server to open the link. It reveals nothing about `encryptionKey`. */
   accessKey: Uint8Array;

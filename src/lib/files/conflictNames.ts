@@ -12,7 +12,7 @@ import {
 const MAX_DEVICE_NAME_LENGTH = 40;
 const CONFLICT_STEM = /^(.*) \(conflict ([^()]*\d{4}-\d{2}-\d{2}(?: \d+)?)\)$/;
 
-export interface ConflictSource {
+interface ConflictSource {
   name: string;
   kind: NodeKind;
   /** The name of the device that wrote this version. */

@@ -7,7 +7,7 @@ const CONTROL_CHARACTERS = /\p{Cc}/gu;
 
 export type NodeKind = 'file' | 'folder';
 
-export type NameProblem = 'empty' | 'tooLong' | 'separator' | 'reserved';
+type NameProblem = 'empty' | 'tooLong' | 'separator' | 'reserved';
 
 /** Returns the form in which a typed or pasted name is stored. */
 export function normalizeName(name: string): string {

@@ -14,7 +14,7 @@ export type FileCategory =
   | 'text'
   | 'other';
 
-export type FileViewer = 'image' | 'video' | 'text' | 'system';
+type FileViewer = 'image' | 'video' | 'text' | 'system';
 
 /** A native text input becomes unresponsive above this size. */
 export const MAX_TEXT_BYTES = 1_000_000;

@@ -1,6 +1,6 @@
 import type { MonthSummary } from './tileScope';
 
-export interface GridMetrics {
+interface GridMetrics {
   columnCount: number;
   headerHeight: number;
   rowHeight: number;

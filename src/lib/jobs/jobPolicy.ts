@@ -3,7 +3,7 @@ import type { ConnectionType } from '@/platform/network';
 
 import type { Job, JobType } from './jobTypes';
 
-export interface NetworkConditions {
+interface NetworkConditions {
   connectionType: ConnectionType;
   autoUploadNetwork: 'wifi' | 'any';
   /** The user has allowed manual jobs on cellular data in this session. */

@@ -1,7 +1,7 @@
 const WINDOW_MS = 30_000;
 const MIN_MEASURED_MS = 2_000;
 
-export interface RateEstimator {
+interface RateEstimator {
   addSample(timeMs: number, doneBytes: number): void;
   /** Returns null until the samples span enough time and show progress. */
   estimateRemainingMs(remainingBytes: number): number | null;

@@ -5,7 +5,7 @@ import type { ExifDate } from './exifDate';
 const OFFSET_STEP_MINUTES = 15;
 const MAX_OFFSET_MINUTES = 14 * 60;
 
-export interface CaptureTime {
+interface CaptureTime {
   takenAtMs: number;
   utcOffsetMinutes: number;
 }

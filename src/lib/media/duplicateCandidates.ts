@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit';
 
 import { getNameKey, splitName } from '@/lib/files/fileNames';
 
-export interface AssetTraits {
+interface AssetTraits {
   name: string;
   dateMs: number | null;
   sizeBytes: number | null;

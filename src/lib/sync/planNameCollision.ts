@@ -5,7 +5,7 @@ import { getNameKey } from '@/lib/files/fileNames';
 
 import { isLocalOnly, type SyncNode, updateLocalState } from './syncNode';
 
-export interface CollisionPlan {
+interface CollisionPlan {
   updatedNodes: SyncNode[];
   /** Nodes that never left this device. The children of a folder move to `survivorId`. */
   absorbedNodes: { id: string; survivorId: string }[];

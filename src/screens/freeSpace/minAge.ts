@@ -1,5 +1,5 @@
 export const MIN_AGE_OPTIONS_DAYS = [0, 30, 180, 365] as const;
 
-export type MinAgeDays = (typeof MIN_AGE_OPTIONS_DAYS)[number];
+type MinAgeDays = (typeof MIN_AGE_OPTIONS_DAYS)[number];
 
 export const DEFAULT_MIN_AGE_DAYS: MinAgeDays = 30;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirmation } from '@/components/sheets/ConfirmationSheet';
 import { useSignOut } from '@/state/session';
 
 import { GateSurface } from './GateSurface';

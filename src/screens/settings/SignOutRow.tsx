@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Row, Sheet } from '@/components';
-import { Confirmation } from '@/components/sheets/ConfirmationSheet';
+import { Confirmation, Notice, Row, Sheet } from '@/components';
 import { useCurrentJob } from '@/state/jobs';
 import { usePendingFileCount, useSignOut } from '@/state/session';
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Group, Notice, RadioRow, showErrorToast, SwitchRow } from '@/components';
-import { Confirmation } from '@/components/sheets/ConfirmationSheet';
+import { Confirmation, Group, Notice, RadioRow, SwitchRow, showErrorToast } from '@/components';
 import { hasErrorCode } from '@/lib/errors/appError';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
 import { useSetAutoUpload } from '@/state/autoUpload';

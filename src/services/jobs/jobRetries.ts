@@ -10,7 +10,7 @@ interface Wait {
 }
 
 /** The waits of jobs whose run ended in a network or server error. */
-export interface JobRetries {
+interface JobRetries {
   startWait(jobId: string, failure: { hasProgressed: boolean; retryAfterMs?: number }): void;
   isWaiting(jobId: string): boolean;
   /** Shortens every wait to what the server's Retry-After demands. */

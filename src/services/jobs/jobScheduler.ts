@@ -20,7 +20,7 @@ interface SchedulerDependencies extends Pick<JobExecution, 'context' | 'feed' | 
 }
 
 /** Runs one job at a time. */
-export interface JobScheduler {
+interface JobScheduler {
   /** Decides again which job should run. Call it after anything that can change the answer. */
   schedule(): Promise<void>;
   /** Ends the waits that follow a failed run, except one that the server asked for. */

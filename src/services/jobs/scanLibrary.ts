@@ -20,7 +20,7 @@ const ROWS_PER_WRITE = 500;
 
 export type ScanResult = Pick<Job, 'scannedCategories' | 'scanErrorCode'>;
 
-export interface ScanDependencies {
+interface ScanDependencies {
   context: AccountContext;
   handlers: Record<Category, CategoryHandler>;
   signal: AbortSignal;

@@ -16,13 +16,13 @@ import type { RestoreRun } from '@/services/jobs/categoryHandler';
 import { eventType } from './eventType';
 import { loadRecords } from './loadRecords';
 
-export interface EventPlan {
+interface EventPlan {
   /** The events to write for one item. */
   parts: CalendarEvent[];
   unsupportedFields: UnsupportedField[];
 }
 
-export interface RestorePlan {
+interface RestorePlan {
   plansByItemId: Map<string, EventPlan | AppError>;
   missingParts: Set<CalendarEvent>;
   existingEvents: CalendarEvent[];

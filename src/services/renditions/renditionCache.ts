@@ -11,7 +11,7 @@ export const MAX_CACHE_BYTES = 500_000_000;
 /** Eviction goes this far below the limit, so that it does not run for every write. */
 const EVICTED_BYTES = MAX_CACHE_BYTES / 10;
 
-export interface RenditionKey {
+interface RenditionKey {
   blobId: string;
   variant: RenditionVariant;
 }

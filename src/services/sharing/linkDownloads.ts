@@ -10,7 +10,7 @@ import { runWithRetry } from '@/services/transfer/retry';
 
 import type { LinkAccess } from './linkContents';
 
-export interface SharedPicture {
+interface SharedPicture {
   bytes: Uint8Array;
   mimeType: string;
 }

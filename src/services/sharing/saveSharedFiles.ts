@@ -10,7 +10,7 @@ import type { ContentSource } from '@/services/transfer/contentSource';
 import type { LinkAccess } from './linkContents';
 import { readSharedRange } from './linkDownloads';
 
-export interface SharedTransfer {
+interface SharedTransfer {
   platform: Platform;
   access: LinkAccess;
   signal: AbortSignal;

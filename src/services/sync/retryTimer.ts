@@ -3,7 +3,7 @@ import type { Clock, Unsubscribe } from '@/platform/clock';
 
 const RETRY_BACKOFF: BackoffPolicy = { firstDelayMs: 5_000, maxDelayMs: 5 * 60_000 };
 
-export interface RetryTimer {
+interface RetryTimer {
   /** Starts the timer unless it is running. */
   schedule(): void;
   cancel(): void;

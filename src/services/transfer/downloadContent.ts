@@ -17,7 +17,7 @@ import type { StoredContent } from './uploadTypes';
 /** An `Item` satisfies this. */
 export type DownloadableItem = StoredBlob & StoredContent & { id: string };
 
-export interface DownloadedPart {
+interface DownloadedPart {
   /** The plaintext, in order. */
   segments: Uint8Array[];
   ciphertext: Uint8Array;

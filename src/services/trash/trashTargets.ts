@@ -4,7 +4,7 @@ import type { TrashFailure, TrashResult } from '@/lib/api/generated';
 
 const MAX_TARGETS_PER_REQUEST = 2_000;
 
-export interface TrashTarget {
+interface TrashTarget {
   id: string;
   kind: string;
 }
