@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { hasErrorCode } from '@/lib/errors/appError';
@@ -7,6 +8,8 @@ import type { LinkAccess } from '@/services/sharing/linkContents';
 
 import { createArchiveDownload, createFileDownload, type Download } from './plaintextStream';
 import { saveDownload } from './saveDownload';
+
+const PROGRESS_INTERVAL_MS = 200;
 
 export interface DownloadStatus {
   name: string;
@@ -46,10 +49,12 @@ async function runDownload(
     setStatus(key, null);
   }
 
+  // A ZIP has several chunks per file, and rendering each would dominate a download of small files.
+  const publishProgress = throttle(() => setStatus(key, status), PROGRESS_INTERVAL_MS, { signal });
   const progressCounter = new TransformStream<Uint8Array, Uint8Array>({
     transform(chunk, output) {
       status = { ...status, doneBytes: status.doneBytes + chunk.length };
-      if (!signal.aborted) setStatus(key, status);
+      publishProgress();
       output.enqueue(chunk);
     },
   });

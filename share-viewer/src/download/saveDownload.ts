@@ -13,9 +13,7 @@ const CLEANUP_DELAY_MS = 60_000;
 
 async function saveFromMemory(name: string, body: ReadableStream<Uint8Array>): Promise<void> {
   const chunks: BlobPart[] = [];
-  await body.pipeTo(
-    new WritableStream({ write: (chunk) => void chunks.push(new Blob([chunk as BlobPart])) }),
-  );
+  await body.pipeTo(new WritableStream({ write: (chunk) => void chunks.push(chunk as BlobPart) }));
   const href = URL.createObjectURL(new Blob(chunks, { type: BINARY_MIME_TYPE }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), CLEANUP_DELAY_MS);

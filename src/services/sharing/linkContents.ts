@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import type { ApiClient } from '@/lib/api/apiClient';
 import type { LinkContents, LinkEntry } from '@/lib/api/generated';
 import { decodeBase64 } from '@/lib/bytes/encoding';
@@ -31,13 +33,19 @@ export interface OpenedLink {
   damagedEntryCount: number;
 }
 
-async function decryptEntry(cipher: Cipher, share: ShareBinding, entry: LinkEntry): Promise<SharedFile> {
+async function decryptEntry(
+  cipher: Cipher,
+  share: ShareBinding,
+  entry: LinkEntry,
+  index: number,
+): Promise<SharedFile> {
   const { itemId, blobId, hasThumbnail, hasPreview, encEntryCipher } = entry;
   const { path, sizeBytes, modifiedAtMs, itemKey } = parseShareEntry(
     await decryptShareEntry(cipher, share, blobId, encEntryCipher),
   );
   return {
-    id: itemId,
+    // No ciphertext binds `itemId`, so a server could repeat it.
+    id: `${index}:${itemId}`,
     name: path.at(-1) ?? '',
     folderPath: path.slice(0, -1),
     sizeBytes,
@@ -59,15 +67,16 @@ export async function decryptLinkContents(
   const { title } = parseShareMetadata(await decryptShareMetadata(cipher, share, contents.encMetadataCipher));
   const yieldWhenDue = createTimeSlicer(clock);
   const files: SharedFile[] = [];
-  for (const entry of contents.entries) {
+  const entries = uniqBy(contents.entries, (entry) => entry.blobId + entry.encEntryCipher);
+  for (const [index, entry] of entries.entries()) {
     await yieldWhenDue();
     try {
-      files.push(await decryptEntry(cipher, share, entry));
+      files.push(await decryptEntry(cipher, share, entry, index));
     } catch (error) {
       if (!hasErrorCode(error, 'integrity_failure', 'unsupported_format')) throw error;
     }
   }
-  const damagedEntryCount = contents.entries.length - files.length;
+  const damagedEntryCount = entries.length - files.length;
   if (files.length === 0)
     throw new AppError('integrity_failure', `All ${damagedEntryCount} entries failed decryption`);
   const expiresAtMs = contents.expiresAt === null ? null : Date.parse(contents.expiresAt);

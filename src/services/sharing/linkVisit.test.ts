@@ -99,6 +99,17 @@ test('leaves out an entry that the server moved to another blob', async () => {
   });
 });
 
+test('lists each file once with its own id, although the server repeats entries and item ids', async () => {
+  const { id, url } = await shareFiles(device.services, FILES);
+  const { entries } = getShareRow(id);
+  entries[1]!.itemId = entries[0]!.itemId;
+  entries.push(entries[0]!);
+
+  const { files } = requireOpenedLink(await visitLink(device.platform, url));
+
+  expect([files.length, new Set(files.map((file) => file.id)).size]).toEqual([2, 2]);
+});
+
 test('reports altered metadata as damage', async () => {
   const { id, url } = await shareFiles(device.services, FILES);
   getShareRow(id).encMetadataCipher = getShareRow(id).entries[0]!.encEntryCipher;
