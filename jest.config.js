@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<root
 const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/share-viewer'];
 
 /** Dependencies that are published only as ES modules, which Jest must compile. */
-const ESM_PACKAGES = 'uuid|p-limit|yocto-queue|mime|client-zip|@noble|@litertjs';
+const ESM_PACKAGES = 'uuid|mime|client-zip|@noble|@litertjs';
 
 module.exports = {
   testTimeout: 60_000,

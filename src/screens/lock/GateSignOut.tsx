@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Confirmation } from '@/components';
 import { useSignOut } from '@/state/session';
 
 import { GateSurface } from './GateSurface';
