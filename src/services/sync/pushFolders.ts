@@ -5,10 +5,9 @@ import { writeFolders } from '@/lib/api/generated';
 import { encryptFolderName } from '@/lib/crypto/accountMessages';
 import { planFolderWrites } from '@/lib/sync/planPush';
 import { runWithRetry } from '@/services/transfer/retry';
+import { MAX_BATCH_ENTRY_COUNT } from '@/services/transfer/splitIntoBatches';
 
 import { claimNodes, type PushRun, recordFailure } from './pushRun';
-
-const MAX_FOLDERS_PER_REQUEST = 500;
 
 /** Creates, renames and moves folders on the server. */
 export async function pushFolders(run: PushRun): Promise<void> {
@@ -16,7 +15,7 @@ export async function pushFolders(run: PushRun): Promise<void> {
   const { nodes } = await claimNodes(run, 'write', async (candidates, transaction) =>
     planFolderWrites(candidates, await getFolderMap(transaction)),
   );
-  for (const folders of chunk(nodes, MAX_FOLDERS_PER_REQUEST)) {
+  for (const folders of chunk(nodes, MAX_BATCH_ENTRY_COUNT)) {
     const entries = await Promise.all(
       folders.map(async ({ id, local: { parentId, name }, base }) => {
         const baseVersion = base?.version ?? 0;

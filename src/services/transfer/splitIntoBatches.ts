@@ -1,4 +1,5 @@
-const MAX_BATCH_ENTRY_COUNT = 500;
+/** The server's limit for every batch route. */
+export const MAX_BATCH_ENTRY_COUNT = 500;
 
 /** Splits `entries` in order. An entry above `maxBytes` gets a batch of its own. */
 export function splitIntoBatches<Entry>(
