@@ -6,6 +6,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { EmptyState, ScrollScreen, ThemeProvider } from '@/components';
+import { setClockFormat } from '@/lib/format';
 import { i18n } from '@/locales';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { SessionGate } from '@/screens/lock/SessionGate';
@@ -55,6 +56,12 @@ function ThemedApp(): ReactElement {
 export function App({ services }: { services: AppServices }): ReactElement {
   useEffect(() => {
     services.start();
+  }, [services]);
+  useEffect(() => {
+    const { appLifecycle, deviceInfo } = services.platform;
+    const applyClockFormat = (): void => setClockFormat(deviceInfo.uses24HourClock());
+    applyClockFormat();
+    return appLifecycle.addChangeListener(applyClockFormat);
   }, [services]);
   return (
     <I18nextProvider i18n={i18n}>

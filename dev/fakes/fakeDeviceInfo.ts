@@ -4,6 +4,7 @@ export class FakeDeviceInfo implements DeviceInfo {
   readonly appVersion = '0.1.0';
   regionCode: string | null = 'US';
   timeZone = 'UTC';
+  is24HourClock = true;
 
   constructor(
     readonly operatingSystem: DeviceInfo['operatingSystem'],
@@ -17,5 +18,9 @@ export class FakeDeviceInfo implements DeviceInfo {
 
   getTimeZone(): string {
     return this.timeZone;
+  }
+
+  uses24HourClock(): boolean {
+    return this.is24HourClock;
   }
 }

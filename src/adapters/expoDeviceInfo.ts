@@ -19,4 +19,5 @@ export const expoDeviceInfo: DeviceInfo = {
   defaultServerUrl: config.extra?.serverUrl ?? null,
   getRegionCode: () => getLocales()[0].regionCode,
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
 };

@@ -9,4 +9,5 @@ export interface DeviceInfo {
   getRegionCode(): string | null;
   /** IANA identifier. */
   getTimeZone(): string;
+  uses24HourClock(): boolean;
 }

@@ -6,9 +6,16 @@ import { i18n } from '@/locales';
 
 const JUST_NOW_MS = 60_000;
 
-/** "09:38" */
+let timePattern = 'HH:mm';
+
+/** Applies the phone's setting to every time that is formatted afterwards. */
+export function setClockFormat(is24HourClock: boolean): void {
+  timePattern = is24HourClock ? 'HH:mm' : 'h:mm\u00A0a';
+}
+
+/** "21:38", or "9:38 PM" on a 12-hour clock. */
 export function formatTime(time: number | Date): string {
-  return format(time, 'HH:mm');
+  return format(time, timePattern);
 }
 
 /** "2 Jan", or "2 Jan 2025" outside the year of `nowMs`. */

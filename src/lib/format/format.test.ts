@@ -1,4 +1,14 @@
-import { formatApproximateDuration, formatBytes, formatDuration, formatPercent, formatRelativeTime } from '.';
+import {
+  formatApproximateDuration,
+  formatBytes,
+  formatDuration,
+  formatPercent,
+  formatRelativeTime,
+  formatTime,
+  setClockFormat,
+} from '.';
+
+afterEach(() => setClockFormat(true));
 
 test.each([
   [0, '0 B'],
@@ -44,4 +54,13 @@ test.each([
   ['2026-12-24T08:00:00', '24 Dec 2026'],
 ])('formats the local time %s relative to noon on 2027-01-10 as %s', (localTime, expected) => {
   expect(formatRelativeTime(Date.parse(localTime), Date.parse('2027-01-10T12:00:00'))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-10T00:05:00', '12:05\u00A0AM'],
+  ['2027-01-10T21:04:00', '9:04\u00A0PM'],
+])('formats the local time %s on a 12-hour clock as %s', (localTime, expected) => {
+  setClockFormat(false);
+
+  expect(formatTime(Date.parse(localTime))).toBe(expected);
 });
