@@ -15,6 +15,7 @@ import {
   listRestoreSources,
 } from '@/services/restore/restoreSources';
 
+import { getIdentityKey } from './identityKey';
 import { useAccountServices } from './services';
 
 /** The first source is the best default. */
@@ -33,7 +34,7 @@ export function useRestoreSpaceCheck(
 ): UseQueryResult<RestoreSpaceCheck> {
   const { context } = useAccountServices();
   return useQuery({
-    queryKey: ['items', 'restoreSpace', sourceDeviceId, selection],
+    queryKey: ['items', 'restoreSpace', sourceDeviceId, getIdentityKey(selection)],
     meta: { topics: ['localItems'] },
     queryFn: () => checkRestoreSpace(context, sourceDeviceId, selection),
     placeholderData: keepPreviousData,

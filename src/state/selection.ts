@@ -21,6 +21,7 @@ import { measureSizes } from '@/services/backup/measureSizes';
 import type { ScanResult } from '@/services/jobs/scanLibrary';
 import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
 
+import { getIdentityKey } from './identityKey';
 import { usePagedQuery } from './pagedQuery';
 import { useAccountServices } from './services';
 
@@ -65,7 +66,7 @@ export function useSelectionSummary(
     queryFn: () => getDefaultSummary(database, scope),
   });
   const summary = useQuery({
-    queryKey: ['selectionSummary', scope, selection, defaults.dataUpdatedAt],
+    queryKey: ['selectionSummary', scope, getIdentityKey(selection), defaults.dataUpdatedAt],
     queryFn: defaults.data ? () => getSelectionSummary(database, scope, selection, defaults.data) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,

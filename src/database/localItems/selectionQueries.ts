@@ -17,6 +17,13 @@ export interface SelectionList {
   searchTerms: string[];
 }
 
+interface RowGroupTotals {
+  isSelectedByDefault: boolean;
+  rowCount: number;
+  sizeBytes: number;
+  unknownSizeCount: number;
+}
+
 type RowValues = [
   string,
   string,
@@ -99,14 +106,21 @@ export async function getDefaultTotals(
   };
 }
 
-export async function listRowsById(
+/** The totals of the rows that `ids` names, in one group per value of `isSelectedByDefault`. */
+export async function sumRowsById(
   executor: QueryExecutor,
   scope: SelectionScope,
   category: Category,
   ids: string[],
-): Promise<Pick<SelectionRow, 'id' | 'sizeBytes' | 'isSelectedByDefault'>[]> {
+): Promise<RowGroupTotals[]> {
   if (ids.length === 0) return [];
-  const rows = await executor.values<[string, number | null, number]>(sql`
-    select id, sizeBytes, ${IS_DEFAULT} from (${selectRows(scope, category)}) where ${isInList(sql`id`, ids)}`);
-  return rows.map(([id, sizeBytes, isDefault]) => ({ id, sizeBytes, isSelectedByDefault: isDefault === 1 }));
+  const rows = await executor.values<[number, number, number, number]>(sql`
+    select ${IS_DEFAULT} as isDefault, count(*), total(sizeBytes), count(*) filter (where sizeBytes is null)
+    from (${selectRows(scope, category)}) where ${isInList(sql`id`, ids)} group by isDefault`);
+  return rows.map(([isDefault, rowCount, sizeBytes, unknownSizeCount]) => ({
+    isSelectedByDefault: isDefault === 1,
+    rowCount,
+    sizeBytes,
+    unknownSizeCount,
+  }));
 }

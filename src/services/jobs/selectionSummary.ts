@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Database } from '@/database/database';
-import { getDefaultTotals, listRowsById } from '@/database/localItems/selectionQueries';
+import { getDefaultTotals, sumRowsById } from '@/database/localItems/selectionQueries';
 import type { Category } from '@/lib/jobs/categories';
-import { createSelectionTest, type Selection, type SelectionScope } from '@/lib/jobs/selection';
+import type { Selection, SelectionScope } from '@/lib/jobs/selection';
 import type { SelectionSummary, SelectionTotals } from '@/lib/jobs/viewTypes';
 
 const NOTHING_SELECTED = { selectedCount: 0, selectedBytes: 0, unknownSizeCount: 0 };
@@ -39,13 +39,17 @@ export function getSelectionSummary(
 ): Promise<SelectionSummary> {
   return summarize(async (category) => {
     const { includesDefault, includedIds, excludedIds } = selection[category];
-    const isSelected = createSelectionTest(selection[category]);
     const totals = { ...defaultSummary.categories[category], ...(!includesDefault && NOTHING_SELECTED) };
-    for (const row of await listRowsById(database, scope, category, [...includedIds, ...excludedIds])) {
-      const change = Number(isSelected(row)) - Number(includesDefault && row.isSelectedByDefault);
-      totals.selectedCount += change;
-      if (row.sizeBytes === null) totals.unknownSizeCount += change;
-      else totals.selectedBytes += change * row.sizeBytes;
+    for (const [ids, isSelected] of [
+      [includedIds, true],
+      [excludedIds, false],
+    ] as const) {
+      for (const group of await sumRowsById(database, scope, category, ids)) {
+        const change = Number(isSelected) - Number(includesDefault && group.isSelectedByDefault);
+        totals.selectedCount += change * group.rowCount;
+        totals.selectedBytes += change * group.sizeBytes;
+        totals.unknownSizeCount += change * group.unknownSizeCount;
+      }
     }
     return totals;
   });
