@@ -1,37 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow, Card, showErrorToast, type IconName } from '@/components';
-import type { CurrentJob, JobThumbnail } from '@/lib/jobs/viewTypes';
-import { LibraryThumbnail, StoredThumbnail } from '@/screens/shared/thumbnails';
+import type { CurrentJob } from '@/lib/jobs/viewTypes';
 import { useCellularConfirmation, useJobControl } from '@/state/jobs';
-import { radii, spacing } from '@/theme';
 
 import { describeJob, type JobAction } from './describeJob';
 import { StatusHeading } from './StatusHeading';
+import { ThumbnailStrip } from './ThumbnailStrip';
 
-const THUMBNAIL_SLOT_COUNT = 7;
 const ACTION_ICONS: Partial<Record<JobAction, IconName>> = { pause: 'pause', resume: 'play' };
-
-function ThumbnailStrip({ thumbnails }: { thumbnails: JobThumbnail[] }): ReactElement {
-  return (
-    <View aria-hidden style={styles.strip}>
-      {thumbnails.map((thumbnail) => {
-        const style = [styles.slot, !thumbnail.isDone && styles.pending];
-        return thumbnail.source === 'library' ? (
-          <LibraryThumbnail key={thumbnail.key} localId={thumbnail.localId} style={style} />
-        ) : (
-          <StoredThumbnail key={thumbnail.key} itemId={thumbnail.itemId} style={style} />
-        );
-      })}
-      {Array.from({ length: THUMBNAIL_SLOT_COUNT - thumbnails.length }, (_, index) => (
-        <View key={index} style={styles.slot} />
-      ))}
-    </View>
-  );
-}
 
 /** The progress and the controls of a job that has not ended. */
 export function JobCard({ job }: { job: CurrentJob }): ReactElement {
@@ -71,9 +50,3 @@ export function JobCard({ job }: { job: CurrentJob }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: spacing.xs },
-  slot: { flex: 1, aspectRatio: 1, borderRadius: radii.thumbnail + 2 },
-  pending: { opacity: 0.35 },
-});
