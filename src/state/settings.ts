@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import type { DeviceInfo } from '@/platform/deviceInfo';
 import type { Settings } from '@/services/settings/settingsStore';
 
 import { useAppServices } from './services';
@@ -15,6 +16,10 @@ export function useUpdateSettings(): UseMutationResult<void, Error, Partial<Sett
 
 export function useAppVersion(): string {
   return useAppServices().platform.deviceInfo.appVersion;
+}
+
+export function useOperatingSystem(): DeviceInfo['operatingSystem'] {
+  return useAppServices().platform.deviceInfo.operatingSystem;
 }
 
 export function useOpenSystemSettings(): UseMutationResult<void, Error, void> {

@@ -49,7 +49,7 @@ export const jobs = {
     done: '{{type}} finished',
     doneWithFailures: '{{type}} finished with problems',
     failed: '{{type}} stopped',
-    cancelled: '{{type}} cancelled',
+    cancelled: '{{type}} canceled',
   },
   counts: {
     backup: '{{count, number}} backed up',

@@ -16,6 +16,8 @@ export const records = {
     calendar: 'New calendars (events went to an existing one)',
   },
   unreadableName: 'Unreadable entry',
+  notesNotBackedUp:
+    'Notes on contacts aren’t backed up from this phone, because iOS doesn’t let Copal read them.',
   backUpNow: 'Back up now',
   restore: 'Restore to this phone',
   noResults: 'No results',

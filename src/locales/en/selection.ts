@@ -5,8 +5,8 @@ export const selection = {
   deselectMatches: 'Deselect matches',
   selectNew: 'Select new',
   search: {
-    photo: 'Search photos by name',
-    video: 'Search videos by name',
+    photo: 'Search by name',
+    video: 'Search by name',
     contact: 'Search contacts',
     calendarEvent: 'Search events',
   },
@@ -20,6 +20,7 @@ export const selection = {
     partOfNew: '{{selected, number}} of {{total, number}} new selected',
     all: 'All {{count, number}}',
     part: '{{selected, number}} of {{total, number}}',
+    minimumSize: 'over {{size}}',
     accessNeeded: 'Access needed',
     accessUndetermined: 'Allow access to see what’s new',
   },

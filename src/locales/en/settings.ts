@@ -82,14 +82,14 @@ export const settings = {
     title: 'Delete your account',
     description:
       'This removes every photo, video, contact, event, file and link of {{email}} from the server, and signs out all your devices.',
-    warningTitle: 'It cannot be undone.',
+    warningTitle: 'This can’t be undone.',
     warning: 'Anything that exists only in your backup is lost. Restore what you want to keep first.',
     isUnderstood: 'I understand that my backups will be lost',
-    confirmFirst: 'Tick the box to confirm.',
+    confirmFirst: 'Check the box to confirm.',
   },
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     section: 'Open-source software',
-    withoutText: 'Used under the {{license}} licence.',
+    withoutText: 'Used under the {{license}} license.',
   },
 } as const;

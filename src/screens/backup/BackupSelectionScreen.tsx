@@ -13,6 +13,7 @@ import {
   replaceDraft,
   useOwnedSelectionDraft,
 } from '@/screens/selection/selectionDraft';
+import { ContactNotesFooter } from '@/screens/shared/ContactNotesFooter';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useLibraryScan, useSelectionSummary } from '@/state/selection';
 
@@ -83,6 +84,7 @@ export function BackupSelectionScreen(): ReactElement {
               <BackupCategoryRow key={category} category={category} totals={summary.categories[category]} />
             ))}
           </Group>
+          {summary.categories.contact.itemCount > 0 && <ContactNotesFooter />}
         </>
       )}
       {cellularSheet}

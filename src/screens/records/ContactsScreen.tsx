@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Row, type RowPosition } from '@/components';
 import type { RecordListRow } from '@/database/records/recordItems';
+import { ContactNotesFooter } from '@/screens/shared/ContactNotesFooter';
 import { createSectionEntries, SectionedList } from '@/screens/shared/SectionedList';
 import { useContactPhotoUri } from '@/state/records';
 import { sizes } from '@/theme';
@@ -42,7 +43,9 @@ function ContactList({ rows, searchText, onRefresh }: RecordListProps): ReactEle
     );
   }, [rows]);
   // A new key starts each search at the top.
-  return <SectionedList key={searchText} entries={entries} onRefresh={onRefresh} />;
+  return (
+    <SectionedList key={searchText} entries={entries} header={<ContactNotesFooter />} onRefresh={onRefresh} />
+  );
 }
 
 export function ContactsScreen(): ReactElement {

@@ -7,7 +7,12 @@ import { BackHeader, Button, Screen, SearchField, showErrorToast, TextButton } f
 import { joinDetails } from '@/lib/format';
 import type { Category } from '@/lib/jobs/categories';
 import { ALL_ITEMS, NO_ITEMS } from '@/lib/jobs/selection';
-import { useMatchingIds, useSelectionSummary, type SelectionScope } from '@/state/selection';
+import {
+  useMatchingIds,
+  useSelectionRows,
+  useSelectionSummary,
+  type SelectionScope,
+} from '@/state/selection';
 import { spacing } from '@/theme';
 
 import { describeSelectedSize } from './describeSelection';
@@ -25,6 +30,7 @@ export function ItemPickerScreen({ route }: ItemPickerProps): ReactElement {
   const totals = useSelectionSummary(scope, useSelectionDraft()).data?.categories[category];
   const matchingIds = useMatchingIds();
   const isSearching = searchText !== '';
+  const hasNoRows = useSelectionRows(scope, category, searchText).data?.length === 0;
   // Items that are already backed up are left to be picked one by one, or by a search.
   const selectAllLabel = t(
     totals?.defaultCount === totals?.itemCount ? 'common.selectAll' : 'selection.selectNew',
@@ -71,12 +77,12 @@ export function ItemPickerScreen({ route }: ItemPickerProps): ReactElement {
         <View style={styles.bulkActions}>
           <TextButton
             label={isSearching ? t('selection.selectMatches') : selectAllLabel}
-            isDisabled={!isSearching && totals?.defaultCount === 0}
+            isDisabled={hasNoRows || (!isSearching && totals?.defaultCount === 0)}
             onPress={() => setListedItemsSelected(true)}
           />
           <TextButton
             label={t(isSearching ? 'selection.deselectMatches' : 'common.deselectAll')}
-            isDisabled={totals?.selectedCount === 0}
+            isDisabled={hasNoRows || totals?.selectedCount === 0}
             onPress={() => setListedItemsSelected(false)}
           />
         </View>

@@ -5,16 +5,22 @@ import { i18n } from '@/locales';
 
 const { t } = i18n;
 
+/** Above this, the sum of the known sizes would mislead even as a lower bound. iOS reports no sizes of media. */
+const MAX_UNKNOWN_SIZE_FRACTION = 0.1;
+
 export function getCheckState({ selectedCount, defaultCount }: SelectionTotals): CheckState {
   if (selectedCount === 0) return false;
   return selectedCount >= defaultCount ? true : 'mixed';
 }
 
-export function describeSelectedSize(
-  totals: Pick<SelectionTotals, 'selectedBytes' | 'unknownSizeCount'>,
-): string | null {
-  // A sum that leaves out items would understate the size by any amount.
-  return totals.selectedBytes > 0 && totals.unknownSizeCount === 0 ? formatBytes(totals.selectedBytes) : null;
+export function describeSelectedSize({
+  selectedCount,
+  selectedBytes,
+  unknownSizeCount,
+}: Pick<SelectionTotals, 'selectedCount' | 'selectedBytes' | 'unknownSizeCount'>): string | null {
+  if (selectedBytes === 0 || unknownSizeCount > selectedCount * MAX_UNKNOWN_SIZE_FRACTION) return null;
+  const size = formatBytes(selectedBytes);
+  return unknownSizeCount === 0 ? size : t('selection.summary.minimumSize', { size });
 }
 
 function describeBackupCounts({
