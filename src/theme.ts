@@ -73,6 +73,9 @@ export const typography = {
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: 0 },
 } as const;
 
+/** Text in a header bar grows less than body text, so that the title and the actions share one line. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = {

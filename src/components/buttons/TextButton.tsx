@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '@/theme';
+import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
@@ -37,6 +37,7 @@ export function TextButton({
         weight="semibold"
         color={isDisabled ? 'textSecondary' : enabledColor}
         isCentered
+        {...(isLarge && { maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE })}
       >
         {label}
       </Text>
@@ -45,5 +46,10 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    justifyContent: 'center',
+  },
 });

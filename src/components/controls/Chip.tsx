@@ -99,7 +99,12 @@ export function ChipGroup<Value>({
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center', flexShrink: 1 },
+  target: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+    flexShrink: 1,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

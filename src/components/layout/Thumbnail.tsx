@@ -44,7 +44,7 @@ export function Thumbnail({
           source={{ uri }}
           recyclingKey={recyclingKey}
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

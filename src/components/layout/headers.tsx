@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import type { IconName } from '../text/Icon';
@@ -60,12 +60,24 @@ export function BackHeader({
       </View>
       <View style={styles.titles}>
         {title ? (
-          <Text weight="semibold" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} isCentered>
+          <Text
+            weight="semibold"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            isCentered
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1} isCentered>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            isCentered
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -46,7 +46,6 @@ export function ZoomableImage({ uri, name, onError }: ZoomableImageProps): React
             source={{ uri }}
             cachePolicy="none"
             contentFit="contain"
-            alt={name}
             accessibilityLabel={name}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             onError={onError}

@@ -21,7 +21,7 @@ export function PictureLayer({ uri, onError }: LayerProps): ReactElement | null 
       contentFit="contain"
       cachePolicy="none"
       draggable={false}
-      alt=""
+      accessibilityLabel=""
       onError={onError}
       style={style}
     />
