@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
-import { SCREENSHOT_VARIANT } from './e2e/support/screenshots';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -24,8 +23,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      timeout: 300_000,
-      use: { deviceScaleFactor: 2, viewport: SCREENSHOT_VARIANT.viewport },
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });

@@ -17,7 +17,7 @@ test('settings and its sheets', async ({ openDevice }) => {
     ['Network', 'network', 'Close'],
     ['Device name', 'device-name', 'Cancel'],
     ['Appearance', 'appearance', 'Close'],
-    ['Licences', 'licenses', 'Back'],
+    ['Licenses', 'licenses', 'Back'],
   ] as const) {
     await openSettingsRow(page, row);
     await device.capture(`settings/${name}`);

@@ -1,47 +1,51 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
 
-const VARIANTS = {
-  default: { viewport: { width: 390, height: 844 }, textScale: 1 },
-  small: { viewport: { width: 320, height: 568 }, textScale: 1 },
-  large: { viewport: { width: 430, height: 932 }, textScale: 1 },
-  'large-text': { viewport: { width: 390, height: 844 }, textScale: 2 },
-};
-/** Longer than the app's transitions, which run in JavaScript and cannot be awaited. */
+import { scaleText } from './scaleText';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../artifacts/screenshots');
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_SCALE = 2;
+/** Longer than the app's transitions and layout updates, which run in JavaScript and cannot be awaited. */
 const TRANSITION_DURATION_MS = 450;
 
-const variantName = (process.env.SCREENSHOT_VARIANT ?? 'default') as keyof typeof VARIANTS;
-if (!(variantName in VARIANTS))
-  throw new Error(`SCREENSHOT_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}`);
-
-export const SCREENSHOT_VARIANT = VARIANTS[variantName];
-
-/** Runs in the page. react-native-web has no font scale, so this multiplies the size of each text but icons. */
-function scaleText(scale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-  for (const element of elements.filter(({ dataset }) => dataset.isScaled === undefined)) {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (/ionicons/i.test(fontFamily)) continue;
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-    element.dataset.isScaled = '';
-  }
+async function writeScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
 }
 
-/** Writes `artifacts/screenshots/VARIANT/NAME-light.png` and `NAME-dark.png`. `name` is `feature/state`. */
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips a second page that only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/**
+ * Writes `artifacts/screenshots/NAME-VARIANT.png` for the variants light, dark, small and large-text, and fails the
+ * test at its end on a serious or critical axe violation. `name` is `feature/state`.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    if (SCREENSHOT_VARIANT.textScale !== 1) await page.evaluate(scaleText, SCREENSHOT_VARIANT.textScale);
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
-    await page.evaluate(() => document.fonts.ready);
-    const filePath = path.join(
-      __dirname,
-      '../../artifacts/screenshots',
-      variantName,
-      `${name}-${colorScheme}.png`,
-    );
-    await page.screenshot({ path: filePath });
-  }
+  await writeScreenshot(page, `${name}-light`);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await writeScreenshot(page, `${name}-dark`);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  const largeTextStyle = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
+  await writeScreenshot(page, `${name}-large-text`);
+  await largeTextStyle.evaluate((element) => element.remove());
+
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await writeScreenshot(page, `${name}-small`);
+  await page.setViewportSize(viewport);
+
+  expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
 }

@@ -1,0 +1,46 @@
+interface Fiber {
+  return: Fiber | null;
+  type: unknown;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/**
+ * Runs in the page. react-native-web has no font scale, so this marks each text element with its scaled size, and
+ * returns the style element that applies the sizes. Removing that element restores the text.
+ */
+export function scaleText(scale: number): HTMLStyleElement {
+  // react-native-web drops the scaling props, so they are read from the components that rendered `element`.
+  function getTextScale(element: HTMLElement): number {
+    const [, hostFiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+    let fiber = (hostFiber as Fiber | undefined)?.return;
+    for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(scale, maxFontSizeMultiplier);
+    }
+    return scale;
+  }
+
+  const sizes = [...document.body.querySelectorAll<HTMLElement>('*')]
+    .filter(
+      (element) =>
+        element.matches('input, textarea') ||
+        [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE),
+    )
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, textScale: getTextScale(element) };
+    });
+  for (const { element, fontSize, lineHeight, textScale } of sizes) {
+    element.dataset.scaledText = '';
+    element.style.setProperty('--font-size', `calc(${fontSize} * ${textScale})`);
+    element.style.setProperty(
+      '--line-height',
+      lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${textScale})`,
+    );
+  }
+  const style = document.createElement('style');
+  style.textContent =
+    '[data-scaled-text] { font-size: var(--font-size) !important; line-height: var(--line-height) !important }';
+  return document.head.appendChild(style);
+}
