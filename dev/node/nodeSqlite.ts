@@ -21,6 +21,8 @@ export function createNodeSqlite(directory: string): Sqlite {
       const database = new Database(databasePath);
       // The library has no shared memory, without which the write-ahead log needs this mode.
       database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      // expo-sqlite is compiled with this setting.
+      database.exec('PRAGMA temp_store = MEMORY');
       return {
         query: async (sql, parameters) =>
           database.all(makeColumnNamesUnique(sql), parameters).map((row) => Object.values(row) as SqlValue[]),

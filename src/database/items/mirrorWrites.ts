@@ -27,7 +27,7 @@ export interface MirrorRows {
 
 export type VersionedTable = typeof items | typeof folders | typeof faceClusters;
 
-export interface FeedPosition {
+interface FeedPosition {
   cursor: string;
   revision: number;
   hasMore: boolean;

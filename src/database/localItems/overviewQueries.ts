@@ -11,7 +11,7 @@ import { NEEDS_BACKUP } from './localItemStatus';
 
 const NEEDS_ATTENTION = and(eq(localItems.isPresent, true), isNotNull(localItems.errorCode), NEEDS_BACKUP);
 
-export interface LocalCounts {
+interface LocalCounts {
   localItemCount: number;
   notBackedUpCount: number;
   attentionCount: number;

@@ -99,7 +99,7 @@ export function getRequiredBytesOfJob(executor: QueryExecutor, jobId: string): P
   );
 }
 
-export interface SourceTotals {
+interface SourceTotals {
   deviceId: string;
   itemCount: number;
   lastBackupAtMs: number | null;
