@@ -3,16 +3,16 @@ const path = require('node:path');
 
 const esbuild = require('esbuild');
 
-const BUNDLE_PATH = path.join(__dirname, 'dist/device.js');
-
 /**
  * Compiles the device into one file, and returns its path. Loading the modules one by one through
  * tsx takes several times as long, and adds a loader thread to the memory that benchmarks measure.
+ * @param {string} [entryPath]
  * @returns {Promise<string>}
  */
-async function buildBundle() {
+async function buildBundle(entryPath = path.join(__dirname, 'main.ts')) {
+  const bundlePath = path.join(__dirname, 'dist', `${path.parse(entryPath).name}.js`);
   const { outputFiles } = await esbuild.build({
-    entryPoints: [path.join(__dirname, 'main.ts')],
+    entryPoints: [entryPath],
     bundle: true,
     platform: 'node',
     mainFields: ['module', 'main'],
@@ -24,11 +24,11 @@ async function buildBundle() {
   });
   await esbuild.stop();
   // Another device can be loading the bundle meanwhile.
-  const partialPath = `${BUNDLE_PATH}.${process.pid}`;
-  mkdirSync(path.dirname(BUNDLE_PATH), { recursive: true });
+  const partialPath = `${bundlePath}.${process.pid}`;
+  mkdirSync(path.dirname(bundlePath), { recursive: true });
   writeFileSync(partialPath, outputFiles[0].contents);
-  renameSync(partialPath, BUNDLE_PATH);
-  return BUNDLE_PATH;
+  renameSync(partialPath, bundlePath);
+  return bundlePath;
 }
 
 module.exports = { buildBundle };

@@ -1,21 +1,10 @@
-import { parseArgs } from 'node:util';
-
-import { z } from 'zod';
-
+import { parseSimulationOptions } from './simulationOptions';
 import { simulateSync } from './syncSimulation';
 
 const PROGRESS_INTERVAL = 100;
 
-const optionsSchema = z.object({
-  seed: z.coerce.number().int().nonnegative().default(1),
-  'run-count': z.coerce.number().int().positive().default(50),
-});
-
 async function main(): Promise<void> {
-  const { values } = parseArgs({ options: { seed: { type: 'string' }, 'run-count': { type: 'string' } } });
-  const options = optionsSchema.safeParse(values);
-  if (!options.success) throw new Error(z.prettifyError(options.error));
-  const { seed: firstSeed, 'run-count': runCount } = options.data;
+  const { seed: firstSeed, runCount } = parseSimulationOptions();
 
   const summary = { runCount, failedSeeds: [] as number[], checkedEditCount: 0, conflictCopyCount: 0 };
   for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {

@@ -10,7 +10,7 @@ import type { Login } from '../logins';
 
 const getBundlePath = once(buildBundle);
 
-export interface CliResult {
+interface CliResult {
   exitCode: number | null;
   /** The JSON object of the last line. Empty after a kill. */
   output: Record<string, unknown>;

@@ -12,11 +12,15 @@ export interface TcpProxyOptions {
   bitsPerSecond?: number;
   /** Returns after how many bytes, in both directions together, that connection is reset. Null keeps it. */
   getDropOffset?: (connectionIndex: number) => number | null;
+  /** Called before a chunk is forwarded, in either direction. */
+  onChunk?: (byteCount: number) => void;
 }
 
-export interface TcpProxy {
+interface TcpProxy {
   url: string;
   statistics: { connectionCount: number; dropCount: number; uploadedBytes: number; downloadedBytes: number };
+  /** Resets every open connection. New ones are still accepted. */
+  dropConnections(): void;
   stop(): Promise<void>;
 }
 
@@ -79,6 +83,7 @@ export async function startTcpProxy(targetUrl: string, options: TcpProxyOptions 
       source.on('error', closeConnection);
       source.on('data', (chunk) => {
         statistics[direction] += chunk.length;
+        options.onChunk?.(chunk.length);
         remainingBytes -= chunk.length;
         if (remainingBytes >= 0 || client.destroyed) return;
         statistics.dropCount += 1;
@@ -92,11 +97,16 @@ export async function startTcpProxy(targetUrl: string, options: TcpProxyOptions 
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
+  function dropConnections(): void {
+    for (const socket of sockets) socket.destroy();
+  }
+
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
     statistics,
+    dropConnections,
     async stop() {
-      for (const socket of sockets) socket.destroy();
+      dropConnections();
       await once(server.close(), 'close');
     },
   };

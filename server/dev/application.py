@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -14,6 +16,7 @@ LOOPBACK_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 def create_dev_app() -> FastAPI:
     settings = load_settings(DevSettings)
     clock = SettableClock()
+    clock.offset = timedelta(seconds=settings.clock_offset_seconds)
     app = create_app(settings, create_object_store(settings), clock)
     app.include_router(create_dev_router(clock))
     app.add_middleware(

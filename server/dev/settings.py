@@ -14,6 +14,8 @@ class DevSettings(Settings):
     signup_open: bool = True
     # Every test and preview device signs up from loopback.
     max_attempts_per_address: int = 1_000_000
+    # Lets a restarted server continue at the time that `POST /dev/clock` had reached.
+    clock_offset_seconds: float = 0
 
     @model_validator(mode="before")
     @classmethod
