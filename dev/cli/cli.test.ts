@@ -9,7 +9,7 @@ import sharp from 'sharp';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
 
 import { DEMO_LOGIN } from '../logins';
-import { listIntegrityProblems } from '../serverControls';
+import { advanceServerClock, listIntegrityProblems } from '../serverControls';
 import { CliDevice } from '../testing/cliDevice';
 import { type RealServer, startRealServer } from '../testing/realServer';
 import { startTcpProxy } from '../testing/tcpProxy';
@@ -151,6 +151,17 @@ test('a killed backup resumes without sending the stored parts again', async () 
   expect(resumed).toMatchObject({ exitCode: 0, output: { done: 1 } });
   expect(proxy.statistics.uploadedBytes - bytesBeforeResume).toBeLessThan(sizeBytes);
   expect(await listIntegrityProblems(server.url)).toEqual([]);
+});
+
+test('a backup after the session has expired names that cause', async () => {
+  const device = createDevice({ [PHOTO_NAME]: randomBytes(100) });
+  await device.link('signup', server.url, createLogin());
+  await advanceServerClock(server.url, 181 * 24 * 60 * 60);
+
+  const result = await device.run('backup');
+
+  expect(result).toMatchObject({ exitCode: 1, output: { errorCode: 'invalid_refresh_token' } });
+  expect(result.stderr).not.toContain('Failed query');
 });
 
 test('a missing option is named', async () => {

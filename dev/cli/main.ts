@@ -1,14 +1,22 @@
 import { monitorEventLoopDelay } from 'node:perf_hooks';
 
-import { getErrorCode } from '@/lib/errors/appError';
-import { createAppServices } from '@/services/appServices';
+import { AppError, getErrorCode } from '@/lib/errors/appError';
+import { type AppServices, createAppServices } from '@/services/appServices';
 
 import { createCliPlatform } from './cliPlatform';
-import type { CommandResult } from './commands';
+import { type CommandResult, COMMANDS } from './commands';
 import { parseArguments } from './parseArguments';
 import { lockStateDirectory } from './stateDirectoryLock';
 
 const DELAY_SAMPLE_INTERVAL_MS = 2;
+
+/** The end of a session closes the index, so the command's own error names only a symptom. */
+function throwIfSessionEnded(app: AppServices): void {
+  const state = app.session.state.getState();
+  if (state.status !== 'signedOut' || state.reason === null) return;
+  const code = state.reason === 'sessionExpired' ? 'invalid_refresh_token' : 'device_revoked';
+  throw new AppError(code, `The session has ended with reason=${state.reason}. Run signin again.`);
+}
 
 async function runCommand(): Promise<CommandResult> {
   const { command, values, stateDirectory, libraryDirectory } = parseArguments(process.argv.slice(2));
@@ -26,6 +34,10 @@ async function runCommand(): Promise<CommandResult> {
       eventLoopDelayP99Ms: Math.max(0, eventLoopDelay.percentile(99) / 1e6 - DELAY_SAMPLE_INTERVAL_MS),
     };
     return { isSuccess, output: { ...output, ...usage } };
+  } catch (error) {
+    await app.session.waitUntilIdle();
+    if (command !== COMMANDS.signin && command !== COMMANDS.signup) throwIfSessionEnded(app);
+    throw error;
   } finally {
     await app.session.waitUntilIdle();
     await app.close();
