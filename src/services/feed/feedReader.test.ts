@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { alterJson } from '@dev/testing/alteredResponses';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { createItemUpload, runUploads, storeItem } from '@dev/testing/itemUploads';
 import { range } from 'es-toolkit';
@@ -12,12 +13,7 @@ async function listNames(device) {
 }
 
 function alterFeedItems(device, alterItems) {
-  device.server.intercept(async (request, proceed) => {
-    const response = await proceed();
-    if (request.operation !== 'getFeed') return response;
-    const page = await response.json();
-    return Response.json({ ...page, items: alterItems(page.items) });
-  });
+  alterJson(device, 'getFeed', (page) => ({ ...page, items: alterItems(page.items) }));
 }
 
 test('reads a feed of several pages', async () => {
