@@ -9,13 +9,13 @@ import { rejectedRows } from '../schema/items';
 import { jobs, verifiedBlobs } from '../schema/jobs';
 import { addJobItems } from './jobItemQueries';
 
-/** Adds one item for each distinct blob of the account, newest first. */
+/** Adds one item for each distinct blob, newest first. A blob id is the server's word, so it alone merges no items. */
 export function addVerificationItems(transaction: QueryExecutor, jobId: string): Promise<void> {
   return addJobItems(
     transaction,
     jobId,
     sql`select kind as category, min(id) as itemKey, name, sizeBytes from items
-      where deletedAtMs is null group by blobId order by wallClockTimeMs desc`,
+      where deletedAtMs is null group by blobId, contentHash, wrappedKey order by wallClockTimeMs desc`,
   );
 }
 
@@ -32,6 +32,11 @@ export async function setBlobsVerified(
   } else {
     await executor.delete(verifiedBlobs).where(isInList(verifiedBlobs.blobId, blobIds));
   }
+}
+
+export async function findVerifiedBlobIds(executor: QueryExecutor, blobIds: string[]): Promise<Set<string>> {
+  const rows = await executor.select().from(verifiedBlobs).where(isInList(verifiedBlobs.blobId, blobIds));
+  return new Set(rows.map((row) => row.blobId));
 }
 
 export async function hasRejectedFeedRows(executor: QueryExecutor): Promise<boolean> {

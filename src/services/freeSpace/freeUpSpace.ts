@@ -1,8 +1,10 @@
 import { chunk, compact, sumBy, uniqBy } from 'es-toolkit';
 
+import { findVerifiedBlobIds } from '@/database/jobs/verificationQueries';
 import { listVerifiedMedia } from '@/database/localItems/freeSpaceQueries';
 import { recordReadResults, type LocalItem } from '@/database/localItems/scanQueries';
 import { listMediaItemsByContent } from '@/database/localItems/storedItemQueries';
+import type { Item } from '@/database/schema/items';
 import { AppError, throwIfAborted } from '@/lib/errors/appError';
 import { MEDIA_CATEGORIES, toMediaKind } from '@/lib/jobs/categories';
 import type { FreeSpaceResult } from '@/lib/jobs/viewTypes';
@@ -10,6 +12,7 @@ import type { AccountContext } from '@/services/account/accountContext';
 import type { AccountServices } from '@/services/account/accountServices';
 import { toMediaAsset } from '@/services/backup/mediaScanner';
 import { readAsset } from '@/services/backup/readAsset';
+import { unwrapBlobKey } from '@/services/transfer/blobKeys';
 import { confirmStoredItems, MAX_BLOBS_PER_REQUEST } from '@/services/verify/blobChecks';
 
 import { getCutoffMs, isStoredInPart } from './freeSpaceCandidates';
@@ -48,17 +51,28 @@ async function hasSameBytes(context: AccountContext, row: LocalItem, signal: Abo
   return false;
 }
 
+/** The feed authenticates neither `blobId` nor `wrappedKey`. Unwrapping the key ties both to the content. */
+async function listRestorableItems(context: AccountContext, contentHashes: string[]): Promise<Item[]> {
+  const items = await listMediaItemsByContent(context.database, contentHashes);
+  const verifiedIds = await findVerifiedBlobIds(
+    context.database,
+    items.map((item) => item.blobId),
+  );
+  const candidates = items.filter((item) => item.deletedAtMs === null && verifiedIds.has(item.blobId));
+  const keys = await Promise.allSettled(candidates.map((item) => unwrapBlobKey(context, item)));
+  return candidates.filter((_, index) => keys[index]?.status === 'fulfilled');
+}
+
 /** Keeps the rows whose objects the server confirms now, because the full check may be old. */
 async function keepConfirmed(
   context: AccountContext,
   rows: LocalItem[],
   signal: AbortSignal,
 ): Promise<LocalItem[]> {
-  const items = await listMediaItemsByContent(context.database, rows.flatMap(getContentHashes));
-  const liveItems = items.filter((item) => item.deletedAtMs === null);
+  const items = await listRestorableItems(context, rows.flatMap(getContentHashes));
   const confirmedHashes = new Set<string>();
   for (const batch of chunk(
-    uniqBy(liveItems, (item) => item.blobId),
+    uniqBy(items, (item) => item.blobId),
     MAX_BLOBS_PER_REQUEST,
   )) {
     const faults = await confirmStoredItems(context, batch, { signal });
