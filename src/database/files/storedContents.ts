@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, lte, notExists, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { MAX_AUTOMATIC_TRANSFER_BYTES } from '@/lib/sync/syncLimits';
 
@@ -40,17 +40,28 @@ export function removeUnreferencedContents(executor: QueryExecutor): Promise<Sto
   return executor.delete(storedContents).where(notExists(references)).returning();
 }
 
-/** Returns the contents above the automatic download limit that the server now has too. */
-export function getCacheableContents(executor: QueryExecutor): Promise<StoredContent[]> {
-  const unsyncedReferences = executor
+function selectUnsyncedReferences(executor: QueryExecutor): SQLWrapper {
+  return executor
     .select({ id: syncNodes.id })
     .from(syncNodes)
     .where(and(hasStoredContent, sql`not (${isSyncedContent})`));
+}
+
+/** Returns the contents above the automatic download limit that the server now has too. */
+export function getCacheableContents(executor: QueryExecutor): Promise<StoredContent[]> {
   const isLarge = gt(storedContents.sizeBytes, MAX_AUTOMATIC_TRANSFER_BYTES);
   return executor
     .select()
     .from(storedContents)
-    .where(and(isLarge, eq(storedContents.isCached, false), notExists(unsyncedReferences)));
+    .where(and(isLarge, eq(storedContents.isCached, false), notExists(selectUnsyncedReferences(executor))));
+}
+
+/** Returns the cached contents that the server has since lost or found damaged. */
+export function getUnsyncedCachedContents(executor: QueryExecutor): Promise<StoredContent[]> {
+  return executor
+    .select()
+    .from(storedContents)
+    .where(and(eq(storedContents.isCached, true), exists(selectUnsyncedReferences(executor))));
 }
 
 /** Returns the live files that should be on this device and are not, smallest first. */

@@ -1,11 +1,15 @@
+import type { QueryExecutor } from '@/database/database';
 import {
   getCacheableContents,
   getStoredContentIds,
+  getUnsyncedCachedContents,
   removeUnreferencedContents,
   saveStoredContent,
 } from '@/database/files/storedContents';
 import { removeExpiredLeaves } from '@/database/files/syncNodes';
+import type { StoredContent } from '@/database/schema/files';
 import { TRASH_RETENTION_MS } from '@/lib/sync/syncLimits';
+import type { Platform } from '@/platform/platform';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { getContentDirectoryUri, getContentUri } from './contentStore';
@@ -24,14 +28,32 @@ export async function collectContents({ database, platform }: AccountContext): P
   }
   await database.transaction(async (transaction) => {
     for (const content of await getCacheableContents(transaction)) {
-      const cachedContent = { ...content, isCached: true };
-      await saveStoredContent(transaction, cachedContent);
-      const uri = getContentUri(platform, content);
-      // A crash may have rolled back the row after the move.
-      if ((await platform.fileSystem.getSize(uri)) === null) continue;
-      await platform.fileSystem.move(uri, getContentUri(platform, cachedContent));
+      await setContentCached(platform, transaction, content, true);
     }
   });
+}
+
+/** Takes the contents that may now be the only copy out of the reach of "Clear cache". */
+export function retainUnsyncedContents({ database, platform }: AccountContext): Promise<void> {
+  return database.transaction(async (transaction) => {
+    for (const content of await getUnsyncedCachedContents(transaction)) {
+      await setContentCached(platform, transaction, content, false);
+    }
+  });
+}
+
+async function setContentCached(
+  platform: Platform,
+  transaction: QueryExecutor,
+  content: StoredContent,
+  isCached: boolean,
+): Promise<void> {
+  const movedContent = { ...content, isCached };
+  await saveStoredContent(transaction, movedContent);
+  const uri = getContentUri(platform, content);
+  // A crash may have rolled back the row after the move.
+  if ((await platform.fileSystem.getSize(uri)) === null) return;
+  await platform.fileSystem.move(uri, getContentUri(platform, movedContent));
 }
 
 /** Removes the ciphertext files that a crash left without a row. The transaction excludes new commits. */

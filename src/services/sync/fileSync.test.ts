@@ -3,6 +3,7 @@ import { createFilePair, FileDriver, syncInOrder } from '@dev/testing/fileDriver
 import { getMissingFiles } from '@/database/files/storedContents';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
 import { MAX_AUTOMATIC_TRANSFER_BYTES } from '@/lib/sync/syncLimits';
+import { clearLocalCache } from '@/services/settings/localCache';
 
 const PART_REQUEST = /^PUT \/uploads/;
 
@@ -122,6 +123,20 @@ test('a file above 100 MB waits for Wi-Fi under "Wi-Fi only"', async () => {
 
   expect(Object.values(a.device.services.fileSync.state.getState().failures)).toEqual(['wifi_required']);
   expect(a.device.phone.network.countRequests(PART_REQUEST)).toBe(0);
+});
+
+test('"Clear cache" keeps a file above 100 MB that the server has lost', async () => {
+  const [a] = await createFilePair();
+  const snapshot = a.device.server.createSnapshot();
+  await a.writeFile('f.bin', createBytes(MAX_AUTOMATIC_TRANSFER_BYTES + 1));
+  await syncInOrder(a, a);
+  a.device.server.restoreSnapshot(snapshot);
+  a.device.phone.network.setConnectionType('cellular');
+  await a.sync();
+
+  await clearLocalCache(a.device.platform);
+
+  expect((await a.readBytes(await a.getId('f.bin'))).length).toBe(MAX_AUTOMATIC_TRANSFER_BYTES + 1);
 });
 
 test('deleting a file during its upload releases the reserved quota', async () => {

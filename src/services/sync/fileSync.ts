@@ -8,7 +8,12 @@ import { createSerialTask, type SerialTask } from '@/lib/time/serialTask';
 import type { Unsubscribe } from '@/platform/clock';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { FeedReader } from '@/services/feed/feedReader';
-import { collectContents, removeExpiredNodes, removeOrphanedFiles } from '@/services/files/collectContents';
+import {
+  collectContents,
+  removeExpiredNodes,
+  removeOrphanedFiles,
+  retainUnsyncedContents,
+} from '@/services/files/collectContents';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
 import { downloadMissingFiles } from './downloadFiles';
@@ -46,6 +51,7 @@ export function createFileSync(context: AccountContext, { feed }: { feed: FeedRe
   const mergeTask = createSerialTask(async () => {
     throwIfAborted(signal);
     await mergeRemoteChanges(context);
+    await retainUnsyncedContents(context);
     const hasLoaded = (await mergePosition.get(context.database)) !== undefined;
     state.setState({ hasLoaded });
   });
