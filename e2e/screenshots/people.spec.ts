@@ -21,7 +21,7 @@ test('people', async ({ openDevice }) => {
   await expect(getPeople(page).nth(2)).toBeVisible({ timeout: 240_000 });
   await device.capture('people/indexing');
   await waitForIndexing(page);
-  for (const name of ['Mira', 'Jonas', 'Grandpa Alexander'])
+  for (const name of ['Robin', 'Sam', 'Alex Lindqvist'])
     await namePerson(page, getPeople(page, /^Unnamed/).first(), name);
   await device.capture('people/grid');
 

@@ -13,6 +13,7 @@ const KEYPOINT_OFFSETS = [4, 6, 8, 10];
 const MIN_SCORE = 0.6;
 const MIN_LOGIT = Math.log(MIN_SCORE / (1 - MIN_SCORE));
 const TILE_FRACTION = 0.55;
+const CONFIRMATION_WINDOW_SCALE = 2.6;
 /** In an image up to this size, the whole-image window already finds every face that is large enough. */
 const MAX_UNTILED_SIDE_PX = 480;
 
@@ -31,6 +32,16 @@ export interface Detection {
   keypoints: Point[];
 }
 
+export function isTiled({ width, height }: ImageSize): boolean {
+  return Math.max(width, height) > MAX_UNTILED_SIDE_PX;
+}
+
+/** Returns the window that shows `box` centered, at the size at which the detector is most reliable. */
+export function getConfirmationWindow({ left, top, width, height }: ImageRegion): DetectionWindow {
+  const side = Math.round(width * CONFIRMATION_WINDOW_SCALE);
+  return { left: Math.round(left + (width - side) / 2), top: Math.round(top + (height - side) / 2), side };
+}
+
 /** The whole image, a zoomed-out view for close-ups, and overlapping corner tiles for small faces. */
 export function listDetectionWindows({ width, height }: ImageSize): DetectionWindow[] {
   const longSide = Math.max(width, height);
@@ -39,7 +50,7 @@ export function listDetectionWindows({ width, height }: ImageSize): DetectionWin
     top: Math.round((height - side) / 2),
     side,
   }));
-  if (longSide <= MAX_UNTILED_SIDE_PX) return centeredWindows;
+  if (!isTiled({ width, height })) return centeredWindows;
 
   const side = Math.round(longSide * TILE_FRACTION);
   const listOffsets = (length: number): number[] => (length > side ? [0, length - side] : [0]);

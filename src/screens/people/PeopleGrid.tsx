@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { PullToRefresh, Skeleton, Text, Touchable, useBottomClearance } from '@/components';
@@ -12,12 +12,15 @@ import { radii, spacing } from '@/theme';
 
 import { FaceAvatar } from './FaceAvatar';
 
-const COLUMN_COUNT = 3;
+/** From this text size on, a name needs half the screen's width. */
+const LARGE_FONT_SCALE = 1.4;
 const GRID_MARGIN = spacing.md;
 const CELL_PADDING = 10;
 
-function useAvatarSize(): number {
-  return Math.floor((useSafeAreaFrame().width - 2 * GRID_MARGIN) / COLUMN_COUNT) - 2 * CELL_PADDING;
+function useGridLayout(): { columnCount: number; avatarSize: number } {
+  const columnCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3;
+  const cellWidth = Math.floor((useSafeAreaFrame().width - 2 * GRID_MARGIN) / columnCount);
+  return { columnCount, avatarSize: cellWidth - 2 * CELL_PADDING };
 }
 
 interface PeopleGridProps {
@@ -30,7 +33,7 @@ interface PeopleGridProps {
 
 export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridProps): ReactElement {
   const { t } = useTranslation();
-  const avatarSize = useAvatarSize();
+  const { columnCount, avatarSize } = useGridLayout();
   const bottomClearance = useBottomClearance();
   const pullFeed = usePullFeed();
 
@@ -46,6 +49,7 @@ export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridPr
           weight="semibold"
           color={prompt ? 'accentText' : 'textPrimary'}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.6}
           isCentered
           style={styles.name}
         >
@@ -61,7 +65,7 @@ export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridPr
   return (
     <RecyclingList
       data={people}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       keyExtractor={({ id }) => id}
       renderItem={renderPerson}
       keyboardShouldPersistTaps="handled"
@@ -75,11 +79,11 @@ export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridPr
 
 export function PeopleGridSkeleton(): ReactElement {
   const { t } = useTranslation();
-  const size = useAvatarSize();
+  const { columnCount, avatarSize: size } = useGridLayout();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      {range(3 * COLUMN_COUNT).map((index) => (
-        <View key={index} style={[styles.cell, styles.skeletonCell]}>
+      {range(3 * columnCount).map((index) => (
+        <View key={index} style={[styles.cell, { width: `${100 / columnCount}%`, gap: 10 }]}>
           <Skeleton style={{ width: size, height: size, borderRadius: radii.pill }} />
           <Skeleton style={{ width: size * 0.6, height: 14 }} />
           <Skeleton style={{ width: size * 0.45, height: 10 }} />
@@ -99,5 +103,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: GRID_MARGIN,
   },
-  skeletonCell: { width: `${100 / COLUMN_COUNT}%`, gap: 10 },
 });

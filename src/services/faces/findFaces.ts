@@ -2,12 +2,15 @@ import { round } from 'es-toolkit';
 
 import {
   decodeDetections,
+  getConfirmationWindow,
+  isTiled,
   listDetectionWindows,
   mergeDetections,
   type Detection,
+  type DetectionWindow,
 } from '@/lib/faces/detections';
 import { addVector, EMBEDDING_LENGTH, encodeEmbedding } from '@/lib/faces/embedding';
-import { getArea, intersectRegions } from '@/lib/faces/geometry';
+import { getArea, intersectRegions, isSameFace } from '@/lib/faces/geometry';
 import { createDetectorInput, createEmbedderInputs } from '@/lib/faces/modelInputs';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { DecodedImage, ImageRegion } from '@/platform/imageDecoder';
@@ -19,6 +22,7 @@ const MIN_FACE_WIDTH_PX = 48;
 const MIN_VISIBLE_FRACTION = 0.9;
 /** A close-up, which covers this much of the photo, may be cut off. */
 const CLOSE_UP_FRACTION = 0.25;
+const MIN_CERTAIN_SCORE = 0.85;
 
 export interface FoundFace {
   /** In fractions of the image's width and height. */
@@ -46,15 +50,24 @@ export async function findFaces(
   image: DecodedImage,
 ): Promise<FoundFace[]> {
   const yieldIfDue = createTimeSlicer(clock);
-  const detections: Detection[] = [];
-  for (const window of listDetectionWindows(image)) {
+
+  async function detectFaces(window: DetectionWindow): Promise<Detection[]> {
     const output = await faceModels.runDetector(await createDetectorInput(image, window, yieldIfDue));
-    detections.push(...decodeDetections(output, window));
+    return decodeDetections(output, window);
   }
+
+  /** Tiles multiply the false detections, as in rocks and fur. Those rarely survive a closer look. */
+  async function isConfirmed({ score, box }: Detection): Promise<boolean> {
+    if (!isTiled(image) || score >= MIN_CERTAIN_SCORE) return true;
+    return (await detectFaces(getConfirmationWindow(box))).some((other) => isSameFace(box, other.box));
+  }
+
+  const detections: Detection[] = [];
+  for (const window of listDetectionWindows(image)) detections.push(...(await detectFaces(window)));
 
   const faces: FoundFace[] = [];
   for (const detection of mergeDetections(detections)) {
-    if (!isRecognizable(image, detection)) continue;
+    if (!isRecognizable(image, detection) || !(await isConfirmed(detection))) continue;
     const sum = new Float32Array(EMBEDDING_LENGTH);
     for (const input of await createEmbedderInputs(image, detection.keypoints, yieldIfDue)) {
       addVector(sum, await faceModels.runEmbedder(input));

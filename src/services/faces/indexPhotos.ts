@@ -17,7 +17,7 @@ import { loadPreviews } from './loadPreviews';
 const PHOTOS_PER_BATCH = 48;
 const PHOTOS_PER_REQUEST = 8;
 
-export interface IndexingRun {
+interface IndexingRun {
   context: AccountContext;
   clusterer: Clusterer;
   /** Called before each step. It rejects to stop the run, whose finished steps are already stored. */
