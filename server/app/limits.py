@@ -1,4 +1,4 @@
-"""Size limits and lifetimes. docs/api.md states the same values."""
+"""Size limits and lifetimes. docs/limits.md and docs/api.md state the same values."""
 
 from datetime import timedelta
 

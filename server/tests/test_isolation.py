@@ -125,40 +125,42 @@ def read_visible_state(account):
 
 
 @pytest.fixture
-def victim(client):
+def other_account(client):
     return fill_account(create_device(client))
 
 
-def test_every_operation_is_covered(victim):
+def test_every_operation_is_covered(other_account):
     # create_upload takes only a new id; test_same_ids_can_exist_in_two_accounts covers it.
-    covered_ids = {*create_requests(victim), *OWN_ACCOUNT_OPERATION_IDS, "create_upload"}
+    covered_ids = {*create_requests(other_account), *OWN_ACCOUNT_OPERATION_IDS, "create_upload"}
 
     assert covered_ids == {operation.id for operation in DEVICE_OPERATIONS}
 
 
-def test_foreign_ids_are_answered_like_unknown_ids(device, victim):
-    assert send_requests(device, victim) == send_requests(device, create_unknown_account(victim))
+def test_foreign_ids_are_answered_like_unknown_ids(device, other_account):
+    assert send_requests(device, other_account) == send_requests(
+        device, create_unknown_account(other_account)
+    )
 
 
-def test_requests_with_foreign_ids_change_nothing(server, device, victim):
+def test_requests_with_foreign_ids_change_nothing(server, device, other_account):
     # The first round creates the caller's own rate-limit rows.
-    send_requests(device, create_unknown_account(victim))
+    send_requests(device, create_unknown_account(other_account))
     database_before = server.dump_database()
 
-    send_requests(device, victim)
+    send_requests(device, other_account)
 
     assert server.dump_database() == database_before
 
 
-def test_foreign_cursor_is_unknown(device, victim):
+def test_foreign_cursor_is_unknown(device, other_account):
     fill_account(device)
 
-    response = device.request("GET", "/items", params={"since": victim.cursor})
+    response = device.request("GET", "/items", params={"since": other_account.cursor})
 
     assert get_error(response) == (409, "cursor_unknown")
 
 
-def test_lists_hold_no_foreign_rows(device, victim):
+def test_lists_hold_no_foreign_rows(device, other_account):
     assert device.read_feed()["items"] == []
     assert device.call("GET", "/shares")["shares"] == []
     assert len(device.call("GET", "/devices")["devices"]) == 1
@@ -166,22 +168,28 @@ def test_lists_hold_no_foreign_rows(device, victim):
 
 
 @pytest.mark.leaves_damage
-def test_same_ids_can_exist_in_two_accounts(client, device, victim):
-    state_before = read_visible_state(victim)
-    twin = register_device(client, log_in(client, device.email), device.keys, id=victim.device.id)
-    photo_fields = get_update_fields(victim.photo) | {"baseVersion": 0}
+def test_same_ids_can_exist_in_two_accounts(client, device, other_account):
+    state_before = read_visible_state(other_account)
+    same_id_device = register_device(
+        client, log_in(client, device.email), device.keys, id=other_account.device.id
+    )
+    photo_fields = get_update_fields(other_account.photo) | {"baseVersion": 0}
 
-    photo = twin.write_item(create_entry(b"twin", victim.photo["blobId"], **photo_fields))
-    folder = twin.write_folder(id=victim.folder["id"])["folder"]
-    twin.call("POST", "/uploads", create_upload_request(4, blobId=victim.upload["uploadId"]))
-    twin.call("POST", "/shares", create_share_request([photo], id=victim.link.id))
-    twin.call("POST", "/face-clusters", {"entries": [victim.cluster]})
-    assert twin.download(photo) == b"twin"
-    send_requests(twin, victim)
-    twin.change_trash("delete", photo, folder)
-    twin.change_trash("purge", photo, folder)
+    photo = same_id_device.write_item(
+        create_entry(b"same id", other_account.photo["blobId"], **photo_fields)
+    )
+    folder = same_id_device.write_folder(id=other_account.folder["id"])["folder"]
+    same_id_device.call(
+        "POST", "/uploads", create_upload_request(4, blobId=other_account.upload["uploadId"])
+    )
+    same_id_device.call("POST", "/shares", create_share_request([photo], id=other_account.link.id))
+    same_id_device.call("POST", "/face-clusters", {"entries": [other_account.cluster]})
+    assert same_id_device.download(photo) == b"same id"
+    send_requests(same_id_device, other_account)
+    same_id_device.change_trash("delete", photo, folder)
+    same_id_device.change_trash("purge", photo, folder)
 
-    assert read_visible_state(victim) == state_before
+    assert read_visible_state(other_account) == state_before
 
 
 @pytest.mark.parametrize("operation", DEVICE_OPERATIONS, ids=get_operation_id)

@@ -43,7 +43,7 @@ async def is_account_password(account: AccountRow | None, password: str) -> bool
 
 
 async def confirm_password(context: AppContext, caller: Caller, password: str) -> None:
-    # Counted per device, so that neither a thief nor a stranger can block the owner's unlink.
+    # Counted per device, so that failures from other clients cannot block this device's unlink.
     device_limit = RateLimit(
         f"device:{caller.account_id}:{caller.device_id}", MAX_PASSWORD_ATTEMPT_COUNT
     )
