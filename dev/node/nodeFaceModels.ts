@@ -13,6 +13,7 @@ const MODEL_DIRECTORY = path.join(__dirname, '../../assets/models');
 /** Evaluates LiteRT's Emscripten script, which is CommonJS inside a package of ES modules. */
 function importScripts(scriptPath: string): void {
   const source = `${readFileSync(scriptPath, 'utf8')}\nreturn ModuleFactory;`;
+  // eslint-disable-next-line @typescript-eslint/no-implied-eval -- node:vm would compile it outside Jest's realm.
   const evaluate = new Function('require', '__dirname', source) as (...values: unknown[]) => unknown;
   Object.assign(globalThis, {
     ModuleFactory: evaluate(createRequire(scriptPath), LITERT_DIRECTORY),

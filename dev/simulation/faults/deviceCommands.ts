@@ -42,10 +42,11 @@ export const DEVICE_COMMANDS = {
     await app.session.setServerUrl(serverUrl);
     await (method === 'signUp' ? signUpDevice : signInDevice)(app, DEMO_LOGIN);
   },
-  backUp: (app: AppServices) => completeJob(app, { type: 'backup', selection: createSelection() }),
-  restore: (app: AppServices) =>
+  backUp: (app: AppServices): Promise<void> =>
+    completeJob(app, { type: 'backup', selection: createSelection() }),
+  restore: (app: AppServices): Promise<void> =>
     completeJob(app, { type: 'restore', sourceDeviceId: null, selection: createSelection() }),
-  verify: (app: AppServices) => completeJob(app, { type: 'verify', depth: 'full' }),
+  verify: (app: AppServices): Promise<void> => completeJob(app, { type: 'verify', depth: 'full' }),
   listLiveItems,
 
   async deleteMedia(app: AppServices, itemId: string): Promise<void> {
@@ -71,11 +72,12 @@ export const DEVICE_COMMANDS = {
       );
     }
   },
-  saveFile: (app: AppServices, file: FileVersion, bytes: Uint8Array) =>
+  saveFile: (app: AppServices, file: FileVersion, bytes: Uint8Array): Promise<FileVersion> =>
     saveFile(getAccountServices(app).context, file, bytes),
-  renameFile: (app: AppServices, id: string, name: string) =>
+  renameFile: (app: AppServices, id: string, name: string): Promise<void> =>
     renameNode(getAccountServices(app).context, id, name),
-  deleteFile: (app: AppServices, id: string) => deleteNodes(getAccountServices(app).context, [id]),
+  deleteFile: (app: AppServices, id: string): Promise<void> =>
+    deleteNodes(getAccountServices(app).context, [id]),
 
   /** Ordered by `sha256`, because ids differ between runs. */
   async listFiles(app: AppServices): Promise<FileVersion[]> {
