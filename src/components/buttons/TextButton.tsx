@@ -14,6 +14,10 @@ interface TextButtonProps {
   isDisabled?: boolean;
   /** Body size, for a header's action. */
   isLarge?: boolean;
+  /** Limits the growth under large text. Defaults to `isLarge`. */
+  isInHeader?: boolean;
+  /** The alignment of a label that wraps. Defaults to true. */
+  isCentered?: boolean;
 }
 
 export function TextButton({
@@ -23,6 +27,8 @@ export function TextButton({
   isDestructive,
   isDisabled,
   isLarge,
+  isInHeader = isLarge,
+  isCentered = true,
 }: TextButtonProps): ReactElement {
   const enabledColor = isDestructive ? 'danger' : 'accentText';
   return (
@@ -36,8 +42,8 @@ export function TextButton({
         variant={isLarge ? 'body' : 'subhead'}
         weight="semibold"
         color={isDisabled ? 'textSecondary' : enabledColor}
-        isCentered
-        {...(isLarge && { maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE })}
+        isCentered={isCentered}
+        {...(isInHeader && { maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE })}
       >
         {label}
       </Text>

@@ -41,7 +41,7 @@ export function Notice({ title, message, tone = 'accent', icon, action }: Notice
         </Text>
         {action && (
           <View style={styles.action}>
-            <TextButton {...action} isDestructive={tone === 'danger'} />
+            <TextButton {...action} isCentered={false} isDestructive={tone === 'danger'} />
           </View>
         )}
       </View>

@@ -37,6 +37,7 @@ export function FloatingBarItem({
       {...pressableProps}
       style={[
         styles.item,
+        pressableProps.role === 'tab' ? styles.equalWidth : styles.labelWidth,
         pressableProps['aria-selected'] && styles.selectedItem,
         pressableProps.disabled && styles.disabledItem,
       ]}
@@ -63,7 +64,9 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
+  item: { alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget },
   selectedItem: { backgroundColor: colors.accentSurface },
   disabledItem: { opacity: 0.4 },
 }));

@@ -60,9 +60,20 @@ export function Row({
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       {leading}
       <View style={styles.titles}>
-        <Text color={isDestructive ? 'danger' : 'textPrimary'} numberOfLines={titleLineCount}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            color={isDestructive ? 'danger' : 'textPrimary'}
+            numberOfLines={titleLineCount}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.value}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text
             variant="caption"
@@ -73,11 +84,6 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -123,7 +129,10 @@ const styles = StyleSheet.create({
   beforeAction: { paddingRight: 0 },
   disabled: { opacity: 0.5 },
   titles: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it, so that neither is cut.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
   leadingAction: { paddingLeft: spacing.sm },
   action: {
     flexDirection: 'row',

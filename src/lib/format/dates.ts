@@ -23,6 +23,11 @@ export function formatShortDate(time: number | Date, nowMs: number): string {
   return format(time, isSameYear(time, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** "Sat, 9 Jan", with the year outside the year of `nowMs`. */
+export function formatMediumDate(time: number | Date, nowMs: number): string {
+  return `${format(time, 'EEE')}, ${formatShortDate(time, nowMs)}`;
+}
+
 /** "Saturday, 9 January", with the year outside the year of `nowMs`. */
 export function formatLongDate(time: number | Date, nowMs: number): string {
   return format(time, isSameYear(time, nowMs) ? 'EEEE, d MMMM' : 'EEEE, d MMMM yyyy');

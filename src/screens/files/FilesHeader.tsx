@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceSheet, IconButton, LargeTitleHeader, showErrorToast, Text } from '@/components';
 import { SORT_ORDERS } from '@/lib/files/fileEntry';
 import { useSetSortOrder, useSortOrder } from '@/state/files';
-import { spacing } from '@/theme';
+import { HEADER_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import type { FolderNavigation } from './useFolderNavigation';
 
@@ -43,7 +43,13 @@ export function FilesHeader({ folder, hasEntries, onStartSelection }: FilesHeade
       ) : (
         <View style={styles.header}>
           <IconButton icon="chevron-back" label={t('common.back')} onPress={folder.openParent} />
-          <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {folder.folderName}
           </Text>
           {listActions}

@@ -118,7 +118,7 @@ export function FilesScreen(): ReactElement {
           onCancel={selection.endSelection}
         />
       ) : (
-        <AddButton folder={folder} onAddFiles={fileImport.startImport} />
+        !entries.isError && <AddButton folder={folder} onAddFiles={fileImport.startImport} />
       )}
       {fileImport.sheets}
       {entryActions.sheets}

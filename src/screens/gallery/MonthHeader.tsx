@@ -46,6 +46,7 @@ export function MonthHeader({ scope, month, selection }: MonthHeaderProps): Reac
       </View>
       {selection.tilesById && (
         <TextButton
+          isInHeader
           label={t('gallery.select')}
           accessibilityLabel={t('gallery.selectMonth', { month: title })}
           onPress={() =>

@@ -26,6 +26,7 @@ export function SelectionHeader({
       backLabel={t('common.cancel')}
     >
       <TextButton
+        isInHeader
         label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')}
         onPress={isAllSelected ? () => selection.setSelectedIds([]) : onSelectAll}
       />

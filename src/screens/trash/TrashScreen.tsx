@@ -80,7 +80,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ category: TrashCatego
         />
       ) : (
         <BackHeader title={t('trash.title')}>
-          {rows.length > 0 && <TextButton label={t('common.selectAll')} onPress={selectAll} />}
+          {rows.length > 0 && <TextButton isInHeader label={t('common.selectAll')} onPress={selectAll} />}
         </BackHeader>
       )}
       <OfflineBanner />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar, BackHeader, IconButton, useFloatingBarClearance } from '@/components';
-import { formatLongDate, formatTime, joinDetails } from '@/lib/format';
+import { formatMediumDate, formatTime, joinDetails } from '@/lib/format';
 import type { TileScope } from '@/lib/gallery/tileScope';
 import { toWallClockDate } from '@/lib/items/wallClock';
 import { useTileActions } from '@/screens/gallery/useTileActions';
@@ -41,7 +41,7 @@ export function ViewerControls({ scope, position, width, onClose }: ViewerContro
     <>
       <View style={[styles.header, { paddingTop: top }]}>
         <BackHeader
-          title={formatLongDate(takenAt, nowMs)}
+          title={formatMediumDate(takenAt, nowMs)}
           subtitle={joinDetails(formatTime(takenAt), deviceName)}
           backIcon="chevron-down"
           backLabel={t('common.close')}
