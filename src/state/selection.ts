@@ -13,10 +13,10 @@ import {
   listSelectionRows,
   type SelectionList,
 } from '@/database/localItems/selectionQueries';
-import { getSearchKey } from '@/lib/files/sortKey';
 import { CATEGORIES, type Category } from '@/lib/jobs/categories';
 import type { Selection, SelectionScope } from '@/lib/jobs/selection';
 import type { SelectionRow, SelectionSummary } from '@/lib/jobs/viewTypes';
+import { getSearchTerms } from '@/lib/search/searchKey';
 import { measureSizes } from '@/services/backup/measureSizes';
 import type { ScanResult } from '@/services/jobs/scanLibrary';
 import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
@@ -36,7 +36,7 @@ interface SelectionSearch {
 }
 
 function toSelectionList({ scope, category, searchText }: SelectionSearch): SelectionList {
-  const searchTerms = getSearchKey(searchText).split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_TERM_COUNT);
+  const searchTerms = getSearchTerms(searchText).slice(0, MAX_SEARCH_TERM_COUNT);
   return { scope, category, searchTerms };
 }
 

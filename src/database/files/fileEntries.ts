@@ -2,7 +2,7 @@ import { and, asc, count, desc, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Breadcrumb, EntryQuery, FileEntry, SortOrder } from '@/lib/files/fileEntry';
 import { normalizeName } from '@/lib/files/fileNames';
-import { getSearchKey } from '@/lib/files/sortKey';
+import { getSearchTerms } from '@/lib/search/searchKey';
 import { type FolderMap, getFolderChain } from '@/lib/sync/folderTree';
 import { isLive } from '@/lib/sync/syncNode';
 
@@ -77,7 +77,7 @@ export async function getBreadcrumbs(
 }
 
 function getQueryCondition({ folderId, searchText, kind }: EntryQuery): SQL | undefined {
-  const terms = getSearchKey(normalizeName(searchText)).split(/\s+/).filter(Boolean);
+  const terms = getSearchTerms(normalizeName(searchText));
   const matchesTerms = terms.map((term) => sql`instr(${syncNodes.searchKey}, ${term}) > 0`);
   return and(
     isLiveRow,

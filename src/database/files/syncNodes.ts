@@ -4,7 +4,8 @@ import { chunk } from 'es-toolkit';
 
 import { isConflictName } from '@/lib/files/conflictNames';
 import { getNameKey } from '@/lib/files/fileNames';
-import { getSearchKey, getSortKey } from '@/lib/files/sortKey';
+import { getSortKey } from '@/lib/files/sortKey';
+import { getSearchKey } from '@/lib/search/searchKey';
 import { indexById } from '@/lib/sync/folderTree';
 import { isPending, type SyncNode } from '@/lib/sync/syncNode';
 

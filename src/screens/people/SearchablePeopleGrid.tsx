@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, SearchField } from '@/components';
-import { getSearchKey } from '@/lib/files/sortKey';
+import { getSearchKey } from '@/lib/search/searchKey';
 import { spacing } from '@/theme';
 
 import { PeopleGrid } from './PeopleGrid';

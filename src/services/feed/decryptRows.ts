@@ -8,9 +8,9 @@ import {
   decryptItemName,
 } from '@/lib/crypto/accountMessages';
 import { AppError } from '@/lib/errors/appError';
-import { getSearchKey } from '@/lib/files/sortKey';
 import { itemMetadataSchema } from '@/lib/items/itemMetadata';
 import { getMonthIndex, getWallClockTimeMs } from '@/lib/items/wallClock';
+import { getSearchKey } from '@/lib/search/searchKey';
 import type { AccountContext } from '@/services/account/accountContext';
 
 function getDeletedAtMs(row: api.Item | api.Folder): number | null {

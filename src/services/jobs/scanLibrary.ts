@@ -7,9 +7,9 @@ import {
   type ScannedRow,
 } from '@/database/localItems/scanQueries';
 import { getErrorCode, throwIfAborted } from '@/lib/errors/appError';
-import { getSearchKey } from '@/lib/files/sortKey';
 import type { Category } from '@/lib/jobs/categories';
 import type { Job } from '@/lib/jobs/jobTypes';
+import { getSearchKey } from '@/lib/search/searchKey';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
 

@@ -4,8 +4,8 @@ import { listRecordRows, type RecordListRow } from '@/database/records/recordIte
 import type { Item } from '@/database/schema/items';
 import { decodeContact, getPhotoUri } from '@/lib/contacts/contact';
 import { AppError } from '@/lib/errors/appError';
-import { getSearchKey } from '@/lib/files/sortKey';
 import type { RecordKind } from '@/lib/records/recordSummary';
+import { getSearchKey } from '@/lib/search/searchKey';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { loadRecords } from './loadRecords';

@@ -1,7 +1,7 @@
 import type { RecordRow } from '@/database/schema/records';
-import { getSearchKey } from '@/lib/files/sortKey';
 import type { LocalRecord } from '@/lib/records/localRecord';
 import type { RecordKind, RecordSummary } from '@/lib/records/recordSummary';
+import { getSearchKey } from '@/lib/search/searchKey';
 import type { Platform } from '@/platform/platform';
 
 /** What differs between contacts and events in scanning, backup and indexing. */
