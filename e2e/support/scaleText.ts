@@ -6,9 +6,9 @@ interface Fiber {
 
 /**
  * Runs in the page. react-native-web has no font scale, so this marks each text element with its scaled size, and
- * returns the style element that applies the sizes. Removing that element restores the text.
+ * returns the style sheet that applies the sizes. Disabling that sheet restores the text.
  */
-export function scaleText(scale: number): HTMLStyleElement {
+export function scaleText(scale: number): CSSStyleSheet {
   // react-native-web drops the scaling props, so they are read from the components that rendered `element`.
   function getTextScale(element: HTMLElement): number {
     const [, hostFiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
@@ -39,8 +39,11 @@ export function scaleText(scale: number): HTMLStyleElement {
       lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${textScale})`,
     );
   }
-  const style = document.createElement('style');
-  style.textContent =
-    '[data-scaled-text] { font-size: var(--font-size) !important; line-height: var(--line-height) !important }';
-  return document.head.appendChild(style);
+  // The share page's content security policy ignores a style element.
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(
+    '[data-scaled-text] { font-size: var(--font-size) !important; line-height: var(--line-height) !important }',
+  );
+  document.adoptedStyleSheets = [sheet];
+  return sheet;
 }

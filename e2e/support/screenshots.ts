@@ -38,9 +38,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await writeScreenshot(page, `${name}-dark`);
   await page.emulateMedia({ colorScheme: 'light' });
 
-  const largeTextStyle = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
+  const largeTextSheet = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
   await writeScreenshot(page, `${name}-large-text`);
-  await largeTextStyle.evaluate((element) => element.remove());
+  await largeTextSheet.evaluate((sheet) => void (sheet.disabled = true));
 
   const viewport = page.viewportSize()!;
   await page.setViewportSize(SMALL_VIEWPORT);

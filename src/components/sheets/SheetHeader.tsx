@@ -21,7 +21,13 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
     <View style={styles.header}>
       {leading}
       <View style={[styles.titles, !leading && styles.inset]}>
-        <Text variant={leading ? 'body' : 'heading'} weight="bold" role="heading" numberOfLines={2}>
+        <Text
+          variant={leading ? 'body' : 'heading'}
+          weight="bold"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.6}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -44,7 +44,9 @@ function Tile({ tile, isBackingUp }: { tile: CategoryTile; isBackingUp: boolean 
           {formatCount(itemCount)}
         </Text>
       </View>
-      <Text weight="semibold">{title}</Text>
+      <Text weight="semibold" maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
       <View style={styles.status}>
         <Text
           variant="caption"
