@@ -5,6 +5,7 @@ import { shareFiles } from '@dev/testing/linkVisits';
 import { createTree } from '@dev/testing/storedFiles';
 
 import { enterPasscode, getButton, openSettingsRow, PASSCODE, setPasscode } from './support/accountSteps';
+import { addFiles, chooseFromMenu, expectStatus, openFilesTab } from './support/fileSteps';
 import { expect } from './support/fixtures';
 import { clickDownload, openShareSheet, readSample, submitShareSheet, test } from './support/sharing';
 
@@ -34,6 +35,21 @@ test('share link expiry: a 1-day link previews the photo, and is unavailable 2 d
 
   expect(response?.status()).toBe(410);
   await expect(recipient.getByRole('heading')).toHaveText('Link unavailable');
+});
+
+test('a link from a row in Files shows the file to the recipient', async ({ openDevice, openPage }) => {
+  const device = await openDevice('a', { library: 'empty' });
+  await device.signUp();
+  const page = await openFilesTab(device);
+  await addFiles(page, { 'Notes.txt': 'Meet at nine.' });
+  await expectStatus(page, 'Notes.txt', 'Synced');
+  await chooseFromMenu(page, 'Notes.txt', 'Share link');
+  const url = await submitShareSheet(device);
+  const recipient = await openPage();
+
+  await recipient.goto(url);
+
+  await expect(recipient.getByText('Meet at nine.')).toBeVisible();
 });
 
 test('My links copies a link that another device made', async ({ sender, openDevice }) => {
