@@ -12,6 +12,8 @@ import { clearLocalCache, getLocalCacheBytes } from '@/services/settings/localCa
 import { useAccountServices, useAppServices } from './services';
 
 const LOCAL_CACHE_KEY = ['localCache'];
+/** Usage changes during a backup, and through other devices. */
+const USAGE_REFRESH_INTERVAL_MS = 30_000;
 
 export interface StorageUsage extends Pick<AccountUsage, 'quotaBytes' | 'usedBytes'> {
   bytesByCategory: Record<'photos' | 'videos' | 'files' | 'other', number>;
@@ -28,7 +30,11 @@ function groupByCategory(usage: AccountUsage | null): StorageUsage | null {
 /** The request that updates `useStorageUsage`. */
 export function useStorageUsageRequest(): UseQueryResult<AccountUsage> {
   const { context } = useAccountServices();
-  return useQuery({ queryKey: ['server', 'usage'], queryFn: () => refreshUsage(context) });
+  return useQuery({
+    queryKey: ['server', 'usage'],
+    queryFn: () => refreshUsage(context),
+    refetchInterval: USAGE_REFRESH_INTERVAL_MS,
+  });
 }
 
 /** The last known figures, or null before the server's first answer. Mounting also asks the server. */
