@@ -1,9 +1,9 @@
 import { getJob, listRecentJobs } from '@/database/jobs/jobQueries';
 import { listAttentionItems } from '@/database/localItems/overviewQueries';
 import { items, type Item } from '@/database/schema/items';
+import type { AttentionItem, BackupOverview } from '@/lib/jobs/backupStatus';
 import type { Job, JobState } from '@/lib/jobs/jobTypes';
 import { createSelection, NO_ITEMS, type Selection } from '@/lib/jobs/selection';
-import type { AttentionItem, BackupOverview } from '@/lib/jobs/viewTypes';
 import { getBackupOverview } from '@/services/backup/backupOverview';
 
 import type { TestDevice } from './testDevice';

@@ -1,7 +1,7 @@
 import { useMutation, type UseInfiniteQueryResult, type UseMutationResult } from '@tanstack/react-query';
 
 import { listAttentionItems } from '@/database/localItems/overviewQueries';
-import type { AttentionItem } from '@/lib/jobs/viewTypes';
+import type { AttentionItem } from '@/lib/jobs/backupStatus';
 import { resolveAttention, type AttentionResolution } from '@/services/backup/attention';
 
 import { usePagedQuery } from './pagedQuery';

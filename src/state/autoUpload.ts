@@ -1,8 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { getAutoUploadStatus } from '@/lib/jobs/backupStatus';
-import type { AutoUploadStatus } from '@/lib/jobs/viewTypes';
+import { getAutoUploadStatus, type AutoUploadStatus } from '@/lib/jobs/autoUploadStatus';
 import type { AutoUploadChange } from '@/services/autoUpload/autoUploadService';
 import { hasAccess } from '@/services/jobs/categoryAccess';
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import type { BackupOverview } from '@/lib/jobs/backupStatus';
 import { CATEGORIES, isMediaCategory, type Category } from '@/lib/jobs/categories';
-import type { BackupOverview } from '@/lib/jobs/viewTypes';
 import { getBackupOverview } from '@/services/backup/backupOverview';
 import { refreshUsage } from '@/services/devices/accountUsage';
 import { widenAccess } from '@/services/jobs/categoryAccess';

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import type { FreeSpaceCandidates, FreeSpaceResult } from '@/lib/jobs/viewTypes';
+import type { FreeSpaceCandidates, FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
 import { listFreeSpaceCandidates } from '@/services/freeSpace/freeSpaceCandidates';
 import { freeUpSpace, type FreeSpaceRequest } from '@/services/freeSpace/freeUpSpace';
 

@@ -9,8 +9,9 @@ import { useStore } from 'zustand';
 
 import { findUnseenJobResult, listRecentJobs } from '@/database/jobs/jobQueries';
 import { getJobSummary, listJobItemResults } from '@/database/jobs/jobSummaryQueries';
+import type { CurrentJob } from '@/lib/jobs/jobProgress';
 import type { Job } from '@/lib/jobs/jobTypes';
-import type { CurrentJob, JobItemResult, JobSummary } from '@/lib/jobs/viewTypes';
+import type { JobItemResult, JobSummary } from '@/lib/jobs/summaryTypes';
 import type { JobAction, ManualJobRequest } from '@/services/jobs/jobRunner';
 
 import { usePagedQuery } from './pagedQuery';

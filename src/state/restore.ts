@@ -6,8 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { RestoreSource, RestoreSpaceCheck } from '@/lib/jobs/restoreTypes';
 import type { Selection } from '@/lib/jobs/selection';
-import type { RestoreSource, RestoreSpaceCheck } from '@/lib/jobs/viewTypes';
 import {
   checkRestoreSpace,
   dismissRestoreOffer,

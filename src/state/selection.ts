@@ -15,7 +15,7 @@ import {
 } from '@/database/localItems/selectionQueries';
 import { CATEGORIES, type Category } from '@/lib/jobs/categories';
 import type { Selection, SelectionScope } from '@/lib/jobs/selection';
-import type { SelectionRow, SelectionSummary } from '@/lib/jobs/viewTypes';
+import type { SelectionRow, SelectionSummary } from '@/lib/jobs/selectionTypes';
 import { getSearchTerms } from '@/lib/search/searchKey';
 import { measureSizes } from '@/services/backup/measureSizes';
 import type { ScanResult } from '@/services/jobs/scanLibrary';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { LastVerification } from '@/lib/jobs/viewTypes';
+import type { LastVerification } from '@/lib/jobs/verificationTypes';
 import { getLastVerification } from '@/services/verify/lastVerification';
 
 import { useAccountServices } from './services';

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { JobItemResult, JobSummary } from '@/lib/jobs/viewTypes';
+import type { JobItemResult, JobSummary } from '@/lib/jobs/summaryTypes';
 
 import type { QueryExecutor } from '../database';
 import { IS_ON_PHONE } from '../localItems/localItemStatus';

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { CategorySelection } from '@/lib/jobs/selection';
-import type { LocalItemStatus } from '@/lib/jobs/viewTypes';
+import type { LocalItemStatus } from '@/lib/jobs/selectionTypes';
 
 import { isInList } from '../bulkQueries';
 

@@ -1,8 +1,8 @@
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { ErrorCode } from '@/lib/errors/errorCodes';
+import type { AttentionItem } from '@/lib/jobs/backupStatus';
 import type { Category } from '@/lib/jobs/categories';
-import type { AttentionItem } from '@/lib/jobs/viewTypes';
 
 import type { QueryExecutor } from '../database';
 import type { Page } from '../jobs/jobSummaryQueries';

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Category } from '@/lib/jobs/categories';
 import type { SelectionScope } from '@/lib/jobs/selection';
-import type { LocalItemStatus, SelectionRow, SelectionTotals } from '@/lib/jobs/viewTypes';
+import type { LocalItemStatus, SelectionRow, SelectionTotals } from '@/lib/jobs/selectionTypes';
 
 import { isInList } from '../bulkQueries';
 import type { QueryExecutor } from '../database';

@@ -1,7 +1,31 @@
 import { sumBy } from 'es-toolkit';
 
+import type { Category } from './categories';
 import type { Job } from './jobTypes';
-import type { JobProgress } from './viewTypes';
+
+/** A photo or video of the running job: from the phone's library, or from the account. */
+export type JobThumbnail = { key: string; isDone: boolean } & (
+  { source: 'library'; localId: string } | { source: 'account'; itemId: string }
+);
+
+export interface JobProgress {
+  /** Null while the job scans. */
+  category: Category | null;
+  /** From 0 to 1. */
+  fraction: number;
+  /** Done, skipped and failed items. */
+  finishedCount: number;
+  /** Includes the items in transit. */
+  bytesDone: number;
+  /** Null until the transfer rate is known. */
+  remainingMs: number | null;
+  /** At most seven, finished ones first. */
+  thumbnails: JobThumbnail[];
+}
+
+export interface CurrentJob extends Job {
+  progress: JobProgress;
+}
 
 export interface ItemInTransit {
   /** The item's share of the job's `estimatedBytesTotal`. */

@@ -13,7 +13,7 @@ import {
   showToast,
   SkeletonRows,
 } from '@/components';
-import type { AttentionItem } from '@/lib/jobs/viewTypes';
+import type { AttentionItem } from '@/lib/jobs/backupStatus';
 import { hasJobEnded } from '@/screens/jobs/describeOutcome';
 import { JobCard } from '@/screens/jobs/JobCard';
 import { createSectionEntries, SectionedList } from '@/screens/shared/SectionedList';

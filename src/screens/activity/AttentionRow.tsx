@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, RowSurface, Text, TextButton, type RowPosition } from '@/components';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
-import type { AttentionItem } from '@/lib/jobs/viewTypes';
+import type { AttentionItem } from '@/lib/jobs/backupStatus';
 import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
 import { spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group, Icon, IconTile, Row } from '@/components';
-import type { JobSummary } from '@/lib/jobs/viewTypes';
+import type { JobSummary } from '@/lib/jobs/summaryTypes';
 import { describeJobCounts, hasJobEnded } from '@/screens/jobs/describeOutcome';
 import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
 

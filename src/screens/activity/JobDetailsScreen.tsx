@@ -15,7 +15,7 @@ import {
   type RowPosition,
 } from '@/components';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
-import type { JobItemResult, JobSummary } from '@/lib/jobs/viewTypes';
+import type { JobItemResult, JobSummary } from '@/lib/jobs/summaryTypes';
 import { hasJobEnded } from '@/screens/jobs/describeOutcome';
 import { JobCard } from '@/screens/jobs/JobCard';
 import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';

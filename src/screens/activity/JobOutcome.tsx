@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Group, IconTile, Notice, Row, Text } from '@/components';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
 import { formatBytes, formatRelativeTime, joinDetails } from '@/lib/format';
-import type { JobSummary } from '@/lib/jobs/viewTypes';
+import type { JobSummary } from '@/lib/jobs/summaryTypes';
 import { describeOutcome } from '@/screens/jobs/describeOutcome';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, showErrorToast } from '@/components';
 import type { Category } from '@/lib/jobs/categories';
-import type { SelectionTotals } from '@/lib/jobs/viewTypes';
+import type { SelectionTotals } from '@/lib/jobs/selectionTypes';
 import { CategoryRow } from '@/screens/selection/CategoryRow';
 import { useBackupOverview, useResolveAccess } from '@/state/backupOverview';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, EmptyState, Notice, SectionTitle } from '@/components';
 import { formatBytes } from '@/lib/format';
-import type { FreeSpaceCandidates } from '@/lib/jobs/viewTypes';
+import type { FreeSpaceCandidates } from '@/lib/jobs/freeSpaceTypes';
 import { JobCard } from '@/screens/jobs/JobCard';
 import { StatusHeading } from '@/screens/jobs/StatusHeading';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';

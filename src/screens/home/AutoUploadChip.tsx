@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, showErrorToast, type IconName } from '@/components';
-import type { AutoUploadStatus } from '@/lib/jobs/viewTypes';
+import type { AutoUploadStatus } from '@/lib/jobs/autoUploadStatus';
 import { AutoUploadSheet } from '@/screens/settings/AutoUploadSheet';
 import { useAutoUploadStatus } from '@/state/autoUpload';
 import { useResolveAccess } from '@/state/backupOverview';

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { createStyles, Icon, IconTile, showErrorToast, Text, Touchable } from '@/components';
 import { formatCount } from '@/lib/format';
+import type { CategoryTile } from '@/lib/jobs/backupStatus';
 import type { Category } from '@/lib/jobs/categories';
-import type { CategoryTile } from '@/lib/jobs/viewTypes';
 import { CATEGORY_ICONS } from '@/screens/shared/categoryIcons';
 import { useResolveAccess } from '@/state/backupOverview';
 import { useCurrentTimeMs } from '@/state/currentTime';

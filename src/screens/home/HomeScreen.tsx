@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, Group, LargeTitleHeader, Row, ScrollScreen } from '@/components';
+import type { BackupOverview } from '@/lib/jobs/backupStatus';
 import type { Category } from '@/lib/jobs/categories';
+import type { CurrentJob } from '@/lib/jobs/jobProgress';
 import { createSelection } from '@/lib/jobs/selection';
-import type { BackupOverview, CurrentJob } from '@/lib/jobs/viewTypes';
 import { JobCard } from '@/screens/jobs/JobCard';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, Card, TextButton } from '@/components';
-import type { BackupOverview } from '@/lib/jobs/viewTypes';
+import type { BackupOverview } from '@/lib/jobs/backupStatus';
 import { StatusHeading } from '@/screens/jobs/StatusHeading';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { spacing } from '@/theme';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, createStyles, IconButton, IconTile, showErrorToast, Text } from '@/components';
-import type { RestoreSource } from '@/lib/jobs/viewTypes';
+import type { RestoreSource } from '@/lib/jobs/restoreTypes';
 import { useDevicesRequest } from '@/state/devices';
 import { useDismissRestoreOffer } from '@/state/restore';
 import { palette, spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { formatRelativeTime, joinDetails } from '@/lib/format';
-import type { BackupOverview, CategoryTile } from '@/lib/jobs/viewTypes';
+import type { BackupOverview, CategoryTile } from '@/lib/jobs/backupStatus';
 import { i18n } from '@/locales';
 import type { StatusDescription } from '@/screens/jobs/describeJob';
 import type { ColorName } from '@/theme';

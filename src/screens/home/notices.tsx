@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile, Notice, Row, showErrorToast } from '@/components';
+import type { CategoryTile } from '@/lib/jobs/backupStatus';
 import { isMediaCategory } from '@/lib/jobs/categories';
-import type { CategoryTile } from '@/lib/jobs/viewTypes';
 import { describeOutcome } from '@/screens/jobs/describeOutcome';
 import { useResolveAccess } from '@/state/backupOverview';
 import { useJobControl, useUnseenJobResult } from '@/state/jobs';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ButtonRow, Card, showErrorToast, type IconName } from '@/components';
-import type { CurrentJob } from '@/lib/jobs/viewTypes';
+import type { CurrentJob } from '@/lib/jobs/jobProgress';
 import { useCellularConfirmation, useJobControl } from '@/state/jobs';
 
 import { describeJob, type JobAction } from './describeJob';

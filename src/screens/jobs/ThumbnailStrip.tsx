@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail, type ThumbnailFrameProps } from '@/components';
-import type { JobThumbnail } from '@/lib/jobs/viewTypes';
+import type { JobThumbnail } from '@/lib/jobs/jobProgress';
 import { LibraryThumbnail } from '@/screens/shared/thumbnails';
 import { useItem } from '@/state/items';
 import { useRendition } from '@/state/renditions';

@@ -1,5 +1,5 @@
+import type { CurrentJob } from '@/lib/jobs/jobProgress';
 import { createSelection } from '@/lib/jobs/selection';
-import type { CurrentJob } from '@/lib/jobs/viewTypes';
 
 import { describeJob } from './describeJob';
 import { describeOutcome } from './describeOutcome';

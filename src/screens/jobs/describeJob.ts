@@ -1,7 +1,7 @@
 import type { IconName } from '@/components';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
 import { formatApproximateDuration, formatBytes, joinDetails } from '@/lib/format';
-import type { CurrentJob } from '@/lib/jobs/viewTypes';
+import type { CurrentJob } from '@/lib/jobs/jobProgress';
 import { i18n } from '@/locales';
 import type { ColorName } from '@/theme';
 

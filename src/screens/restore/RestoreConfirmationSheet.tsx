@@ -5,7 +5,7 @@ import { ConfirmationSheet, Notice, showErrorToast } from '@/components';
 import { getErrorMessage } from '@/lib/errors';
 import { formatBytes } from '@/lib/format';
 import type { Selection } from '@/lib/jobs/selection';
-import type { SelectionSummary } from '@/lib/jobs/viewTypes';
+import type { SelectionSummary } from '@/lib/jobs/selectionTypes';
 import { useBackupOverview, useResolveAccess } from '@/state/backupOverview';
 import { useRestoreSpaceCheck } from '@/state/restore';
 

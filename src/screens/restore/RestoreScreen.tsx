@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader, Button, EmptyState, ErrorState, Group, ScrollScreen, SkeletonRows } from '@/components';
 import { joinDetails } from '@/lib/format';
 import { CATEGORIES } from '@/lib/jobs/categories';
-import type { RestoreSource } from '@/lib/jobs/viewTypes';
+import type { RestoreSource } from '@/lib/jobs/restoreTypes';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';
 import { CategoryRow } from '@/screens/selection/CategoryRow';
 import { describeSelectedSize } from '@/screens/selection/describeSelection';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Group, IconTile, RadioRow } from '@/components';
 import { formatShortDate, joinDetails } from '@/lib/format';
-import type { RestoreSource } from '@/lib/jobs/viewTypes';
+import type { RestoreSource } from '@/lib/jobs/restoreTypes';
 import { useCurrentTimeMs } from '@/state/currentTime';
 import { useDevicesRequest } from '@/state/devices';
 

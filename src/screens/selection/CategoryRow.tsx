@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox, Row } from '@/components';
 import type { Category } from '@/lib/jobs/categories';
 import { ALL_ITEMS, NO_ITEMS } from '@/lib/jobs/selection';
-import type { SelectionTotals } from '@/lib/jobs/viewTypes';
+import type { SelectionTotals } from '@/lib/jobs/selectionTypes';
 import type { SelectionScope } from '@/state/selection';
 
 import { describeTotals, getCheckState } from './describeSelection';

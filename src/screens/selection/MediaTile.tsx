@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components';
 import { formatBytes, joinDetails } from '@/lib/format';
 import type { Category } from '@/lib/jobs/categories';
-import type { SelectionRow } from '@/lib/jobs/viewTypes';
+import type { SelectionRow } from '@/lib/jobs/selectionTypes';
 import { SelectableTile } from '@/screens/shared/SelectableTile';
 import { palette, radii } from '@/theme';
 

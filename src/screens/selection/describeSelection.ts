@@ -1,6 +1,6 @@
 import type { CheckState } from '@/components';
 import { formatBytes, joinDetails } from '@/lib/format';
-import type { SelectionTotals } from '@/lib/jobs/viewTypes';
+import type { SelectionTotals } from '@/lib/jobs/selectionTypes';
 import { i18n } from '@/locales';
 
 const { t } = i18n;

@@ -10,7 +10,7 @@ import {
   type CategorySelection,
   type Selection,
 } from '@/lib/jobs/selection';
-import type { SelectionSummary } from '@/lib/jobs/viewTypes';
+import type { SelectionSummary } from '@/lib/jobs/selectionTypes';
 
 /** The selection that is being edited, shared by Backup Selection or Restore and the item picker above it. */
 export const useSelectionDraft = create<Selection>(() => createSelection());

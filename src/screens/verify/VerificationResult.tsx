@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice } from '@/components';
-import type { LastVerification } from '@/lib/jobs/viewTypes';
+import type { LastVerification } from '@/lib/jobs/verificationTypes';
 import { StatusHeading } from '@/screens/jobs/StatusHeading';
 import { useCurrentTimeMs } from '@/state/currentTime';
 

@@ -1,6 +1,6 @@
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
 import { formatRelativeTime, joinDetails } from '@/lib/format';
-import type { LastVerification } from '@/lib/jobs/viewTypes';
+import type { LastVerification } from '@/lib/jobs/verificationTypes';
 import { i18n } from '@/locales';
 import type { StatusDescription } from '@/screens/jobs/describeJob';
 

@@ -1,8 +1,8 @@
 import { listAttentionItems } from '@/database/localItems/overviewQueries';
 import { updateLocalItems } from '@/database/localItems/scanQueries';
+import type { AttentionItem } from '@/lib/jobs/backupStatus';
 import { CATEGORIES, type Category } from '@/lib/jobs/categories';
 import { createSelection, NO_ITEMS } from '@/lib/jobs/selection';
-import type { AttentionItem } from '@/lib/jobs/viewTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { JobRunner } from '@/services/jobs/jobRunner';
 

@@ -2,9 +2,8 @@ import { sumBy } from 'es-toolkit';
 
 import { countLocalItems, getLastBackupTimes } from '@/database/localItems/overviewQueries';
 import { countRestorableItems } from '@/database/localItems/restoreQueries';
-import { getBackupStatus } from '@/lib/jobs/backupStatus';
+import { getBackupStatus, type BackupOverview } from '@/lib/jobs/backupStatus';
 import { CATEGORIES } from '@/lib/jobs/categories';
-import type { BackupOverview } from '@/lib/jobs/viewTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 import { getPermission } from '@/services/jobs/categoryAccess';
 

@@ -4,7 +4,7 @@ import { countUnverifiedMedia, listVerifiedMedia } from '@/database/localItems/f
 import type { LocalItem } from '@/database/localItems/scanQueries';
 import { throwIfAborted } from '@/lib/errors/appError';
 import { toMediaKind } from '@/lib/jobs/categories';
-import type { FreeSpaceAsset, FreeSpaceCandidates } from '@/lib/jobs/viewTypes';
+import type { FreeSpaceAsset, FreeSpaceCandidates } from '@/lib/jobs/freeSpaceTypes';
 import { raceTimeout } from '@/lib/time/timeouts';
 import type { Clock } from '@/platform/clock';
 import type { MediaAssetDetails } from '@/platform/mediaLibrary';

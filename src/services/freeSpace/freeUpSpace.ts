@@ -7,7 +7,7 @@ import { listMediaItemsByContent } from '@/database/localItems/storedItemQueries
 import type { Item } from '@/database/schema/items';
 import { AppError, throwIfAborted } from '@/lib/errors/appError';
 import { MEDIA_CATEGORIES, toMediaKind } from '@/lib/jobs/categories';
-import type { FreeSpaceResult } from '@/lib/jobs/viewTypes';
+import type { FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { AccountServices } from '@/services/account/accountServices';
 import { toMediaAsset } from '@/services/backup/mediaScanner';

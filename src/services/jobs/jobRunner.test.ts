@@ -11,7 +11,7 @@ import { createTestDevice } from '@dev/testing/createTestDevice';
 
 import { listRecentJobs } from '@/database/jobs/jobQueries';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
-import type { JobProgress } from '@/lib/jobs/viewTypes';
+import type { JobProgress } from '@/lib/jobs/jobProgress';
 import { waitForDelay } from '@/lib/time/timers';
 import { refreshUsage } from '@/services/devices/accountUsage';
 

@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { applyJobEvent, listUnfinishedJobs, type StopReason } from '@/database/jobs/jobQueries';
-import { getJobProgress } from '@/lib/jobs/jobProgress';
+import { getJobProgress, type CurrentJob } from '@/lib/jobs/jobProgress';
 import type { JobEvent } from '@/lib/jobs/jobStateMachine';
 import type { Job } from '@/lib/jobs/jobTypes';
-import type { CurrentJob } from '@/lib/jobs/viewTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { createProgressTracker, type ProgressTracker } from './progressTracker';

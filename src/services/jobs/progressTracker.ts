@@ -2,10 +2,15 @@ import type { JobItem } from '@/database/jobs/jobItemQueries';
 import type { ItemKind } from '@/database/schema/items';
 import { isMediaCategory } from '@/lib/jobs/categories';
 import { isBackupJob } from '@/lib/jobs/jobPolicy';
-import { getEstimatedBytesDone, getJobProgress, type ItemInTransit } from '@/lib/jobs/jobProgress';
+import {
+  getEstimatedBytesDone,
+  getJobProgress,
+  type ItemInTransit,
+  type CurrentJob,
+  type JobThumbnail,
+} from '@/lib/jobs/jobProgress';
 import type { Job } from '@/lib/jobs/jobTypes';
 import { createRateEstimator } from '@/lib/jobs/rateEstimator';
-import type { CurrentJob, JobThumbnail } from '@/lib/jobs/viewTypes';
 import type { Clock } from '@/platform/clock';
 
 const PUBLISH_INTERVAL_MS = 250;

@@ -4,7 +4,7 @@ import type { Database } from '@/database/database';
 import { getDefaultTotals, sumRowsById } from '@/database/localItems/selectionQueries';
 import type { Category } from '@/lib/jobs/categories';
 import type { Selection, SelectionScope } from '@/lib/jobs/selection';
-import type { SelectionSummary, SelectionTotals } from '@/lib/jobs/viewTypes';
+import type { SelectionSummary, SelectionTotals } from '@/lib/jobs/selectionTypes';
 
 const NOTHING_SELECTED = { selectedCount: 0, selectedBytes: 0, unknownSizeCount: 0 };
 

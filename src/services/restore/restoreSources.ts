@@ -5,8 +5,8 @@ import { getRequiredBytesOfSelection, listSourceTotals } from '@/database/localI
 import { listRecentJobs } from '@/database/jobs/jobQueries';
 import { defineProperty } from '@/database/properties';
 import { MEDIA_CATEGORIES } from '@/lib/jobs/categories';
+import type { RestoreSource, RestoreSpaceCheck } from '@/lib/jobs/restoreTypes';
 import type { Selection } from '@/lib/jobs/selection';
-import type { RestoreSource, RestoreSpaceCheck } from '@/lib/jobs/viewTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 import { getCachedDevices } from '@/services/devices/deviceList';
 

@@ -4,7 +4,7 @@ import type { Database } from '@/database/database';
 import { countDamagedBlobs, findLastVerifyJob } from '@/database/jobs/verificationQueries';
 import { countLocalItems } from '@/database/localItems/overviewQueries';
 import { CATEGORIES } from '@/lib/jobs/categories';
-import type { LastVerification } from '@/lib/jobs/viewTypes';
+import type { LastVerification } from '@/lib/jobs/verificationTypes';
 
 export async function getLastVerification(database: Database): Promise<LastVerification | null> {
   const job = await findLastVerifyJob(database);

@@ -1,4 +1,4 @@
-import { getAutoUploadStatus, type AutoUploadConditions } from './backupStatus';
+import { getAutoUploadStatus, type AutoUploadConditions } from './autoUploadStatus';
 
 const IDLE: AutoUploadConditions = { isEnabled: true, network: 'wifi', hasAccess: true, unfinishedJobs: [] };
 
