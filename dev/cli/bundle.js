@@ -17,7 +17,7 @@ async function buildBundle(entryPath = path.join(__dirname, 'main.ts')) {
     platform: 'node',
     mainFields: ['module', 'main'],
     // These load binaries from their own directories.
-    external: ['node-sqlite3-wasm', 'sharp'],
+    external: ['@photostructure/sqlite', 'sharp'],
     // The modules of dev/node find the models and LiteRT relative to their directory.
     define: { __dirname: JSON.stringify(path.join(__dirname, '../node')) },
     write: false,

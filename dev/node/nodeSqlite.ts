@@ -1,31 +1,20 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { Database } from 'node-sqlite3-wasm';
+import { DatabaseSync } from '@photostructure/sqlite';
 
 import type { Sqlite, SqlValue } from '@/platform/sqlite';
 
-/** The library returns rows as objects. In a subquery, SQLite renames columns whose names would collide. */
-function makeColumnNamesUnique(sql: string): string {
-  return /^\s*select/i.test(sql) ? `select * from (${sql})` : sql;
-}
-
-/** SQLite in a file, without encryption. The caller ensures that only one process uses `directory`. */
+/** SQLite in a file, without encryption. It is native code as on a phone, but runs on the JavaScript thread. */
 export function createNodeSqlite(directory: string): Sqlite {
-  const databasePath = path.join(directory, 'index.db');
   return {
     async open() {
       await mkdir(directory, { recursive: true });
-      // A killed process leaves the library's lock behind.
-      await rm(`${databasePath}.lock`, { recursive: true, force: true });
-      const database = new Database(databasePath);
-      // The library has no shared memory, without which the write-ahead log needs this mode.
-      database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      const database = new DatabaseSync(path.join(directory, 'index.db'), { returnArrays: true });
       // expo-sqlite is compiled with this setting.
       database.exec('PRAGMA temp_store = MEMORY');
       return {
-        query: async (sql, parameters) =>
-          database.all(makeColumnNamesUnique(sql), parameters).map((row) => Object.values(row) as SqlValue[]),
+        query: async (sql, parameters) => database.prepare(sql).all(...parameters) as SqlValue[][],
         close: async () => database.close(),
       };
     },

@@ -7,7 +7,7 @@ import { waitForSuccess } from '../../dev/node/childProcesses';
 import { spawnExpo } from '../../dev/node/expoProcess';
 
 const DEVELOPMENT_SOURCE =
-  /^\/?(dev|e2e|bench|scripts)\/|\.test\.tsx?$|node_modules\/(sql\.js|react-native-web|sharp|node-sqlite3-wasm)\//;
+  /^\/?(dev|e2e|bench|scripts)\/|\.test\.tsx?$|node_modules\/(sql\.js|react-native-web|sharp|@photostructure)\//;
 
 /** The Hermes compiler has no build for Linux on Arm. */
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
