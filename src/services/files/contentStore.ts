@@ -10,6 +10,7 @@ import { getCiphertextSize, getPartCount, getPartRange, PART_BYTES } from '@/lib
 import { createItemKey } from '@/lib/crypto/itemKey';
 import { AppError } from '@/lib/errors/appError';
 import type { Platform } from '@/platform/platform';
+import { assertFreeSpace } from '@/services/deviceResources/assertFreeSpace';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
 type PartWriter = (plaintext: Uint8Array) => Promise<void>;
@@ -33,7 +34,7 @@ export async function stageContent(
   sizeBytes: number,
   writeParts: (writePart: PartWriter) => Promise<void>,
 ): Promise<StoredContent> {
-  await assertFreeSpace(platform, sizeBytes);
+  await assertContentFits(platform, sizeBytes);
   const blob = { blobId: createUuid(), itemKey: createItemKey(platform.cipher), plaintextSize: sizeBytes };
   const stagingUri = getStagingUri(platform, blob.blobId);
   const hasher = platform.cipher.createSha256Hasher();
@@ -97,14 +98,9 @@ export async function readParts(source: ContentSource, onPart: PartWriter): Prom
   }
 }
 
-export async function assertFreeSpace({ fileSystem }: Platform, sizeBytes: number): Promise<void> {
+export async function assertContentFits(platform: Platform, sizeBytes: number): Promise<void> {
   // Asking for the free space costs more than writing a small file.
-  if (sizeBytes < PART_BYTES) return;
-  const missingBytes = getCiphertextSize(sizeBytes) - (await fileSystem.getFreeBytes());
-  if (missingBytes <= 0) return;
-  throw new AppError('device_storage_full', `sizeBytes ${sizeBytes} exceeds the free space`, {
-    missingBytes,
-  });
+  if (sizeBytes >= PART_BYTES) await assertFreeSpace(platform, getCiphertextSize(sizeBytes));
 }
 
 async function isIntact(platform: Platform, content: StoredContent): Promise<boolean> {

@@ -7,7 +7,7 @@ import { shareTemporaryFile } from '@/services/temporaryFiles/shareTemporaryFile
 import { createTemporaryFile, type TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
 import type { ContentSource } from '@/services/transfer/contentSource';
 
-import { assertFreeSpace, readParts } from './contentStore';
+import { assertContentFits, readParts } from './contentStore';
 
 /** Decrypts an image or video for a viewer, which removes it when it closes. */
 export async function openTemporaryMedia(
@@ -50,7 +50,7 @@ async function writePlaintext(
   uri: string,
   signal: AbortSignal,
 ): Promise<void> {
-  await assertFreeSpace(platform, source.sizeBytes);
+  await assertContentFits(platform, source.sizeBytes);
   await readParts(source, (plaintext) => {
     throwIfAborted(signal);
     return platform.fileSystem.append(uri, plaintext);
