@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import type { FreeSpaceCandidates, FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
+import type { FreeSpaceCandidates, FreeSpaceProgress, FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
 import { listFreeSpaceCandidates } from '@/services/freeSpace/freeSpaceCandidates';
 import { freeUpSpace, type FreeSpaceRequest } from '@/services/freeSpace/freeUpSpace';
 
@@ -17,23 +17,26 @@ export function useFreeSpaceCandidates(minAgeDays: number): UseQueryResult<FreeS
   });
 }
 
-/** `checkedCount` is how many assets have been compared with their stored copy. Unmounting stops the comparison. */
+const NO_PROGRESS: FreeSpaceProgress = { checkedCount: 0, downloadedBytes: 0 };
+
+/** Unmounting cancels too. */
 export function useFreeUpSpace(): UseMutationResult<FreeSpaceResult, Error, FreeSpaceRequest> & {
-  checkedCount: number;
+  progress: FreeSpaceProgress;
+  cancel: () => void;
 } {
   const services = useAccountServices();
-  const [checkedCount, setCheckedCount] = useState(0);
+  const [progress, setProgress] = useState(NO_PROGRESS);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
   const mutation = useMutation({
     mutationFn(request: FreeSpaceRequest) {
       controllerRef.current = new AbortController();
-      setCheckedCount(0);
+      setProgress(NO_PROGRESS);
       return freeUpSpace(services, request, {
         signal: controllerRef.current.signal,
-        onProgress: setCheckedCount,
+        onProgress: setProgress,
       });
     },
   });
-  return { ...mutation, checkedCount };
+  return { ...mutation, progress, cancel: () => controllerRef.current?.abort() };
 }

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { countRejectedItems } from '@/database/items/rejectedRowQueries';
 import type { RestoreSource, RestoreSpaceCheck } from '@/lib/jobs/restoreTypes';
 import type { Selection } from '@/lib/jobs/selection';
 import {
@@ -26,6 +27,11 @@ export function useRestoreSources(): UseQueryResult<RestoreSource[]> {
     meta: { topics: ['devices'] },
     queryFn: () => listRestoreSources(context),
   });
+}
+
+export function useRejectedItemCount(): UseQueryResult<number> {
+  const { database } = useAccountServices().context;
+  return useQuery({ queryKey: ['items', 'rejectedCount'], queryFn: () => countRejectedItems(database) });
 }
 
 export function useRestoreSpaceCheck(

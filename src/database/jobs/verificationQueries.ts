@@ -1,11 +1,10 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Job } from '@/lib/jobs/jobTypes';
 
-import { isInList } from '../bulkQueries';
+import { isInList, replaceRows } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
 import { IS_ON_PHONE } from '../localItems/localItemStatus';
-import { rejectedRows } from '../schema/items';
 import { jobs, verifiedBlobs } from '../schema/jobs';
 import { addJobItems } from './jobItemQueries';
 
@@ -19,28 +18,30 @@ export function addVerificationItems(transaction: QueryExecutor, jobId: string):
   );
 }
 
-export async function setBlobsVerified(
+export function addVerifiedBlobs(executor: QueryExecutor, blobIds: string[], nowMs: number): Promise<void> {
+  return replaceRows(
+    executor,
+    verifiedBlobs,
+    blobIds.map((blobId) => ({ blobId, verifiedAtMs: nowMs })),
+  );
+}
+
+export async function removeVerifiedBlobs(executor: QueryExecutor, blobIds: string[]): Promise<void> {
+  if (blobIds.length > 0) await executor.delete(verifiedBlobs).where(isInList(verifiedBlobs.blobId, blobIds));
+}
+
+/** Returns those of `blobIds` that were last verified within `period`. */
+export async function findVerifiedBlobIds(
   executor: QueryExecutor,
   blobIds: string[],
-  isVerified: boolean,
-): Promise<void> {
-  if (blobIds.length === 0) return;
-  if (isVerified) {
-    await executor.run(
-      sql`insert or ignore into ${verifiedBlobs} select value from json_each(${JSON.stringify(blobIds)})`,
-    );
-  } else {
-    await executor.delete(verifiedBlobs).where(isInList(verifiedBlobs.blobId, blobIds));
-  }
-}
-
-export async function findVerifiedBlobIds(executor: QueryExecutor, blobIds: string[]): Promise<Set<string>> {
-  const rows = await executor.select().from(verifiedBlobs).where(isInList(verifiedBlobs.blobId, blobIds));
+  period: { startMs: number; endMs: number },
+): Promise<Set<string>> {
+  const isInPeriod = between(verifiedBlobs.verifiedAtMs, period.startMs, period.endMs);
+  const rows = await executor
+    .select()
+    .from(verifiedBlobs)
+    .where(and(isInList(verifiedBlobs.blobId, blobIds), isInPeriod));
   return new Set(rows.map((row) => row.blobId));
-}
-
-export async function hasRejectedFeedRows(executor: QueryExecutor): Promise<boolean> {
-  return (await executor.$count(rejectedRows)) > 0;
 }
 
 export async function findLastVerifyJob(executor: QueryExecutor): Promise<Job | undefined> {

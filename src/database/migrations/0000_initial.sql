@@ -130,6 +130,7 @@ CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind
 CREATE INDEX `items_device_tiles` ON `items` (`deviceId`,`monthIndex`,`wallClockTimeMs`,`id`) WHERE kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0;--> statement-breakpoint
 CREATE TABLE `rejectedRows` (
 	`id` text PRIMARY KEY NOT NULL,
+	`kind` text,
 	`errorCode` text NOT NULL
 );
 --> statement-breakpoint
@@ -220,7 +221,8 @@ CREATE INDEX `local_items_by_category` ON `localItems` (`category`);--> statemen
 CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`,`isPresent`,`category`,`pairedContentHash`,`errorCode`);--> statement-breakpoint
 CREATE INDEX `local_items_by_paired_content` ON `localItems` (`pairedContentHash`);--> statement-breakpoint
 CREATE TABLE `verifiedBlobs` (
-	`blobId` text PRIMARY KEY NOT NULL
+	`blobId` text PRIMARY KEY NOT NULL,
+	`verifiedAtMs` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `properties` (

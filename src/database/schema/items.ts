@@ -98,5 +98,7 @@ export const tombstones = sqliteTable('tombstones', {
 /** Feed rows that failed authentication or went back in version. The mirror keeps their last good state. */
 export const rejectedRows = sqliteTable('rejectedRows', {
   id: text().primaryKey(),
+  /** The server's claim. Null for a folder or a face cluster. */
+  kind: text({ enum: ITEM_KINDS }),
   errorCode: text().$type<ErrorCode>().notNull(),
 });

@@ -106,9 +106,10 @@ export const categoryBackups = sqliteTable('categoryBackups', {
   succeededAtMs: integer().notNull(),
 });
 
-/** Blobs that this device has downloaded, decrypted and hashed in a full check. */
+/** Blobs that this device has downloaded, decrypted and hashed. */
 export const verifiedBlobs = sqliteTable('verifiedBlobs', {
   blobId: text().primaryKey(),
+  verifiedAtMs: integer().notNull(),
 });
 
 /** A row is written before a native call and removed after it, so one that remains marks a process death. */

@@ -18,6 +18,12 @@ export interface FreeSpaceCandidates {
   partialCount: number;
 }
 
+export interface FreeSpaceProgress {
+  /** Assets that have been compared with their stored copy. */
+  checkedCount: number;
+  downloadedBytes: number;
+}
+
 export interface FreeSpaceResult {
   deletedCount: number;
   freedBytes: number;

@@ -20,10 +20,13 @@ export const freeSpace = {
   remove_other: 'Remove {{count, number}} items',
   nothingSelected: 'Nothing selected',
   checking: 'Comparing {{checked, number}} of {{total, number}}',
+  downloaded: '{{size}} downloaded',
   removed_one:
     'Removed {{count, number}} item ({{size}}). If your photo app has a trash, the space returns when it is emptied.',
   removed_other:
     'Removed {{count, number}} items ({{size}}). If your photo app has a trash, the space returns when it is emptied.',
-  kept_one: '{{count, number}} item stayed on this phone, because it no longer matches its backup.',
-  kept_other: '{{count, number}} items stayed on this phone, because they no longer match their backup.',
+  kept_one:
+    '{{count, number}} item stayed on this phone, because it no longer matches its backup. Back up now to store it again.',
+  kept_other:
+    '{{count, number}} items stayed on this phone, because they no longer match their backup. Back up now to store them again.',
 } as const;

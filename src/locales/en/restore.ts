@@ -9,6 +9,10 @@ export const restore = {
   unlinked: 'Unlinked',
   lastBackup: 'last backup {{date}}',
   hint: 'Nothing on this phone is replaced or removed.',
+  rejected_one:
+    '{{count, number}} item in your backup can’t be restored. It is damaged, was altered, or needs a newer version of Copal.',
+  rejected_other:
+    '{{count, number}} items in your backup can’t be restored. They are damaged, were altered, or need a newer version of Copal.',
   start_one: 'Restore {{count, number}} item',
   start_other: 'Restore {{count, number}} items',
   nothingSelected: 'Nothing selected',

@@ -15,7 +15,9 @@ import {
   SkeletonRows,
   useBottomClearance,
 } from '@/components';
+import { hasErrorCode } from '@/lib/errors';
 import { formatBytes, joinDetails } from '@/lib/format';
+import { CellularSheet } from '@/screens/jobs/CellularSheet';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { SelectableTile, TILE_COLUMN_COUNT, TILE_GRID_PADDING } from '@/screens/shared/SelectableTile';
@@ -24,6 +26,7 @@ import { spacing } from '@/theme';
 
 import { CandidateSummary } from './CandidateSummary';
 import { DEFAULT_MIN_AGE_DAYS, MIN_AGE_OPTIONS_DAYS } from './minAge';
+import { RemovalProgress } from './RemovalProgress';
 
 export function FreeUpSpaceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -40,12 +43,6 @@ export function FreeUpSpaceScreen(): ReactElement {
   const hasCandidates = Boolean(candidates?.assets.length);
 
   function describeRemoval(): string {
-    if (removal.isPending) {
-      return t('freeSpace.checking', {
-        checked: removal.checkedCount,
-        total: removal.variables.localIds.length,
-      });
-    }
     if (selectedAssets.length === 0) return t('freeSpace.nothingSelected');
     const size = formatBytes(sumBy(selectedAssets, (asset) => asset.sizeBytes));
     return joinDetails(t('freeSpace.remove', { count: selectedAssets.length }), size);
@@ -54,7 +51,25 @@ export function FreeUpSpaceScreen(): ReactElement {
   function removeSelectedAssets(): void {
     removal.mutate(
       { minAgeDays, localIds: selectedAssets.map((asset) => asset.localId) },
-      { onError: showErrorToast },
+      { onError: (error) => hasErrorCode(error, 'wifi_required') || showErrorToast(error) },
+    );
+  }
+
+  function renderFooter(): ReactElement | false {
+    if (removal.isPending) {
+      const totalCount = removal.variables.localIds.length;
+      return (
+        <RemovalProgress progress={removal.progress} totalCount={totalCount} onCancel={removal.cancel} />
+      );
+    }
+    return (
+      hasCandidates && (
+        <Button
+          label={describeRemoval()}
+          isDisabled={selectedAssets.length === 0}
+          onPress={removeSelectedAssets}
+        />
+      )
     );
   }
 
@@ -67,16 +82,7 @@ export function FreeUpSpaceScreen(): ReactElement {
           <OfflineBanner />
         </>
       }
-      footer={
-        hasCandidates && (
-          <Button
-            label={describeRemoval()}
-            isDisabled={selectedAssets.length === 0}
-            isLoading={removal.isPending}
-            onPress={removeSelectedAssets}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <View style={styles.controls}>
         {deletedCount > 0 && (
@@ -123,6 +129,11 @@ export function FreeUpSpaceScreen(): ReactElement {
           }}
         />
       )}
+      <CellularSheet
+        isVisible={hasErrorCode(removal.error, 'wifi_required')}
+        onClose={removal.reset}
+        onConfirm={removeSelectedAssets}
+      />
     </Screen>
   );
 }

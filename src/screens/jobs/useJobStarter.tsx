@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, showErrorToast } from '@/components';
+import { showErrorToast } from '@/components';
 import type { ManualJobRequest } from '@/services/jobs/jobRunner';
 import { useCellularConfirmation, useStartJob } from '@/state/jobs';
+
+import { CellularSheet } from './CellularSheet';
 
 interface JobStarter {
   start: (request: ManualJobRequest) => void;
@@ -14,7 +15,6 @@ interface JobStarter {
 
 /** Starts a manual job, and asks first when it would use cellular data. */
 export function useJobStarter(onStarted?: (jobId: string) => void): JobStarter {
-  const { t } = useTranslation();
   const startJob = useStartJob();
   const cellularConfirmation = useCellularConfirmation();
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<ManualJobRequest | null>(null);
@@ -32,18 +32,11 @@ export function useJobStarter(onStarted?: (jobId: string) => void): JobStarter {
   }
 
   const cellularSheet = (
-    <ConfirmationSheet
+    <CellularSheet
       isVisible={unconfirmedRequest !== null}
       onClose={() => setUnconfirmedRequest(null)}
-      icon="cellular"
-      title={t('jobs.cellular.title')}
-      message={t('jobs.cellular.message')}
-      confirmLabel={t('jobs.cellular.confirm')}
-      onConfirm={() => {
-        cellularConfirmation.confirm();
-        enqueue(unconfirmedRequest);
-      }}
-      alternative={{ label: t('jobs.cellular.wait'), onPress: () => enqueue(unconfirmedRequest) }}
+      onConfirm={() => enqueue(unconfirmedRequest)}
+      onWait={() => enqueue(unconfirmedRequest)}
     />
   );
   return { start, isStarting: startJob.isPending, cellularSheet };

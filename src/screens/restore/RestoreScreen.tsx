@@ -14,6 +14,7 @@ import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useRestoreSources } from '@/state/restore';
 import { useSelectionSummary } from '@/state/selection';
 
+import { RejectedItemsNotice } from './RejectedItemsNotice';
 import { RestoreConfirmationSheet } from './RestoreConfirmationSheet';
 import { SourceGroup } from './SourceGroup';
 
@@ -61,6 +62,7 @@ function RestoreForm({ sources, isOffered }: { sources: RestoreSource[]; isOffer
         )
       }
     >
+      <RejectedItemsNotice />
       <SourceGroup sources={sources} sourceDeviceId={sourceDeviceId} onChange={setSourceDeviceId} />
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
       {!error && !summary && <SkeletonRows />}
@@ -104,6 +106,7 @@ export function RestoreScreen({
     return <RestoreForm sources={sources} isOffered={route.params?.isOffered ?? false} />;
   return (
     <ScrollScreen header={<RestoreHeader />}>
+      <RejectedItemsNotice />
       {sources && (
         <EmptyState
           icon="cloud-download-outline"

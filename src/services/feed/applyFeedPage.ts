@@ -5,7 +5,7 @@ import {
   type RowVersion,
   type VersionedTable,
 } from '@/database/items/mirrorWrites';
-import { faceClusters, folders, items } from '@/database/schema/items';
+import { faceClusters, folders, items, type ItemKind } from '@/database/schema/items';
 import type { FeedPage } from '@/lib/api/generated';
 import { hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import { createTimeSlicer } from '@/lib/time/timers';
@@ -26,7 +26,7 @@ async function decryptPage(context: AccountContext, page: FeedPage): Promise<Mir
   const rejectedRows: MirrorRows['rejectedRows'] = [];
 
   // One forged or unreadable row must not hide the rows after it.
-  async function decryptRows<Encrypted extends RowVersion, Decrypted>(
+  async function decryptRows<Encrypted extends RowVersion & { kind?: ItemKind }, Decrypted>(
     table: VersionedTable,
     rows: Encrypted[],
     decryptRow: (context: AccountContext, row: Encrypted) => Promise<Decrypted>,
@@ -36,7 +36,7 @@ async function decryptPage(context: AccountContext, page: FeedPage): Promise<Mir
     for (const row of rows) {
       await yieldIfDue();
       if (isRollback(row, storedVersions.get(row.id))) {
-        rejectedRows.push({ id: row.id, errorCode: 'integrity_failure' });
+        rejectedRows.push({ id: row.id, kind: row.kind ?? null, errorCode: 'integrity_failure' });
         continue;
       }
       try {
@@ -44,7 +44,7 @@ async function decryptPage(context: AccountContext, page: FeedPage): Promise<Mir
         storedVersions.set(row.id, row);
       } catch (error) {
         if (!hasErrorCode(error, 'integrity_failure', 'unsupported_format')) throw error;
-        rejectedRows.push({ id: row.id, errorCode: error.code });
+        rejectedRows.push({ id: row.id, kind: row.kind ?? null, errorCode: error.code });
       }
     }
     return decryptedRows;
@@ -69,7 +69,7 @@ export async function applyFeedPage(context: AccountContext, page: FeedPage): Pr
   await writeMirrorRows(context.database, rows, page);
 
   const itemRows = [...rows.items, ...rows.tombstones];
-  if (itemRows.length > 0) context.changes.notify('items');
+  if (itemRows.length > 0 || rows.rejectedRows.length > 0) context.changes.notify('items');
   if (rows.folders.length > 0 || itemRows.some(({ kind }) => kind === 'file' || kind === null)) {
     context.changes.notify('files');
   }

@@ -35,7 +35,7 @@ test('rejects a row with the name of another, and keeps the rest', async () => {
 
   expect(await listNames(second)).toEqual(['b.jpg']);
   expect(await second.context.database.select().from(rejectedRows)).toEqual([
-    { id: forgedItem.id, errorCode: 'integrity_failure' },
+    { id: forgedItem.id, kind: forgedItem.kind, errorCode: 'integrity_failure' },
   ]);
 });
 

@@ -42,6 +42,14 @@ test.each(SWAPS)('keeps a verified photo whose item then gets the %j of another'
   expect(await listKeptItemIds(device)).toEqual([first.id]);
 });
 
+test('keeps a verified photo whose item no longer authenticates', async () => {
+  const { device, first, second } = await backUpTwoPhotos();
+  await device.runJob({ type: 'verify', depth: 'full' });
+  serveRow(device, { ...first, encMetadataCipher: second.encMetadataCipher });
+
+  expect(await listKeptItemIds(device)).toEqual([first.id]);
+});
+
 test.each(SWAPS)('the full check fails an item that has the %j of another', async (fields) => {
   const { device, first, second } = await backUpTwoPhotos();
   serveRow(device, { ...first, ...pick(second, fields) });

@@ -1,6 +1,6 @@
 import { createUniqueContent } from '@dev/fakes/fakeAsset';
 import type { NewAsset } from '@dev/fakes/fakeMediaLibrary';
-import { listStoredItems } from '@dev/testing/backupState';
+import { CONTENT_DOWNLOAD, listStoredItems } from '@dev/testing/backupState';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import type { TestDevice } from '@dev/testing/testDevice';
 
@@ -8,7 +8,7 @@ import { localItems } from '@/database/schema/jobs';
 import { deleteTargets } from '@/lib/api/generated';
 
 import { listFreeSpaceCandidates } from './freeSpaceCandidates';
-import { freeUpSpace } from './freeUpSpace';
+import { freeUpSpace, MAX_VERIFICATION_AGE_MS } from './freeUpSpace';
 
 const MIN_AGE_DAYS = 30;
 const OLD_DATE_MS = Date.UTC(2020, 0, 1);
@@ -26,9 +26,9 @@ function listCandidates({ context }: TestDevice) {
   return listFreeSpaceCandidates(context, MIN_AGE_DAYS, context.signal);
 }
 
-function deleteAll(device: TestDevice) {
+function deleteAll(device: TestDevice, options: Partial<Parameters<typeof freeUpSpace>[2]> = {}) {
   const request = { minAgeDays: MIN_AGE_DAYS, localIds: [...device.phone.mediaLibrary.assets.keys()] };
-  return device.waitFor(freeUpSpace(device.services, request, { signal: device.context.signal }));
+  return device.waitFor(freeUpSpace(device.services, request, { signal: device.context.signal, ...options }));
 }
 
 describe('the offer', () => {
@@ -137,4 +137,101 @@ describe('deleting', () => {
     await expect(deleteAll(device)).rejects.toMatchObject({ code: 'network_unavailable' });
     expect(library.assets.size).toBe(1);
   });
+});
+
+describe('a full check that is no longer recent', () => {
+  /** Large enough to be downloaded outside a batch. */
+  const SIZE_BYTES = 100_000;
+
+  async function verifyAndWait(fields: NewAsset = {}) {
+    const setup = await backUpOldPhoto({ sizeBytes: SIZE_BYTES, ...fields });
+    await setup.device.clock.jump(MAX_VERIFICATION_AGE_MS + 1);
+    return setup;
+  }
+
+  async function corruptStoredCopy(device: TestDevice, kind = 'photo') {
+    const items = await listStoredItems(device);
+    device.server.corruptObject(items.find((item) => item.kind === kind)!.blobId);
+  }
+
+  test('is repeated before the photo is deleted', async () => {
+    const { device } = await verifyAndWait();
+    const onProgress = jest.fn();
+
+    expect(await deleteAll(device, { onProgress })).toMatchObject({ deletedCount: 1 });
+    expect(onProgress).toHaveBeenLastCalledWith({ checkedCount: 1, downloadedBytes: SIZE_BYTES });
+  });
+
+  test.each([1_000, SIZE_BYTES])(
+    'keeps a photo of %i bytes whose stored copy is now corrupt',
+    async (sizeBytes) => {
+      const { device, library } = await verifyAndWait({ sizeBytes });
+      await corruptStoredCopy(device);
+
+      expect(await deleteAll(device)).toMatchObject({ deletedCount: 0, keptCount: 1 });
+      expect(library.assets.size).toBe(1);
+    },
+  );
+
+  test('keeps a Live Photo whose stored video is now corrupt', async () => {
+    const { device } = await verifyAndWait({ livePhotoVideo: createUniqueContent(500) });
+    await corruptStoredCopy(device, 'video');
+
+    expect(await deleteAll(device)).toMatchObject({ deletedCount: 0, keptCount: 1 });
+  });
+
+  test('lets the next backup replace the corrupt copy', async () => {
+    const { device } = await verifyAndWait();
+    await corruptStoredCopy(device);
+    await deleteAll(device);
+
+    await device.runBackup();
+
+    expect(await device.runJob({ type: 'verify', depth: 'full' })).toMatchObject({ done: 1, failedCount: 0 });
+  });
+
+  test('is not trusted after the clock was set back', async () => {
+    const { device } = await backUpOldPhoto();
+    await corruptStoredCopy(device);
+    device.clock.setTimeMs(device.clock.getTimeMs() - 60_000);
+
+    expect(await deleteAll(device)).toMatchObject({ deletedCount: 0, keptCount: 1 });
+  });
+
+  test('is repeated on cellular data only after a confirmation', async () => {
+    const { device } = await verifyAndWait();
+    device.phone.network.setConnectionType('cellular');
+
+    await expect(deleteAll(device)).rejects.toMatchObject({ code: 'wifi_required' });
+    await device.services.jobs.confirmCellular();
+    expect(await deleteAll(device)).toMatchObject({ deletedCount: 1 });
+  });
+
+  test('can be canceled during a download, and nothing is deleted', async () => {
+    const { device, library } = await verifyAndWait();
+    const controller = new AbortController();
+    device.phone.network.injectFault('hang', { match: CONTENT_DOWNLOAD });
+    device.clock.startTimer(1_000, () => controller.abort());
+
+    await expect(deleteAll(device, { signal: controller.signal })).rejects.toMatchObject({ code: 'aborted' });
+    expect(library.assets.size).toBe(1);
+  });
+
+  test('keeps the screen on while it is repeated', async () => {
+    const { device } = await verifyAndWait();
+    const states = new Set<boolean>();
+
+    await deleteAll(device, { onProgress: () => states.add(device.phone.power.isKeptAwake) });
+
+    expect([...states, device.phone.power.isKeptAwake]).toEqual([true, false]);
+  });
+});
+
+test('downloads nothing right after a full check', async () => {
+  const { device } = await backUpOldPhoto();
+  const onProgress = jest.fn();
+
+  await deleteAll(device, { onProgress });
+
+  expect(onProgress).toHaveBeenLastCalledWith({ checkedCount: 1, downloadedBytes: 0 });
 });

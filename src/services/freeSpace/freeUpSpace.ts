@@ -1,24 +1,25 @@
-import { chunk, compact, sumBy, uniqBy } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 
-import { findVerifiedBlobIds } from '@/database/jobs/verificationQueries';
 import { listVerifiedMedia } from '@/database/localItems/freeSpaceQueries';
-import { recordReadResults, type LocalItem } from '@/database/localItems/scanQueries';
-import { listMediaItemsByContent } from '@/database/localItems/storedItemQueries';
-import type { Item } from '@/database/schema/items';
+import type { LocalItem } from '@/database/localItems/scanQueries';
 import { AppError, throwIfAborted } from '@/lib/errors/appError';
-import { MEDIA_CATEGORIES, toMediaKind } from '@/lib/jobs/categories';
-import type { FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
-import type { AccountContext } from '@/services/account/accountContext';
+import { MEDIA_CATEGORIES } from '@/lib/jobs/categories';
+import type { FreeSpaceProgress, FreeSpaceResult } from '@/lib/jobs/freeSpaceTypes';
 import type { AccountServices } from '@/services/account/accountServices';
-import { toMediaAsset } from '@/services/backup/mediaScanner';
-import { readAsset } from '@/services/backup/readAsset';
-import { unwrapBlobKey } from '@/services/transfer/blobKeys';
-import { confirmStoredItems, MAX_BLOBS_PER_REQUEST } from '@/services/verify/blobChecks';
+import { setKeepAwake } from '@/services/deviceResources/keepAwake';
 
-import { getCutoffMs, isStoredInPart } from './freeSpaceCandidates';
+import { getCutoffMs } from './freeSpaceCandidates';
+import { hasSameBytes } from './hasSameBytes';
+import { filterSafelyStored, verifyStoredCopies, type StoredCopyOptions } from './storedCopies';
 
+/** A stored copy that this device verified longer ago is downloaded again. */
+export const MAX_VERIFICATION_AGE_MS = 60 * 60_000;
+/** Results are saved after each batch, so a canceled run repeats at most this many downloads. */
+const ASSETS_PER_BATCH = 8;
 /** Android rejects a delete request for more. */
 const MAX_ASSETS_PER_PROMPT = 2_000;
+
+type Services = Pick<AccountServices, 'context' | 'feed' | 'jobs'>;
 
 export interface FreeSpaceRequest {
   minAgeDays: number;
@@ -28,103 +29,104 @@ export interface FreeSpaceRequest {
 
 interface FreeSpaceOptions {
   signal: AbortSignal;
-  onProgress?(checkedCount: number): void;
+  onProgress?(progress: FreeSpaceProgress): void;
 }
 
-function getContentHashes(row: LocalItem): string[] {
-  return compact([row.contentHash, row.pairedContentHash]);
-}
-
-async function hasSameBytes(context: AccountContext, row: LocalItem, signal: AbortSignal): Promise<boolean> {
-  const kind = toMediaKind(row.category);
-  const [result] = await Promise.allSettled([readAsset(context, toMediaAsset(kind, row), { signal })]);
-  if (result.status === 'rejected') return false;
-  const { main, livePhotoVideo, details, release } = result.value;
-  await release();
-  const { contentHash } = main.content;
-  const pairedContentHash = livePhotoVideo?.content.contentHash ?? null;
-  if (contentHash === row.contentHash && pairedContentHash === row.pairedContentHash)
-    return !isStoredInPart(row, details);
-  // The bytes changed without a new fingerprint. With their hash in the index, the next backup uploads them.
-  const { localId, fingerprint } = row;
-  await recordReadResults(context.database, kind, [{ localId, fingerprint, contentHash, pairedContentHash }]);
-  return false;
-}
-
-/** The feed authenticates neither `blobId` nor `wrappedKey`. Unwrapping the key ties both to the content. */
-async function listRestorableItems(context: AccountContext, contentHashes: string[]): Promise<Item[]> {
-  const items = await listMediaItemsByContent(context.database, contentHashes);
-  const verifiedIds = await findVerifiedBlobIds(
-    context.database,
-    items.map((item) => item.blobId),
-  );
-  const candidates = items.filter((item) => item.deletedAtMs === null && verifiedIds.has(item.blobId));
-  const keys = await Promise.allSettled(candidates.map((item) => unwrapBlobKey(context, item)));
-  return candidates.filter((_, index) => keys[index]?.status === 'fulfilled');
-}
-
-/** Keeps the rows whose objects the server confirms now, because the full check may be old. */
-async function keepConfirmed(
-  context: AccountContext,
-  rows: LocalItem[],
-  signal: AbortSignal,
+async function listEligibleRows(
+  { context, feed, jobs }: Services,
+  { minAgeDays, localIds }: FreeSpaceRequest,
 ): Promise<LocalItem[]> {
-  const items = await listRestorableItems(context, rows.flatMap(getContentHashes));
-  const confirmedHashes = new Set<string>();
-  for (const batch of chunk(
-    uniqBy(items, (item) => item.blobId),
-    MAX_BLOBS_PER_REQUEST,
-  )) {
-    const faults = await confirmStoredItems(context, batch, { signal });
-    for (const item of batch) if (!faults.has(item.id)) confirmedHashes.add(item.contentHash);
+  await feed.pull();
+  const { scannedCategories, scanErrorCode } = await jobs.scan(MEDIA_CATEGORIES);
+  if (scannedCategories.length < MEDIA_CATEGORIES.length) {
+    throw new AppError(scanErrorCode ?? 'permission_denied', 'The media library could not be listed');
   }
-  return rows.filter((row) => getContentHashes(row).every((hash) => confirmedHashes.has(hash)));
+  const rows = await listVerifiedMedia(context.database, getCutoffMs(context.platform.clock, minAgeDays));
+  const requestedIds = new Set(localIds);
+  return rows.filter((row) => requestedIds.has(row.localId));
 }
 
-/** Deletes, through the system's prompt, the requested assets that are provably stored. Needs the server. */
-export async function freeUpSpace(
-  { context, feed, jobs }: Pick<AccountServices, 'context' | 'feed' | 'jobs'>,
+/** Verifies the stored copies, and returns the ids of the assets that are unchanged on the phone. */
+async function compareAssets(
+  services: Services,
   request: FreeSpaceRequest,
-  { signal, onProgress }: FreeSpaceOptions,
-): Promise<FreeSpaceResult> {
-  const { database, platform, changes } = context;
-  const cutoffMs = getCutoffMs(platform.clock, request.minAgeDays);
-
-  async function listEligibleRows(localIds: Set<string>): Promise<LocalItem[]> {
-    await feed.pull();
-    const { scannedCategories, scanErrorCode } = await jobs.scan(MEDIA_CATEGORIES);
-    if (scannedCategories.length < MEDIA_CATEGORIES.length) {
-      throw new AppError(scanErrorCode ?? 'permission_denied', 'The media library could not be listed');
-    }
-    return (await listVerifiedMedia(database, cutoffMs)).filter((row) => localIds.has(row.localId));
-  }
-
+  { signal, onProgress, verifiedSinceMs }: FreeSpaceOptions & { verifiedSinceMs: number },
+): Promise<string[]> {
+  const { context, jobs } = services;
+  const progress: FreeSpaceProgress = { checkedCount: 0, downloadedBytes: 0 };
+  const downloadOptions: StoredCopyOptions = {
+    signal,
+    verifiedSinceMs,
+    async beforeRequest() {
+      if (await jobs.needsCellularConfirmation())
+        throw new AppError('wifi_required', 'Downloads on cellular data are not confirmed');
+    },
+    onProgress(_itemId, byteCount) {
+      progress.downloadedBytes += byteCount;
+      onProgress?.({ ...progress });
+    },
+  };
   const matchingIds: string[] = [];
-  for (const [index, row] of (await listEligibleRows(new Set(request.localIds))).entries()) {
-    if (await hasSameBytes(context, row, signal)) matchingIds.push(row.localId);
-    throwIfAborted(signal);
-    onProgress?.(index + 1);
+  for (const rows of chunk(await listEligibleRows(services, request), ASSETS_PER_BATCH)) {
+    await verifyStoredCopies(context, rows, downloadOptions);
+    for (const row of rows) {
+      if (await hasSameBytes(context, row, signal)) matchingIds.push(row.localId);
+      throwIfAborted(signal);
+      progress.checkedCount += 1;
+      onProgress?.({ ...progress });
+    }
   }
+  return matchingIds;
+}
+
+async function deleteStoredAssets(
+  services: Services,
+  request: FreeSpaceRequest,
+  options: FreeSpaceOptions,
+): Promise<FreeSpaceResult> {
+  const { context, jobs } = services;
+  const { signal } = options;
+  const verifiedSinceMs = context.platform.clock.getTimeMs() - MAX_VERIFICATION_AGE_MS;
+  const matchingIds = await compareAssets(services, request, { ...options, verifiedSinceMs });
 
   const deletedRows: LocalItem[] = [];
   let keptCount = request.localIds.length - matchingIds.length;
   let isDeclined = false;
   for (const localIds of chunk(matchingIds, MAX_ASSETS_PER_PROMPT)) {
-    // During the hashing or an earlier prompt, an asset may have been edited here or deleted on another device.
-    const rows = await keepConfirmed(context, await listEligibleRows(new Set(localIds)), signal);
+    // During the comparison or an earlier prompt, an asset may have been edited here or deleted on another device.
+    const eligibleRows = await listEligibleRows(services, { ...request, localIds });
+    const rows = await filterSafelyStored(context, eligibleRows, { signal, verifiedSinceMs });
     throwIfAborted(signal);
     keptCount += localIds.length - rows.length;
     isDeclined =
-      rows.length > 0 && !(await platform.mediaLibrary.deleteAssets(rows.map((row) => row.localId)));
+      rows.length > 0 && !(await context.platform.mediaLibrary.deleteAssets(rows.map((row) => row.localId)));
     if (isDeclined) break;
     deletedRows.push(...rows);
   }
   await jobs.scan(MEDIA_CATEGORIES);
-  changes.notify('localItems');
   return {
     deletedCount: deletedRows.length,
     freedBytes: sumBy(deletedRows, (row) => row.sizeBytes ?? 0),
     keptCount,
     isDeclined,
   };
+}
+
+/**
+ * Deletes, through the system's prompt, the requested assets that are provably stored. Needs the server, and
+ * rejects with `wifi_required` before a download on cellular data that the user has not confirmed.
+ */
+export async function freeUpSpace(
+  services: Services,
+  request: FreeSpaceRequest,
+  options: FreeSpaceOptions,
+): Promise<FreeSpaceResult> {
+  const { platform, changes } = services.context;
+  setKeepAwake(platform, 'freeSpace', true);
+  try {
+    return await deleteStoredAssets(services, request, options);
+  } finally {
+    setKeepAwake(platform, 'freeSpace', false);
+    changes.notify('localItems');
+  }
 }

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { isManualJob } from '@/lib/jobs/jobPolicy';
 import type { Unsubscribe } from '@/platform/clock';
 import type { AccountContext } from '@/services/account/accountContext';
+import { setKeepAwake } from '@/services/deviceResources/keepAwake';
 
 import type { JobsState } from './jobStore';
 
@@ -48,13 +49,13 @@ export function watchJobConditions(
     changes.subscribe((topic) => topic === 'items' && run(actions.resumeIfQuotaFreed)),
     state.subscribe((current, previous) => {
       const isAwake = isManualJobRunning(current);
-      if (isAwake !== isManualJobRunning(previous)) run(() => platform.power.setKeepAwake(isAwake));
+      if (isAwake !== isManualJobRunning(previous)) setKeepAwake(platform, 'job', isAwake);
     }),
   ];
   signal.addEventListener('abort', () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     cancelQuotaTimer();
-    platform.power.setKeepAwake(false).catch(platform.reportError);
+    setKeepAwake(platform, 'job', false);
   });
   startQuotaTimer();
   run(actions.retryWaitingJobs);

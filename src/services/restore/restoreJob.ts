@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { addRejectedItems } from '@/database/items/rejectedRowQueries';
 import { removeCrashMarkersOfJob } from '@/database/jobs/crashMarkerQueries';
 import type { JobItemOutcome } from '@/database/jobs/jobItemQueries';
 import { markJobPlanned } from '@/database/jobs/jobQueries';
@@ -12,6 +13,7 @@ import { AppError } from '@/lib/errors/appError';
 import { isMediaCategory, TRANSFER_ORDER, type Category } from '@/lib/jobs/categories';
 import type { JobRequest } from '@/lib/jobs/jobTypes';
 import { getSelectedCategories } from '@/lib/jobs/selection';
+import { assertFreeSpace } from '@/services/deviceResources/assertFreeSpace';
 import { assertAccess } from '@/services/jobs/categoryAccess';
 import type { RestoreOutcome, RestoreRun } from '@/services/jobs/categoryHandler';
 import type { JobExecution } from '@/services/jobs/jobExecution';
@@ -40,6 +42,9 @@ export function planRestore({ context, job }: JobExecution, request: RestoreRequ
       const source = { category, deviceId: request.sourceDeviceId };
       await addSelectedStoredItems(transaction, job.id, source, request.selection[category]);
     }
+    // A rejected row's kind and device are unauthenticated, so only a choice of single items rules it out.
+    if (Object.values(request.selection).some(({ includesDefault }) => includesDefault))
+      await addRejectedItems(transaction, job.id);
     // A new restore is the user's retry of an item that crashed the app.
     await removeCrashMarkersOfJob(transaction, job.id);
     await markJobPlanned(transaction, job.id, { scannedCategories: [], scanErrorCode: null });
@@ -74,18 +79,9 @@ function createRestoreRun(execution: JobExecution, category: Category, queue: Jo
   };
 }
 
-async function assertFreeSpace({ context, job }: JobExecution): Promise<void> {
-  const requiredBytes = await getRequiredBytesOfJob(context.database, job.id);
-  const missingBytes = requiredBytes - (await context.platform.fileSystem.getFreeBytes());
-  if (missingBytes <= 0) return;
-  throw new AppError('device_storage_full', `The restore needs requiredBytes=${requiredBytes}`, {
-    missingBytes,
-  });
-}
-
 export async function transferRestore(execution: JobExecution): Promise<void> {
-  const { context, handlers } = execution;
-  await assertFreeSpace(execution);
+  const { context, job, handlers } = execution;
+  await assertFreeSpace(context.platform, await getRequiredBytesOfJob(context.database, job.id));
   for (const category of TRANSFER_ORDER) {
     await processCategory(execution, category, async (queue) => {
       await assertAccess(context.platform, category);

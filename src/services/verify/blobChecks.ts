@@ -1,9 +1,12 @@
 import { partition } from 'es-toolkit';
 
+import type { QueryExecutor } from '@/database/database';
+import { addVerifiedBlobs, removeVerifiedBlobs } from '@/database/jobs/verificationQueries';
 import type { Item } from '@/database/schema/items';
 import { confirmBlobs, reportDamagedBlobs } from '@/lib/api/generated';
 import { AppError, getErrorCode } from '@/lib/errors/appError';
 import type { ErrorCode } from '@/lib/errors/errorCodes';
+import type { VerifyDepth } from '@/lib/jobs/jobTypes';
 import type { AccountContext } from '@/services/account/accountContext';
 import { downloadContent } from '@/services/transfer/downloadContent';
 import { downloadSmallContents } from '@/services/transfer/downloadSmallContents';
@@ -19,7 +22,7 @@ const MAX_BATCHED_BYTES = 64 * 1024;
 export type Faults = Map<string, ErrorCode>;
 
 /** Has the server check that each item's objects exist with their sizes. */
-export async function confirmStoredItems(
+async function confirmStoredItems(
   context: AccountContext,
   items: Item[],
   options: TransferOptions,
@@ -37,7 +40,7 @@ export async function confirmStoredItems(
 }
 
 /** Downloads, decrypts and hashes each item, keeping no plaintext, and tells the server which blobs are corrupt. */
-export async function checkContents(
+async function checkContents(
   context: AccountContext,
   items: Item[],
   options: TransferOptions,
@@ -66,6 +69,30 @@ export async function checkContents(
     );
   }
   return faults;
+}
+
+/** Takes at most `MAX_BLOBS_PER_REQUEST` items. Rejects when the transfer is interrupted. */
+export async function checkItems(
+  context: AccountContext,
+  items: Item[],
+  depth: VerifyDepth,
+  options: TransferOptions,
+): Promise<Faults> {
+  const faults = await confirmStoredItems(context, items, options);
+  if (depth === 'quick') return faults;
+  const confirmedItems = items.filter((item) => !faults.has(item.id));
+  return new Map([...faults, ...(await checkContents(context, confirmedItems, options))]);
+}
+
+/** Any check can revoke a blob's verification, and only a full one grants it. */
+export async function recordCheck(
+  executor: QueryExecutor,
+  check: { items: Item[]; faults: Faults; depth: VerifyDepth; nowMs: number },
+): Promise<void> {
+  const [faultyItems, intactItems] = partition(check.items, (item) => check.faults.has(item.id));
+  const getBlobIds = (items: Item[]): string[] => items.map((item) => item.blobId);
+  await removeVerifiedBlobs(executor, getBlobIds(faultyItems));
+  if (check.depth === 'full') await addVerifiedBlobs(executor, getBlobIds(intactItems), check.nowMs);
 }
 
 /** A changed version byte reads as an unknown format, in a blob whose item this version could decrypt. */

@@ -1,12 +1,7 @@
-import { partition } from 'es-toolkit';
-
+import { hasRejectedRows } from '@/database/items/rejectedRowQueries';
 import type { JobItemOutcome } from '@/database/jobs/jobItemQueries';
 import { getJob, markJobPlanned } from '@/database/jobs/jobQueries';
-import {
-  addVerificationItems,
-  hasRejectedFeedRows,
-  setBlobsVerified,
-} from '@/database/jobs/verificationQueries';
+import { addVerificationItems } from '@/database/jobs/verificationQueries';
 import type { Item } from '@/database/schema/items';
 import { CATEGORIES, TRANSFER_ORDER } from '@/lib/jobs/categories';
 import type { VerifyDepth } from '@/lib/jobs/jobTypes';
@@ -16,7 +11,7 @@ import { runWorkers } from '@/services/jobs/runWorkers';
 import { scanLibrary } from '@/services/jobs/scanLibrary';
 import { takeStoredItems } from '@/services/jobs/takeStoredItems';
 
-import { checkContents, confirmStoredItems, MAX_BLOBS_PER_REQUEST, type Faults } from './blobChecks';
+import { checkItems, MAX_BLOBS_PER_REQUEST, recordCheck, type Faults } from './blobChecks';
 
 /** A full check saves its progress after each batch, so batches of large items are short. */
 const FULL_CHECK_BATCH_SIZES = { contact: 500, calendarEvent: 500, photo: 8, video: 1, file: 4 };
@@ -28,7 +23,7 @@ export async function planVerification(execution: JobExecution): Promise<void> {
   await context.database.transaction(async (transaction) => {
     await addVerificationItems(transaction, job.id);
     // An entry that failed decryption has no name to list, but must not pass unnoticed.
-    const scanErrorCode = (await hasRejectedFeedRows(transaction)) ? 'integrity_failure' : scan.scanErrorCode;
+    const scanErrorCode = (await hasRejectedRows(transaction)) ? 'integrity_failure' : scan.scanErrorCode;
     await markJobPlanned(transaction, job.id, { ...scan, scanErrorCode });
   });
 }
@@ -48,28 +43,11 @@ async function checkBatch(
 ): Promise<void> {
   const { context, progress } = execution;
   const options = { ...execution.transferOptions, onProgress: progress.addTransferredBytes };
-  const faults = await confirmStoredItems(context, items, options);
-  if (depth === 'full') {
-    const confirmedItems = items.filter((item) => !faults.has(item.id));
-    for (const [itemId, errorCode] of await checkContents(context, confirmedItems, options))
-      faults.set(itemId, errorCode);
-  }
-  const [faultyItems, intactItems] = partition(items, (item) => faults.has(item.id));
+  const faults = await checkItems(context, items, depth, options);
+  const nowMs = context.platform.clock.getTimeMs();
   await queue.finish(
     items.map((item) => toOutcome(item, faults)),
-    async (transaction) => {
-      await setBlobsVerified(
-        transaction,
-        faultyItems.map((item) => item.blobId),
-        false,
-      );
-      if (depth === 'full')
-        await setBlobsVerified(
-          transaction,
-          intactItems.map((item) => item.blobId),
-          true,
-        );
-    },
+    (transaction) => recordCheck(transaction, { items, faults, depth, nowMs }),
   );
 }
 
