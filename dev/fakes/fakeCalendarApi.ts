@@ -16,6 +16,7 @@ import type {
   NativeCalendarApi,
   NativeEvent,
   NativeOccurrence,
+  NativeRule,
   PhoneSettings,
 } from '@/lib/calendars/nativeCalendarApi';
 import { applyOverride, listOccurrences } from '@/lib/calendars/occurrences';
@@ -40,14 +41,18 @@ function formatAbbreviation(timeZone: string): string {
 export class FakeCalendarApi implements NativeCalendarApi {
   /** As a Google account does on iOS. */
   refusesNewCalendars = false;
-  /** As Android can: a series with an end shows only its first occurrence. */
-  hidesFiniteSeries = false;
+  /** As a calendar that drops rules does: a series shows only its first occurrence. */
+  hidesSeries = false;
+  /** As on Android, for a calendar with a rule that the library cannot parse. */
+  readonly unreadableCalendarIds = new Set<string>();
   /** Runs before each `createEvent`: the point at which a test fails the write or interrupts the job. */
   onCreate: (event: NativeEvent) => void | Promise<void> = () => undefined;
   private readonly occurrenceCache = new WeakMap<
     CalendarEvent,
     { timeZone: string; occurrences: NativeOccurrence[] }
   >();
+  /** The series that were created with an end, whose last date Android stores wrongly. */
+  private readonly idsWithWrongLastDate = new Set<string>();
   /** A calendar's id is its title. */
   private readonly createdCalendars = new Map<string, Calendar>();
 
@@ -73,14 +78,15 @@ export class FakeCalendarApi implements NativeCalendarApi {
     return { id: calendar.title, ...calendar };
   }
 
-  async listOccurrences(calendarIds: string[], range: TimeRange): Promise<NativeOccurrence[]> {
+  async listOccurrences(calendarId: string, range: TimeRange): Promise<NativeOccurrence[]> {
+    if (this.unreadableCalendarIds.has(calendarId)) throw new Error('Index: 1, Size: 1');
     const endMs =
       this.phone.operatingSystem === 'ios'
         ? Math.min(range.endMs, range.startMs + IOS_MAX_RANGE_MS)
         : range.endMs;
     const [startDate, endDate] = [new Date(range.startMs).toISOString(), new Date(endMs).toISOString()];
     return [...this.events]
-      .filter(([, event]) => calendarIds.includes(event.calendar.title))
+      .filter(([, event]) => event.calendar.title === calendarId)
       .flatMap(([id, event]) => this.getOccurrences(id, event))
       .filter((occurrence) => occurrence.endDate >= startDate && occurrence.startDate <= endDate);
   }
@@ -91,22 +97,26 @@ export class FakeCalendarApi implements NativeCalendarApi {
 
   async createEvent(calendarId: string, native: NativeEvent): Promise<CreatedNativeEvent> {
     await this.onCreate(native);
-    const nativeRule = this.reduceRule(native).recurrenceRule;
-    const isFinite = Boolean(nativeRule?.occurrence ?? nativeRule?.endDate);
-    if (this.phone.operatingSystem === 'android' && native.allDay && nativeRule && !isFinite) {
-      throw new Error('The provider rejects the duration of an endless all-day series');
-    }
-    const form = getNativeTimeForm(native, this.phone);
-    const isSeries = nativeRule && !(isFinite && this.hidesFiniteSeries);
     const id = createUuid();
-    const event = createCalendarEvent({
-      calendar: this.getCalendars().get(calendarId) ?? { title: calendarId },
-      ...fromNativeDetails(native, this.phone),
-      timeZone: form === 'instant' ? native.timeZone : undefined,
-      recurrence: isSeries ? { rule: fromNativeRule(nativeRule, form, this.phone) } : undefined,
-    });
-    this.events.set(id, event);
-    return { id, remove: async () => void this.events.delete(id) };
+    const rule = native.recurrenceRule;
+    if (this.phone.operatingSystem === 'android' && rule) {
+      if (rule.occurrence ?? rule.endDate) this.idsWithWrongLastDate.add(id);
+      else if (native.allDay)
+        throw new Error('The provider rejects the duration of an endless all-day series');
+    }
+    this.storeEvent(calendarId, id, native);
+    return {
+      id,
+      setRule: async (recurrenceRule) => this.storeEvent(calendarId, id, { ...native, recurrenceRule }),
+      remove: async () => void this.events.delete(id),
+    };
+  }
+
+  /** As Android does after a change of time zone: no series is followed beyond its stored last date. */
+  rebuildOccurrences(): void {
+    for (const [id, event] of this.events) {
+      if (this.idsWithWrongLastDate.has(id)) this.events.set(id, { ...event, recurrence: undefined });
+    }
   }
 
   async replaceOccurrence(
@@ -121,7 +131,12 @@ export class FakeCalendarApi implements NativeCalendarApi {
     const originalStart = fromNativeTime(startDate, getNativeTimeForm(occurrence, this.phone), this.phone);
     const { excludedStarts, overrides } = event.recurrence;
     const change = replacement
-      ? { overrides: [...overrides, { originalStart, ...fromNativeDetails(replacement, this.phone) }] }
+      ? {
+          overrides: [
+            ...overrides,
+            { originalStart, ...fromNativeDetails(this.readBack(replacement), this.phone) },
+          ],
+        }
       : { excludedStarts: [...excludedStarts, originalStart] };
     this.events.set(id, createCalendarEvent({ ...event, recurrence: { ...event.recurrence, ...change } }));
   }
@@ -141,16 +156,44 @@ export class FakeCalendarApi implements NativeCalendarApi {
     return event;
   }
 
-  private reduceRule(native: NativeEvent): NativeEvent {
-    if (this.phone.operatingSystem === 'ios' || !native.recurrenceRule) return native;
+  private storeEvent(calendarId: string, id: string, written: NativeEvent): void {
+    const native = this.readBack(written);
+    const form = getNativeTimeForm(native, this.phone);
+    const rule = this.hidesSeries ? undefined : native.recurrenceRule;
+    const event = createCalendarEvent({
+      calendar: this.getCalendars().get(calendarId) ?? { title: calendarId },
+      ...fromNativeDetails(native, this.phone),
+      timeZone: form === 'instant' ? native.timeZone : undefined,
+      isPrivate: native.accessLevel === 'private' || undefined,
+      recurrence: rule ? { rule: fromNativeRule(rule, form, this.phone) } : undefined,
+    });
+    this.events.set(id, event);
+  }
+
+  /** Returns an event that was written as `written` in the way that the library reads it. */
+  private readBack(written: NativeEvent): NativeEvent {
+    const { url, recurrenceRule } = written;
     return {
-      ...native,
-      recurrenceRule: pick(native.recurrenceRule, ['frequency', 'interval', 'occurrence', 'endDate']),
+      ...written,
+      // iOS 16 drops a URL with a space or a letter outside ASCII.
+      url: url && /^[!-~]+$/.test(url) ? decodeURIComponent(url) : null,
+      recurrenceRule: recurrenceRule && this.readBackRule(recurrenceRule),
     };
   }
 
+  private readBackRule(rule: NativeRule): NativeRule {
+    if (this.phone.operatingSystem === 'android') {
+      return pick(rule, ['frequency', 'interval', 'occurrence', 'endDate']);
+    }
+    const daysOfTheWeek = rule.daysOfTheWeek?.map((day) => ({
+      ...day,
+      dayOfTheWeek: (day.dayOfTheWeek % 7) + 1,
+    }));
+    return { ...rule, daysOfTheWeek };
+  }
+
   private toNativeOccurrence(id: string, event: CalendarEvent): NativeOccurrence {
-    const native = this.reduceRule(toNativeEvent(event, this.phone));
+    const native = this.readBack(toNativeEvent(event, this.phone));
     const isIos = this.phone.operatingSystem === 'ios';
     const abbreviation = event.start.endsWith('Z') ? formatAbbreviation(native.timeZone ?? 'UTC') : null;
     return {
@@ -158,7 +201,7 @@ export class FakeCalendarApi implements NativeCalendarApi {
       id,
       calendarId: event.calendar.title,
       notes: event.notes,
-      status: event.status,
+      status: isIos && event.status === 'canceled' ? 'cancelled' : event.status,
       timeZone: isIos ? abbreviation : native.timeZone,
       originalStartDate: isIos ? native.startDate : undefined,
       organizer: event.organizer,

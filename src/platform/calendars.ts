@@ -8,7 +8,10 @@ import type { PermissionGuarded } from './permissions';
 
 export interface CalendarStore extends PermissionGuarded {
   recurrenceSupport: RecurrenceSupport;
-  /** Lists at least the events within `range`, a series as one record. Leaves out read-only calendars. */
+  /**
+   * Lists at least the events within `range`, a series as one record. Leaves out read-only calendars.
+   * A calendar that cannot be listed is one record with the error `source_unreadable`.
+   */
   listEvents(range: TimeRange, signal: AbortSignal): Promise<LocalRecord<CalendarEvent>[]>;
   /**
    * Finds or creates the calendar with this title. Returns the title of the calendar that takes its

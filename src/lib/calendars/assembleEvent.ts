@@ -25,13 +25,14 @@ export function assembleSingleEvent(
   { calendar, template, attendees }: NativeEventSource,
   phone: PhoneSettings,
 ): CalendarEvent {
-  const { timeZone, organizer } = template;
+  const { timeZone, organizer, accessLevel } = template;
   const hasTimeZone =
     getNativeTimeForm(template, phone) === 'instant' && timeZone && isIanaTimeZone(timeZone);
   return createCalendarEvent({
     calendar,
     ...fromNativeDetails(template, phone),
     timeZone: hasTimeZone ? timeZone : undefined,
+    isPrivate: accessLevel === 'private' || accessLevel === 'confidential' || undefined,
     // Android names the calendar's owner as the organizer of every event.
     organizer: organizer && attendees.length > 0 ? fromNativePerson(organizer) : undefined,
     attendees: attendees.map(fromNativePerson),

@@ -76,6 +76,8 @@ const calendarEventSchema = z
     ...detailsSchema.shape,
     /** The IANA zone in which an event that starts at an instant repeats and is shown. */
     timeZone: optionalTextSchema,
+    /** Hides the details from the people with whom the calendar is shared. */
+    isPrivate: z.literal(true).optional(),
     organizer: personSchema.optional(),
     attendees: z.array(personSchema).default([]),
     recurrence: recurrenceSchema.optional(),

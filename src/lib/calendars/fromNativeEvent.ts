@@ -6,7 +6,12 @@ import { DAY_MS, toWallClockMs } from './timeZones';
 
 const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 const AVAILABILITIES = ['free', 'tentative', 'unavailable'] as const;
-const STATUSES = ['tentative', 'canceled'] as const;
+/** iOS spells `cancelled`, against the library's typings. */
+const STATUSES = new Map<unknown, EventDetails['status']>([
+  ['tentative', 'tentative'],
+  ['canceled', 'canceled'],
+  ['cancelled', 'canceled'],
+]);
 
 export function getNativeTimeForm(event: NativeEvent, phone: PhoneSettings): TimeForm {
   if (event.allDay) return 'date';
@@ -47,9 +52,9 @@ export function fromNativeDetails(occurrence: NativeEvent, phone: PhoneSettings)
     end: getEnd(occurrence, form, phone),
     location: occurrence.location ?? undefined,
     notes: occurrence.notes ?? undefined,
-    url: occurrence.url ?? undefined,
+    url: occurrence.url ? encodeURI(occurrence.url) : undefined,
     availability: AVAILABILITIES.find((value) => value === occurrence.availability) ?? 'busy',
-    status: STATUSES.find((value) => value === occurrence.status) ?? 'confirmed',
+    status: STATUSES.get(occurrence.status) ?? 'confirmed',
     alarms: (occurrence.alarms ?? []).filter((alarm) => !alarm.structuredLocation).map(fromNativeAlarm),
   };
 }

@@ -8,7 +8,10 @@ export interface NativeRule {
   interval?: number | null;
   occurrence?: number | null;
   endDate?: string | null;
-  /** iOS only, like the fields below. Sunday is 1, and a `weekNumber` of 0 means every week. */
+  /**
+   * iOS only, like the fields below. Day 1 is Sunday when read, and Monday when written, whatever the
+   * library's typings say. A `weekNumber` of 0 means every week.
+   */
   daysOfTheWeek?: { dayOfTheWeek: number; weekNumber?: number | null }[] | null;
   daysOfTheMonth?: number[] | null;
   monthsOfTheYear?: number[] | null;
@@ -38,9 +41,14 @@ export interface NativeEvent {
   allDay: boolean;
   /** iOS reads a localized abbreviation, or null for a floating time. */
   timeZone?: string | null;
+  /** Android only. Without it, the event ends in the phone's zone. */
+  endTimeZone?: string | null;
   location?: string | null;
   notes?: string | null;
+  /** iOS only. It is read with its percent-escapes decoded, and written only if it is a valid URL. */
   url?: string | null;
+  /** Android only. */
+  accessLevel?: string | null;
   availability?: string | null;
   /** Neither platform writes it. */
   status?: string | null;
@@ -66,6 +74,8 @@ export interface NativeCalendar {
 
 export interface CreatedNativeEvent {
   id: string;
+  /** Android only. */
+  setRule(rule: NativeRule): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -75,7 +85,7 @@ export interface NativeCalendarApi {
   listCalendars(): Promise<NativeCalendar[]>;
   createCalendar(calendar: Calendar): Promise<NativeCalendar>;
   /** iOS silently returns only the first four years of a longer range. */
-  listOccurrences(calendarIds: string[], range: TimeRange): Promise<NativeOccurrence[]>;
+  listOccurrences(calendarId: string, range: TimeRange): Promise<NativeOccurrence[]>;
   getSeriesStartDate(eventId: string): Promise<string>;
   createEvent(calendarId: string, event: NativeEvent): Promise<CreatedNativeEvent>;
   /** iOS only. Replaces the occurrence that starts at `startDate`, or deletes it when `replacement` is null. */

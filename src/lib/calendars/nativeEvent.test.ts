@@ -103,6 +103,18 @@ describe('reading', () => {
     },
   );
 
+  test('iOS numbers read weekdays from Sunday', () => {
+    const recurrenceRule = { frequency: 'weekly', daysOfTheWeek: [{ dayOfTheWeek: 1, weekNumber: 0 }] };
+
+    const event = readSeries(['2026-12-27T09:00:00.000Z'], { recurrenceRule }, IOS);
+
+    expect(event.recurrence?.rule?.weekdays).toEqual(['SU']);
+  });
+
+  test.each(['canceled', 'cancelled'])('the status %s means canceled', (status) => {
+    expect(readSingle(createOccurrence('2026-01-10T09:00:00.000Z', { status }), IOS).status).toBe('canceled');
+  });
+
   test('a series whose rule is unreadable keeps its dates', () => {
     const event = readSeries(
       ['2026-03-02T09:00:00.000Z', '2026-03-02T15:00:00.000Z'],
@@ -130,6 +142,7 @@ describe('writing', () => {
       startDate: '2026-01-10T00:00:00.000Z',
       endDate: '2026-01-11T00:00:00.000Z',
       timeZone: 'UTC',
+      endTimeZone: 'UTC',
     });
   });
 
@@ -137,12 +150,12 @@ describe('writing', () => {
     expect(toNativeEvent(createEvent({ timeZone: 'Mars/Olympus' }), IOS).timeZone).toBe('Pacific/Auckland');
   });
 
-  test('iOS numbers weekdays from Sunday', () => {
+  test('iOS numbers written weekdays from Monday', () => {
     const event = createEvent({ recurrence: { rule: { frequency: 'monthly', weekdays: ['SU', '-1FR'] } } });
 
     expect(toNativeEvent(event, IOS).recurrenceRule?.daysOfTheWeek).toEqual([
-      { dayOfTheWeek: 1, weekNumber: 0 },
-      { dayOfTheWeek: 6, weekNumber: -1 },
+      { dayOfTheWeek: 7, weekNumber: 0 },
+      { dayOfTheWeek: 5, weekNumber: -1 },
     ]);
   });
 

@@ -6,7 +6,13 @@ import type { PermissionGuarded } from '@/platform/permissions';
 
 import type { Calendar, CalendarEvent, Recurrence } from './calendarEvent';
 import { getBackupRange, getRangeAround } from './eventTime';
-import type { NativeCalendar, NativeCalendarApi, PhoneSettings } from './nativeCalendarApi';
+import type {
+  CreatedNativeEvent,
+  NativeCalendar,
+  NativeCalendarApi,
+  NativeEvent,
+  PhoneSettings,
+} from './nativeCalendarApi';
 import { applyOverride, listExceptionStarts, listRuleStarts } from './occurrences';
 import { readPhoneEvents } from './readPhoneEvents';
 import { listUnsupportedEventFields, toNativeEvent, toNativeTime } from './toNativeEvent';
@@ -14,6 +20,18 @@ import { listUnsupportedEventFields, toNativeEvent, toNativeTime } from './toNat
 interface PhoneEnvironment {
   deviceInfo: Pick<DeviceInfo, 'operatingSystem' | 'getTimeZone'>;
   clock: Pick<Clock, 'getTimeMs'>;
+}
+
+async function removeOnFailure(
+  series: CreatedNativeEvent,
+  completeSeries: () => Promise<void>,
+): Promise<void> {
+  try {
+    await completeSeries();
+  } catch (cause) {
+    await series.remove();
+    throw new AppError('unsupported_format', 'The phone did not keep the series as written', { cause });
+  }
 }
 
 /** Builds the calendar store of an iPhone or an Android phone on the calls that its library offers. */
@@ -40,7 +58,22 @@ export function createPhoneCalendars(
     }
   }
 
-  /** Android can hide the distant occurrences of a finite series, and iOS picks its own first day of the week. */
+  /**
+   * Android takes the first occurrence of a series that is created with an end for its last. It hides the others
+   * once it rebuilds its list, as after a change of time zone. So the series gets its end in a second step.
+   */
+  async function createNativeEvent(calendarId: string, event: NativeEvent): Promise<CreatedNativeEvent> {
+    const rule = event.recurrenceRule;
+    if (deviceInfo.operatingSystem === 'ios' || !(rule?.occurrence || rule?.endDate)) {
+      return api.createEvent(calendarId, event);
+    }
+    const endlessRule = { frequency: rule.frequency, interval: rule.interval };
+    const created = await api.createEvent(calendarId, { ...event, recurrenceRule: endlessRule });
+    await removeOnFailure(created, () => created.setRule(rule));
+    return created;
+  }
+
+  /** The phone can follow a rule in another way: iOS, for one, picks its own first day of the week. */
   async function assertSeriesIsShown(
     calendarId: string,
     id: string,
@@ -54,7 +87,7 @@ export function createPhoneCalendars(
       .slice(-(recurrence.rule?.weekdays?.length ?? 1));
     for (const start of lastStarts) {
       const startMs = Date.parse(toNativeTime(start, getPhone()));
-      const occurrences = await api.listOccurrences([calendarId], getRangeAround(start));
+      const occurrences = await api.listOccurrences(calendarId, getRangeAround(start));
       if (
         !occurrences.some(
           (occurrence) => occurrence.id === id && Date.parse(occurrence.startDate) === startMs,
@@ -102,15 +135,13 @@ export function createPhoneCalendars(
       const calendarId = preparedIdsByTitle.get(event.calendar.title);
       if (calendarId === undefined)
         throw new AppError('save_failed', 'prepareCalendar was not called for the event');
-      const created = await api.createEvent(calendarId, toNativeEvent(event, getPhone()));
-      if (event.recurrence) {
-        try {
-          await assertSeriesIsShown(calendarId, created.id, event, event.recurrence);
-          await writeExceptions(calendarId, created.id, event, event.recurrence);
-        } catch (cause) {
-          await created.remove();
-          throw new AppError('unsupported_format', 'The phone did not keep the series as written', { cause });
-        }
+      const created = await createNativeEvent(calendarId, toNativeEvent(event, getPhone()));
+      const { recurrence } = event;
+      if (recurrence) {
+        await removeOnFailure(created, async () => {
+          await assertSeriesIsShown(calendarId, created.id, event, recurrence);
+          await writeExceptions(calendarId, created.id, event, recurrence);
+        });
       }
       return { localId: created.id, unsupportedFields: listUnsupportedEventFields(event, getPhone()) };
     },

@@ -1,19 +1,19 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
-import { throwIfAborted, toAppError } from '@/lib/errors/appError';
+import { AppError, throwIfAborted, toAppError } from '@/lib/errors/appError';
 import type { LocalRecord } from '@/lib/records/localRecord';
 
 import { assembleSeries, assembleSingleEvent } from './assembleEvent';
 import type { Calendar, CalendarEvent } from './calendarEvent';
 import type { TimeRange } from './eventTime';
-import type { NativeCalendarApi, NativeOccurrence, PhoneSettings } from './nativeCalendarApi';
+import type { NativeCalendar, NativeCalendarApi, NativeOccurrence, PhoneSettings } from './nativeCalendarApi';
 import { DAY_MS } from './timeZones';
 
 const QUERY_SPAN_MS = 365 * DAY_MS;
 
 async function listAllOccurrences(
   api: NativeCalendarApi,
-  calendarIds: string[],
+  calendarId: string,
   range: TimeRange,
   signal: AbortSignal,
 ): Promise<NativeOccurrence[]> {
@@ -24,7 +24,7 @@ async function listAllOccurrences(
   for (let startMs = range.startMs - DAY_MS; startMs < endMs; startMs += QUERY_SPAN_MS) {
     throwIfAborted(signal);
     const span = { startMs, endMs: Math.min(endMs, startMs + QUERY_SPAN_MS) };
-    for (const occurrence of await api.listOccurrences(calendarIds, span)) {
+    for (const occurrence of await api.listOccurrences(calendarId, span)) {
       occurrencesByKey.set(
         `${occurrence.id} ${occurrence.originalStartDate ?? occurrence.startDate}`,
         occurrence,
@@ -51,11 +51,6 @@ export async function readPhoneEvents(
   range: TimeRange,
   signal: AbortSignal,
 ): Promise<LocalRecord<CalendarEvent>[]> {
-  const calendarsById = keyBy(await api.listCalendars(), ({ id }) => id);
-  const calendarIds = Object.keys(calendarsById);
-  // An empty list would select every calendar.
-  if (calendarIds.length === 0) return [];
-
   async function readEvent(
     calendar: Calendar,
     template: NativeOccurrence,
@@ -68,23 +63,33 @@ export async function readPhoneEvents(
     return assembleSeries({ ...source, occurrences, seriesStartDate }, range, phone);
   }
 
-  const records: LocalRecord<CalendarEvent>[] = [];
-  const groups = groupOccurrences(await listAllOccurrences(api, calendarIds, range, signal));
-  for (const [localId, occurrences] of Object.entries(groups)) {
-    throwIfAborted(signal);
-    const template = occurrences.find(({ isDetached }) => !isDetached) ?? occurrences[0];
-    const calendar = template && calendarsById[template.calendarId];
-    if (!template || !calendar) continue;
+  async function readCalendar({ id, title, color }: NativeCalendar): Promise<LocalRecord<CalendarEvent>[]> {
+    const records: LocalRecord<CalendarEvent>[] = [];
+    const groups = groupOccurrences(await listAllOccurrences(api, id, range, signal));
+    for (const [localId, occurrences] of Object.entries(groups)) {
+      throwIfAborted(signal);
+      const template = occurrences.find(({ isDetached }) => !isDetached) ?? occurrences[0];
+      if (!template) continue;
+      try {
+        const content = await readEvent({ title, color: color?.toUpperCase() }, template, occurrences);
+        records.push({ localId, content });
+      } catch (error) {
+        records.push({ localId, name: template.title ?? '', error: toAppError(error, 'malformed_record') });
+      }
+    }
+    return records;
+  }
+
+  const recordLists: LocalRecord<CalendarEvent>[][] = [];
+  for (const calendar of await api.listCalendars()) {
     try {
-      const content = await readEvent(
-        { title: calendar.title, color: calendar.color?.toUpperCase() },
-        template,
-        occurrences,
-      );
-      records.push({ localId, content });
-    } catch (error) {
-      records.push({ localId, name: template.title ?? '', error: toAppError(error, 'malformed_record') });
+      recordLists.push(await readCalendar(calendar));
+    } catch (cause) {
+      throwIfAborted(signal);
+      // On Android, one rule that the library cannot parse fails every query that includes its calendar.
+      const error = new AppError('source_unreadable', `Cannot list calendarId=${calendar.id}`, { cause });
+      recordLists.push([{ localId: `calendar ${calendar.id}`, name: calendar.title, error }]);
     }
   }
-  return records;
+  return recordLists.flat();
 }

@@ -13,7 +13,7 @@ import {
 
 /**
  * What a calendar store can write of a series. `complete`: everything. `exceptions` (iOS): a rule with
- * deleted and edited occurrences. `basic` (Android): a frequency, an interval and an end.
+ * deleted and edited occurrences. `basic` (Android): a frequency, an interval and an end, and no all-day series.
  */
 export type RecurrenceSupport = 'complete' | 'exceptions' | 'basic';
 
@@ -56,9 +56,7 @@ function fitBasicSeries(
   const [start] = starts;
   if (start === undefined) return undefined;
   if (starts.length === 1 && rule.count) return createOccurrence(event, start);
-  // Android rejects an endless all-day series.
-  const needsCount = rule.count !== undefined || (!rule.until && getTimeForm(start) === 'date');
-  const end = needsCount ? { count: starts.length } : { until: rule.until };
+  const end = rule.count ? { count: starts.length } : { until: rule.until };
   const basicRule = { frequency: rule.frequency, interval: rule.interval, ...end };
   const series = createSeries(event, start, basicRule);
   return isEqual(expandRule(series, basicRule, endMs), starts) ? series : undefined;
@@ -104,9 +102,11 @@ export function splitEvent(event: CalendarEvent, support: RecurrenceSupport, end
   const { recurrence } = event;
   if (!recurrence || support === 'complete') return [event];
   if (!recurrence.rule) return listOccurrences(event, endMs);
-  return support === 'exceptions'
-    ? splitOffAdditionalStarts(event, recurrence, endMs)
-    : splitAtLastException(event, recurrence, recurrence.rule, recurrence.rule.count ? Infinity : endMs);
+  if (support === 'exceptions') return splitOffAdditionalStarts(event, recurrence, endMs);
+  const ruleEndMs = recurrence.rule.count ? Infinity : endMs;
+  // Android rejects an endless all-day series, and later hides the occurrences of one with an end.
+  if (getTimeForm(event.start) === 'date') return listOccurrences(event, ruleEndMs);
+  return splitAtLastException(event, recurrence, recurrence.rule, ruleEndMs);
 }
 
 /** True when `parts` from `splitEvent` no longer repeat as one series, or end although `event` does not. */

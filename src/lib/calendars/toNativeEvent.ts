@@ -23,16 +23,19 @@ function toNativeUntil(until: EventTime, phone: PhoneSettings): string {
     : toNativeTime(until, phone);
 }
 
+function toNativeWeekday(weekday: string): { dayOfTheWeek: number; weekNumber: number } {
+  const daysAfterSunday = WEEKDAYS.findIndex((name) => weekday.endsWith(name));
+  // Monday is written as 1, and Sunday as 7.
+  return { dayOfTheWeek: daysAfterSunday || 7, weekNumber: Number(weekday.slice(0, -2)) };
+}
+
 function toNativeRule(rule: RecurrenceRule, phone: PhoneSettings): NativeRule {
   return {
     frequency: rule.frequency,
     interval: rule.interval,
     occurrence: rule.count,
     endDate: rule.until && toNativeUntil(rule.until, phone),
-    daysOfTheWeek: rule.weekdays?.map((weekday) => ({
-      dayOfTheWeek: WEEKDAYS.findIndex((name) => weekday.endsWith(name)) + 1,
-      weekNumber: Number(weekday.slice(0, -2)),
-    })),
+    daysOfTheWeek: rule.weekdays?.map(toNativeWeekday),
     daysOfTheMonth: rule.monthDays,
     monthsOfTheYear: rule.months,
     daysOfTheYear: rule.yearDays,
@@ -80,15 +83,18 @@ export function toNativeEvent(event: CalendarEvent, phone: PhoneSettings): Nativ
   const isIos = phone.operatingSystem === 'ios';
   const allDay = getTimeForm(event.start) === 'date';
   const rule = event.recurrence?.rule;
+  const timeZone = getTimeZone(event, phone);
   return {
     title: event.title ?? '',
     startDate: toNativeTime(event.start, phone),
     endDate: allDay && isIos ? toInclusiveEnd(event.end, phone) : toNativeTime(event.end, phone),
     allDay,
-    timeZone: getTimeZone(event, phone),
+    timeZone,
+    endTimeZone: isIos ? undefined : timeZone,
     location: event.location,
     notes: getNotes(event, phone),
     url: isIos ? event.url : undefined,
+    accessLevel: !isIos && event.isPrivate ? 'private' : undefined,
     availability: !isIos && event.availability === 'unavailable' ? 'busy' : event.availability,
     alarms: toNativeAlarms(event, phone),
     recurrenceRule: rule && toNativeRule(rule, phone),
@@ -98,6 +104,7 @@ export function toNativeEvent(event: CalendarEvent, phone: PhoneSettings): Nativ
 export function listUnsupportedEventFields(event: CalendarEvent, phone: PhoneSettings): UnsupportedField[] {
   const fields: UnsupportedField[] = [];
   if (event.url && phone.operatingSystem === 'android') fields.push('url');
+  if (event.isPrivate && phone.operatingSystem === 'ios') fields.push('isPrivate');
   if (event.status !== 'confirmed') fields.push('status');
   if (describePeople(event).length > 0) fields.push('attendees');
   return fields;

@@ -10,6 +10,7 @@ export type UnsupportedField =
   | 'socialProfiles'
   | 'url'
   | 'status'
+  | 'isPrivate'
   | 'attendees'
   | 'recurrence'
   | 'calendar';

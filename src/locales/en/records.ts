@@ -11,6 +11,7 @@ export const records = {
     socialProfiles: 'Social profiles',
     url: 'Event links (kept in the notes)',
     status: 'Tentative or canceled marks',
+    isPrivate: 'Private marks on events',
     attendees: 'Attendees (names kept in the notes)',
     recurrence: 'Repeat rules (the dates were restored)',
     calendar: 'New calendars (events went to an existing one)',

@@ -152,6 +152,16 @@ describe('backup', () => {
     expect(await listItems(device)).toHaveLength(2);
   });
 
+  test('stores the other calendars when one cannot be listed, and reports that one', async () => {
+    const device = await createTestDevice({ operatingSystem: 'android' });
+    device.phone.calendars.setEvent(createEvent({ calendar: { title: 'Home' } }));
+    device.phone.calendars.setEvent(createEvent());
+    device.phone.calendars.api.unreadableCalendarIds.add('Home');
+
+    expect(await device.runBackup()).toMatchObject({ failedCount: 1 });
+    expect(await listItems(device)).toHaveLength(1);
+  });
+
   test('sends nothing after the phone has moved to another time zone', async () => {
     const device = await backUpEvents([
       createEvent(),
@@ -172,9 +182,59 @@ describe('restore', () => {
     expect([...device.phone.calendars.events.values()]).toEqual([WEEKLY_SERIES]);
   });
 
+  test('writes a rule with weekdays as one series on iOS', async () => {
+    const event = createEvent({ recurrence: { rule: { frequency: 'weekly', weekdays: ['SU', 'TU'] } } });
+
+    const device = await restoreToNewPhone(await backUpEvents([event]));
+
+    expect([...device.phone.calendars.events.values()]).toEqual([event]);
+  });
+
+  test.each([
+    ['a count', createEvent({ recurrence: { rule: { frequency: 'weekly', count: 5 } } })],
+    [
+      'a last date',
+      createEvent({ recurrence: { rule: { frequency: 'daily', until: '2026-04-01T07:00:00Z' } } }),
+    ],
+    [
+      'whole days',
+      createEvent({ start: '2001-05-09', end: '2001-05-10', recurrence: { rule: { frequency: 'yearly' } } }),
+    ],
+  ])('writes a series with %s so that it outlasts a change of time zone on Android', async (_, event) => {
+    const source = await backUpEvents([event]);
+    const device = await restoreToNewPhone(source, 'android');
+
+    device.phone.calendars.api.rebuildOccurrences();
+
+    expect(listStarts(device)).toEqual(listStarts(source));
+  });
+
+  test('keeps a link with escaped characters on iOS', async () => {
+    const url = 'https://example.com/Caf%C3%A9%20menu?discount=5%25';
+
+    expect(listShown(await restoreToNewPhone(await backUpEvents([createEvent({ url })])))).toMatchObject([
+      { url },
+    ]);
+  });
+
+  test('keeps an event private on Android', async () => {
+    const source = await backUpEvents([createEvent({ isPrivate: true })], 'android');
+
+    expect(listShown(await restoreToNewPhone(source, 'android'))).toMatchObject([{ isPrivate: true }]);
+  });
+
+  test('adds nothing while a calendar cannot be listed', async () => {
+    const device = await backUpEvents([createEvent()], 'android');
+    device.phone.calendars.api.unreadableCalendarIds.add('Work');
+
+    await device.runRestore();
+
+    expect(listShown(device)).toHaveLength(1);
+  });
+
   test('writes single events where the phone hides the occurrences of a series', async () => {
     const device = await (await backUpEvents([WEEKLY_SERIES])).linkDevice({ operatingSystem: 'android' });
-    device.phone.calendars.api.hidesFiniteSeries = true;
+    device.phone.calendars.api.hidesSeries = true;
 
     await device.runRestore();
     await device.runRestore();

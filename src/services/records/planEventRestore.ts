@@ -96,6 +96,10 @@ export async function planEventRestore(
     ),
     run.signal,
   );
+  // Without a calendar's events, the restore would add them a second time.
+  for (const record of records) {
+    if ('error' in record && record.error.code === 'source_unreadable') throw record.error;
+  }
   const existingEvents = getReadableContents(records);
   const missing = selectMissingEvents(candidates, existingEvents, {
     timeZone: deviceInfo.getTimeZone(),

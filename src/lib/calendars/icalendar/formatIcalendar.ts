@@ -87,7 +87,7 @@ function createEventComponents({ uid, event }: IdentifiedEvent, nowMs: number): 
   const timeZone = getNamedTimeZone(event);
   const { rule, additionalStarts = [], excludedStarts = [], overrides = [] } = event.recurrence ?? {};
   const sharedProperties = [
-    ...createTexts({ uid, 'x-copal-calendar': event.calendar.title }),
+    ...createTexts({ uid, 'x-copal-calendar': event.calendar.title, class: event.isPrivate && 'PRIVATE' }),
     createTime('dtstamp', formatEventTime(nowMs, 'instant')),
     ...(event.organizer ? [createPerson('organizer', event.organizer)] : []),
     ...event.attendees.map((attendee) => createPerson('attendee', attendee)),

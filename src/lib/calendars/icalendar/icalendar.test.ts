@@ -44,6 +44,7 @@ describe('formatIcalendar', () => {
         recurrence: { rule: { frequency: 'yearly', until: '2030-03-10' } },
       }),
     ],
+    ['a private event', createEvent({ isPrivate: true })],
     ['a floating time', createEvent({ start: '2026-03-10T08:00:00', end: '2026-03-10T09:00:00' })],
     [
       'a rule with days',

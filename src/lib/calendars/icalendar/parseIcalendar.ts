@@ -68,6 +68,7 @@ function parseEvent(
     calendar,
     ...parseDetails(component, readTime),
     timeZone: getTimeForm(start.time) === 'instant' ? start.timeZone : undefined,
+    isPrivate: /^(PRIVATE|CONFIDENTIAL)$/i.test(getText(component, 'class') ?? '') || undefined,
     organizer: parsePeople(component, 'organizer')[0],
     attendees: parsePeople(component, 'attendee'),
     recurrence: isSeries ? recurrence : undefined,
