@@ -7,14 +7,15 @@ import { decodeBase64 } from '@/lib/bytes/encoding';
 import type { Contact } from '@/lib/contacts/contact';
 import { getContactName } from '@/lib/contacts/contactNames';
 import { fromNativeContact, toNativeContact } from '@/lib/contacts/nativeContact';
-import type { NativeContact } from '@/lib/contacts/nativeContactRecord';
-import { toAppError } from '@/lib/errors/appError';
+import { AppError } from '@/lib/errors/appError';
 import { readLocalRecord, type LocalRecord } from '@/lib/records/localRecord';
 import type { CreatedRecord, UnsupportedField } from '@/lib/records/createdRecord';
 import type { ContactListing, ContactStore } from '@/platform/contacts';
 
 import { expoDeviceInfo } from '../expoDeviceInfo';
+import { expoRenditionRenderer } from '../expoRenditionRenderer';
 import { toPermissionStatus } from '../permissionStatus';
+import { addAndroidDetails, type ListedContact } from './androidContactDetails';
 
 const { ContactField: Field } = Contacts;
 const { operatingSystem } = expoDeviceInfo;
@@ -37,7 +38,6 @@ const SHARED_FIELDS = [
   Field.EMAILS,
   Field.URL_ADDRESSES,
   Field.RELATIONS,
-  Field.ADDRESSES,
   // Only shows whether there is a photo.
   Field.THUMBNAIL,
 ];
@@ -49,6 +49,8 @@ const PLATFORM_FIELDS = {
     Field.MAIDEN_NAME,
     Field.BIRTHDAY,
     Field.NON_GREGORIAN_BIRTHDAY,
+    Field.ADDRESSES,
+    Field.DATES,
     Field.IM_ADDRESSES,
     Field.SOCIAL_PROFILES,
   ],
@@ -70,49 +72,33 @@ async function runWithTemporaryFile<Result>(operation: (file: File) => Promise<R
   }
 }
 
-/** On Android, one date in an unusual format fails the read of all dates. They are then read contact by contact. */
-async function readDatesById(localIds: string[]): Promise<Map<string, NativeContact['dates'] | Error>> {
-  try {
-    const details = await Contacts.Contact.getAllDetails([Field.DATES]);
-    return new Map(details.map(({ id, dates }) => [id, dates]));
-  } catch {
-    const datesById = new Map<string, NativeContact['dates'] | Error>();
-    for (const localId of localIds) {
-      const details = await new Contacts.Contact(localId).getDetails([Field.DATES]).then(
-        ({ dates }) => dates,
-        (error: unknown) => toAppError(error, 'malformed_record'),
-      );
-      datesById.set(localId, details);
-    }
-    return datesById;
-  }
+function toLocalRecords({ native, hasUnreadableDate }: ListedContact): LocalRecord<Contact>[] {
+  const name = native.givenName ?? native.familyName ?? '';
+  const record = readLocalRecord(native.id, name, () => fromNativeContact(native));
+  if (!hasUnreadableDate || !('content' in record)) return [record];
+  // The rest of the contact is backed up, and the date is reported as a failure of its own.
+  const error = new AppError(
+    'malformed_record',
+    `Contact localId=${native.id} has a date in an unknown form`,
+  );
+  return [record, { localId: `${native.id} dates`, name: getContactName(record.content), error }];
 }
 
 async function listContacts(): Promise<ContactListing> {
   const fields = [...SHARED_FIELDS, ...PLATFORM_FIELDS[operatingSystem]];
   const details = await Contacts.Contact.getAllDetails(fields).finally(removeCachedImages);
-  const datesById = await readDatesById(details.map(({ id }) => id));
-
-  const records = details.flatMap((native): LocalRecord<Contact>[] => {
-    const dates = datesById.get(native.id);
-    const record = readLocalRecord(native.id, native.givenName ?? native.familyName ?? '', () =>
-      fromNativeContact({ ...native, dates: dates instanceof Error ? [] : dates }),
-    );
-    if (!(dates instanceof Error) || !('content' in record)) return [record];
-    // The rest of the contact is backed up, and its dates are reported as a failure of their own.
-    return [
-      record,
-      { localId: `${native.id} dates`, name: getContactName(record.content), error: toAppError(dates) },
-    ];
-  });
+  const contacts =
+    operatingSystem === 'ios' ? details.map((native) => ({ native })) : await addAndroidDetails(details);
   return {
-    records,
+    records: contacts.flatMap(toLocalRecords),
     localIdsWithPhoto: new Set(details.filter(({ thumbnail }) => thumbnail).map(({ id }) => id)),
   };
 }
 
 async function readPhoto(localId: string): Promise<string | undefined> {
-  const uri = await new Contacts.Contact(localId).getImage();
+  const contact = new Contacts.Contact(localId);
+  // Some accounts give iOS only a thumbnail.
+  const uri = (await contact.getImage()) ?? (await contact.getThumbnail());
   if (!uri) return undefined;
   if (operatingSystem === 'ios') return new File(uri).base64().finally(removeCachedImages);
   // Only the legacy module opens the contacts provider's content URIs.
@@ -122,28 +108,36 @@ async function readPhoto(localId: string): Promise<string | undefined> {
   });
 }
 
+/** Writes an upright image of bounded size. The library ignores EXIF orientation, and Android refuses over 1 MB. */
+async function writePhoto(photo: string, file: File): Promise<void> {
+  const { preview } = await runWithTemporaryFile((original) => {
+    original.write(decodeBase64(photo));
+    return expoRenditionRenderer.render({ kind: 'photo', fileUri: original.uri });
+  });
+  file.write(preview);
+}
+
 async function createContact(contact: Contact): Promise<CreatedRecord> {
   const { record, unsupportedFields } = toNativeContact(contact, operatingSystem);
   const { note, birthday, nonGregorianBirthday, ...sharedRecord } = record;
-  const created = await Contacts.Contact.create(
-    operatingSystem === 'ios' ? sharedRecord : { ...sharedRecord, note },
-  );
 
-  // The contact exists from here on, so a field that the phone refuses must not fail it.
+  // A field that the phone refuses must not fail the contact.
   // Despite their typings, the setters resolve to undefined on iOS.
   async function setField(field: UnsupportedField, setValue: () => Promise<unknown>): Promise<void> {
     await setValue().catch(() => unsupportedFields.push(field));
   }
 
-  const { photo } = contact;
-  if (photo) {
-    await setField('photo', () =>
-      runWithTemporaryFile((file) => {
-        file.write(decodeBase64(photo));
-        return created.setImage(file.uri);
-      }),
-    );
-  }
+  // Android can link the new contact to an existing one, whose photo a later `setImage` would replace.
+  const created = await runWithTemporaryFile(async (photoFile) => {
+    const { photo } = contact;
+    if (photo) await setField('photo', () => writePhoto(photo, photoFile));
+    return Contacts.Contact.create({
+      ...sharedRecord,
+      ...(photoFile.exists && { image: photoFile.uri }),
+      ...(operatingSystem === 'android' && { note }),
+    });
+  });
+
   if (operatingSystem === 'ios') {
     // `create` drops birthdays, and a note needs an entitlement that Apple grants on request.
     if (birthday) await setField('birthday', () => created.setBirthday(birthday));

@@ -12,6 +12,8 @@ const dateShape = {
   day: z.int().min(1).max(31),
 };
 
+const dateSchema = z.object(dateShape);
+
 /** A list without the entries that hold nothing but a label. */
 function defineList<Shape extends z.ZodRawShape>(shape: Shape) {
   return z
@@ -43,7 +45,7 @@ const contactSchema = z.object({
   jobTitle: optionalTextSchema,
   note: optionalTextSchema,
   isFavorite: z.boolean().default(false),
-  birthday: z.object(dateShape).optional(),
+  birthday: dateSchema.optional(),
   nonGregorianBirthday: z
     .object({ calendar: z.string(), ...dateShape, month: z.int().min(1).max(13) })
     .optional(),
@@ -82,6 +84,10 @@ export function createContact(input: ContactInput): Contact {
 
 export function decodeContact(json: string): Contact {
   return canonicalizeRecord(contactSchema, JSON.parse(json));
+}
+
+export function isValidContactDate(date: ContactDate): boolean {
+  return dateSchema.safeParse(date).success;
 }
 
 /** Returns the subtype of the image's MIME type, from the first bytes of `photo`. */

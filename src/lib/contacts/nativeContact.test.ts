@@ -28,6 +28,21 @@ describe('fromNativeContact', () => {
     expect(dates).toEqual([{ label: 'anniversary', month: 6, day: 5 }]);
   });
 
+  test('keeps an entry once that each linked account repeats', () => {
+    const native = {
+      phones: ['1', '2'].map((id) => ({ id, label: 'mobile', number: '0143' })),
+      addresses: ['3', '4'].map((id) => ({ id, label: 'home', city: 'Bend' })),
+      dates: ['5', '6'].map((id) => ({ id, label: 'birthday', date: { month: 5, day: 9 } })),
+    };
+
+    expect(fromNativeContact(native)).toMatchObject({
+      phones: [{ value: '0143' }],
+      addresses: [{ city: 'Bend' }],
+      birthday: { month: 5, day: 9 },
+      dates: [],
+    });
+  });
+
   test('finds the birthday, nickname and maiden name in the lists of Android', () => {
     const native = {
       isFavourite: true,

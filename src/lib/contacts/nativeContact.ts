@@ -1,4 +1,4 @@
-import { partition, pick } from 'es-toolkit';
+import { compact, isEqual, partition, pick, uniqWith } from 'es-toolkit';
 
 import type { UnsupportedField } from '@/lib/records/createdRecord';
 
@@ -21,6 +21,8 @@ const SHARED_TEXT_FIELDS = [
   'note',
 ] as const;
 
+const ADDRESS_FIELDS = ['label', 'street', 'city', 'region', 'postcode', 'country'] as const;
+
 // Android has no fields for these three, and keeps them in lists under a label.
 const BIRTHDAY_LABEL = 'birthday';
 const NICKNAME_LABEL = 'default';
@@ -40,33 +42,42 @@ function extractEntry<Entry extends { label?: string }>(
   return [match, entries.filter((entry) => entry !== match)];
 }
 
+/** A contact that is linked across accounts lists an entry once for each of them. */
+function listDistinct<Entry, Result>(
+  entries: Entry[] | null | undefined,
+  mapEntry: (entry: Entry) => Result,
+): Result[] {
+  return uniqWith((entries ?? []).map(mapEntry), isEqual);
+}
+
 /** The result has no photo: `image` is only a URI. */
 export function fromNativeContact(native: NativeContact): Contact {
-  const allDates = (native.dates ?? []).flatMap(({ label, date }) =>
-    date ? [{ label, ...fromNativeDate(date) }] : [],
+  const allDates = compact(
+    listDistinct(native.dates, ({ label, date }) => date && { label, ...fromNativeDate(date) }),
   );
   const [birthday, dates] = native.birthday
     ? [fromNativeDate(native.birthday), allDates]
     : extractEntry(allDates, BIRTHDAY_LABEL);
-  const [nickname, otherNames] = extractEntry(native.extraNames ?? [], NICKNAME_LABEL);
+  const allNames = listDistinct(native.extraNames, ({ label, name }) => ({ label, value: name ?? '' }));
+  const [nickname, otherNames] = extractEntry(allNames, NICKNAME_LABEL);
   const [maidenName, extraNames] = extractEntry(otherNames, MAIDEN_NAME_LABEL);
   const { nonGregorianBirthday } = native;
 
   return createContact({
     ...pick(native, SHARED_TEXT_FIELDS),
-    nickname: native.nickname ?? nickname?.name,
-    maidenName: native.maidenName ?? maidenName?.name,
+    nickname: native.nickname ?? nickname?.value,
+    maidenName: native.maidenName ?? maidenName?.value,
     isFavorite: native.isFavourite ?? false,
     birthday,
     nonGregorianBirthday: nonGregorianBirthday
       ? { calendar: nonGregorianBirthday.calendar, ...fromNativeDate(nonGregorianBirthday) }
       : undefined,
-    phones: native.phones?.map(({ label, number }) => ({ label, value: number ?? '' })),
-    emails: native.emails?.map(({ label, address }) => ({ label, value: address ?? '' })),
-    urls: native.urlAddresses?.map(({ label, url }) => ({ label, value: url ?? '' })),
-    relations: native.relations?.map(({ label, name }) => ({ label, value: name ?? '' })),
-    extraNames: extraNames.map(({ label, name }) => ({ label, value: name ?? '' })),
-    addresses: native.addresses ?? [],
+    phones: listDistinct(native.phones, ({ label, number }) => ({ label, value: number ?? '' })),
+    emails: listDistinct(native.emails, ({ label, address }) => ({ label, value: address ?? '' })),
+    urls: listDistinct(native.urlAddresses, ({ label, url }) => ({ label, value: url ?? '' })),
+    relations: listDistinct(native.relations, ({ label, name }) => ({ label, value: name ?? '' })),
+    extraNames,
+    addresses: listDistinct(native.addresses, (address) => pick(address, ADDRESS_FIELDS)),
     dates,
     instantMessages: native.imAddresses ?? [],
     socialProfiles: native.socialProfiles ?? [],

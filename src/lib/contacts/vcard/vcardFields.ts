@@ -16,15 +16,21 @@ export const TEXT_PROPERTY_NAMES = {
 /** The year that Apple writes in a date that has none. */
 const OMITTED_YEAR = 1604;
 
-export function parseVcardDate(text: string): ContactDate {
+export function matchVcardDate(text: string): ContactDate | undefined {
   const match = /^(?:(\d{4})-?|--)(\d\d?)-?(\d\d?)(?:[T ].*)?$/.exec(text.trim());
-  if (!match) throw new AppError('malformed_record', 'A vCard date is neither YYYY-MM-DD nor --MM-DD');
+  if (!match) return undefined;
   const year = Number(match[1]);
   return {
     year: year > 0 && year !== OMITTED_YEAR ? year : undefined,
     month: Number(match[2]),
     day: Number(match[3]),
   };
+}
+
+export function parseVcardDate(text: string): ContactDate {
+  const date = matchVcardDate(text);
+  if (!date) throw new AppError('malformed_record', 'A vCard date is neither YYYY-MM-DD nor --MM-DD');
+  return date;
 }
 
 export function formatVcardDate({ year, month, day }: ContactDate): string {
