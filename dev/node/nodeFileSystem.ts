@@ -1,5 +1,14 @@
-import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
+import {
+  appendFileSync,
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { readdir, rename, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -12,34 +21,29 @@ export function hasSystemErrorCode(error: unknown, code: string): boolean {
   return (error as NodeJS.ErrnoException | null)?.code === code;
 }
 
-async function createParentDirectory(uri: string): Promise<string> {
+function createParentDirectory(uri: string): string {
   const filePath = fileURLToPath(uri);
-  await mkdir(path.dirname(filePath), { recursive: true });
+  mkdirSync(path.dirname(filePath), { recursive: true });
   return filePath;
 }
 
 async function getSize(uri: string): Promise<number | null> {
-  try {
-    return (await stat(fileURLToPath(uri))).size;
-  } catch (error) {
-    if (hasSystemErrorCode(error, 'ENOENT')) return null;
-    throw error;
-  }
+  return statSync(fileURLToPath(uri), { throwIfNoEntry: false })?.size ?? null;
 }
 
 async function readRange(uri: string, offset: number, length: number): Promise<Uint8Array> {
-  const handle = await open(fileURLToPath(uri));
+  const descriptor = openSync(fileURLToPath(uri), 'r');
   try {
-    const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafeSlow(length), 0, length, offset);
-    return buffer.subarray(0, bytesRead);
+    const buffer = Buffer.allocUnsafeSlow(length);
+    return buffer.subarray(0, readSync(descriptor, buffer, 0, length, offset));
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 }
 
 async function append(uri: string, bytes: Uint8Array): Promise<void> {
   try {
-    await appendFile(await createParentDirectory(uri), bytes);
+    appendFileSync(createParentDirectory(uri), bytes);
   } catch (cause) {
     if (!hasSystemErrorCode(cause, 'ENOSPC')) throw cause;
     throw new AppError('device_storage_full', `no space for byteCount=${bytes.length}`, { cause });
@@ -62,6 +66,7 @@ async function listDirectory(directoryUri: string): Promise<DirectoryEntry[]> {
   );
 }
 
+/** The calls that block the JavaScript thread in expo-file-system block it here too. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   return {
     documentDirectoryUri: pathToFileURL(path.join(rootDirectory, 'documents/')).href,
@@ -69,9 +74,8 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     getSize,
     readRange,
     append,
-    move: async (sourceUri, targetUri) =>
-      rename(fileURLToPath(sourceUri), await createParentDirectory(targetUri)),
-    remove: (uri) => rm(fileURLToPath(uri), { recursive: true, force: true }),
+    move: async (sourceUri, targetUri) => rename(fileURLToPath(sourceUri), createParentDirectory(targetUri)),
+    remove: async (uri) => rmSync(fileURLToPath(uri), { recursive: true, force: true }),
     listDirectory,
     async getFreeBytes() {
       const { bavail, bsize } = await statfs(rootDirectory);

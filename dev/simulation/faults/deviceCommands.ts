@@ -112,7 +112,7 @@ export const DEVICE_COMMANDS = {
           path: { id: blobId, variant },
           parseAs: 'arrayBuffer',
         });
-        servedBytes += (body as ArrayBuffer).byteLength;
+        servedBytes += (body as Uint8Array).length;
       }
     }
     return { usedBytes: (await refreshUsage(context)).usedBytes, servedBytes };

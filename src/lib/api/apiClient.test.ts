@@ -204,6 +204,17 @@ describe('timeouts', () => {
     await expect(download).rejects.toMatchObject({ code: 'request_timeout' });
   });
 
+  test('leaves the response buffer alone after a timeout', async () => {
+    const { client, clock } = createHarness((_request, clock) => createTrickleResponse(clock, 1, 61_000));
+    const meta = { responseBuffer: Uint8Array.of(7) };
+    const download = clock.advanceUntilSettled(downloadBlob({ client, ...BLOB_REQUEST, meta }));
+    await expect(download).rejects.toMatchObject({ code: 'request_timeout' });
+
+    await clock.advanceUntilSettled(waitForDelay(clock, 2_000, new AbortController().signal));
+
+    expect(meta.responseBuffer).toEqual(Uint8Array.of(7));
+  });
+
   test('completes a part that takes 8 minutes to send', async () => {
     const { clock, sendPart } = createHarness(respondAfter(8 * 60_000));
 

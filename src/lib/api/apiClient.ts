@@ -7,8 +7,13 @@ import { sendRequest, type HttpRequest, type TransportPlatform } from './sendReq
 import type { TokenCache } from './tokenCache';
 import { createUploadAllowance } from './uploadAllowance';
 
-/** The `client` of the generated operations. They resolve to validated data, or reject with an AppError. */
+/**
+ * The `client` of the generated operations. They resolve to validated data, or reject with an AppError.
+ * With `parseAs: 'arrayBuffer'` the data is a Uint8Array, inside `meta.responseBuffer` if it fits there.
+ */
 export type ApiClient = Client;
+
+type OperationOptions = RequestOptions & { meta?: Pick<HttpRequest, 'responseBuffer'> };
 
 interface ApiClientOptions {
   platform: TransportPlatform;
@@ -39,7 +44,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     return [clientOptions.signal, options.signal].filter((signal) => signal !== undefined && signal !== null);
   }
 
-  async function sendOperation(method: string, options: RequestOptions, token?: string): Promise<unknown> {
+  async function sendOperation(method: string, options: OperationOptions, token?: string): Promise<unknown> {
     const body = serializeBody(options.body);
     const bodyBytes = body?.length ?? 0;
     const response = await sendRequest(platform, {
@@ -47,6 +52,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
       url: generatedClient.buildUrl({ url: options.url, path: options.path, query: options.query }),
       headers: mergeHeaders(options.headers, { Authorization: token && `Bearer ${token}` }),
       body,
+      responseBuffer: options.meta?.responseBuffer,
       uploadAllowanceMs: uploadAllowance.getAllowanceMs(bodyBytes),
       signals: getSignals(options),
     }).catch((error: unknown) => {

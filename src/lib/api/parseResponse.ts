@@ -52,7 +52,7 @@ export async function parseSuccessResponse(
   { parseAs, responseValidator }: Pick<RequestOptions, 'parseAs' | 'responseValidator'>,
 ): Promise<unknown> {
   const isBinary = parseAs === 'arrayBuffer';
-  if (isBinary && hasContentType(response, 'application/octet-stream')) return response.body.buffer;
+  if (isBinary && hasContentType(response, 'application/octet-stream')) return response.body;
   const isEmpty = response.status === 204;
   if (isBinary || !(isEmpty || hasContentType(response, 'application/json'))) {
     const contentType = response.headers.get('Content-Type');

@@ -1,10 +1,13 @@
-import { concatBytes } from '@/lib/bytes/concatBytes';
+import { clamp } from 'es-toolkit';
+
 import { AppError, throwIfAborted, toAppError } from '@/lib/errors/appError';
 import { raceAbort } from '@/lib/time/timeouts';
 import type { Unsubscribe } from '@/platform/clock';
 import type { Platform } from '@/platform/platform';
 
 const IDLE_TIMEOUT_MS = 60_000;
+/** Content-Length is only the server's claim. */
+const MAX_PREALLOCATED_BYTES = 16 * 1024 * 1024;
 
 export type TransportPlatform = Pick<Platform, 'clock' | 'fetch'>;
 
@@ -13,6 +16,8 @@ export interface HttpRequest {
   url: string;
   headers: Headers;
   body?: string | Uint8Array;
+  /** Receives the response's body if it fits. Nothing writes to it after the request has settled. */
+  responseBuffer?: Uint8Array;
   /** Added to the timeout for the response's headers, because `fetch` reports no upload progress. */
   uploadAllowanceMs: number;
   /** Any of them aborts the request. */
@@ -22,23 +27,34 @@ export interface HttpRequest {
 export interface HttpResponse {
   status: number;
   headers: Headers;
-  body: Uint8Array<ArrayBuffer>;
+  body: Uint8Array;
 }
 
-async function readBody(response: Response, onProgress: () => void): Promise<Uint8Array<ArrayBuffer>> {
-  const chunks: Uint8Array[] = [];
+/** Copies each chunk as it arrives, so that the chunks die young and the body is in memory once. */
+async function readBody(
+  response: Response,
+  responseBuffer: Uint8Array | undefined,
+  onChunk: () => void,
+): Promise<Uint8Array> {
+  const expectedLength = Number(response.headers.get('Content-Length')) || 0;
+  let buffer = responseBuffer ?? new Uint8Array(clamp(expectedLength, 0, MAX_PREALLOCATED_BYTES));
+  let length = 0;
   const reader = response.body?.getReader();
   for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
-    chunks.push(chunk.value);
-    onProgress();
+    onChunk();
+    if (length + chunk.value.length > buffer.length) {
+      const largerBuffer = new Uint8Array(2 * length + chunk.value.length);
+      largerBuffer.set(buffer.subarray(0, length));
+      buffer = largerBuffer;
+    }
+    buffer.set(chunk.value, length);
+    length += chunk.value.length;
   }
-  const body = concatBytes(chunks);
   // Android reports a body that ended early as complete.
-  const expectedLength = Number(response.headers.get('Content-Length'));
-  if (body.length < expectedLength && !response.headers.has('Content-Encoding')) {
-    throw new AppError('response_truncated', `Received ${body.length} of ${expectedLength} bytes`);
+  if (length < expectedLength && !response.headers.has('Content-Encoding')) {
+    throw new AppError('response_truncated', `Received ${length} of ${expectedLength} bytes`);
   }
-  return body;
+  return buffer.subarray(0, length);
 }
 
 /**
@@ -65,6 +81,11 @@ export async function sendRequest(
     );
   }
 
+  function handleChunk(): void {
+    throwIfAborted(controller.signal);
+    restartTimer();
+  }
+
   async function fetchResponse(): Promise<HttpResponse> {
     restartTimer(IDLE_TIMEOUT_MS + request.uploadAllowanceMs);
     const response = await fetch(url, { method, headers, body: body as BodyInit, signal: controller.signal });
@@ -72,7 +93,7 @@ export async function sendRequest(
     return {
       status: response.status,
       headers: response.headers,
-      body: await readBody(response, restartTimer),
+      body: await readBody(response, request.responseBuffer, handleChunk),
     };
   }
 

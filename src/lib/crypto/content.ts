@@ -6,11 +6,10 @@ import type { Clock } from '@/platform/clock';
 import {
   ENCRYPTED_SEGMENT_BYTES,
   getCiphertextSize,
-  getPartRange,
   getPlaintextSize,
   getSegmentCount,
+  getSegmentRange,
   SEGMENT_BYTES,
-  SEGMENTS_PER_PART,
 } from './contentLayout';
 import { decryptMessage, encryptMessageInto, type MessageContext } from './message';
 
@@ -25,9 +24,16 @@ export interface BlobKey {
   itemKey: Uint8Array;
 }
 
-interface BlobContent extends BlobKey {
+export interface BlobContent extends BlobKey {
   plaintextSize: number;
 }
+
+export interface Segment {
+  index: number;
+  plaintext: Uint8Array;
+}
+
+export type SegmentHandler = (segment: Segment) => Promise<void>;
 
 function getSegmentContext(blob: BlobContent, segmentIndex: number): MessageContext {
   const isLast = segmentIndex === getSegmentCount(blob.plaintextSize) - 1;
@@ -38,84 +44,75 @@ function getChunk(bytes: Uint8Array, chunkBytes: number, chunkIndex: number): Ui
   return bytes.subarray(chunkIndex * chunkBytes, (chunkIndex + 1) * chunkBytes);
 }
 
-async function encryptSegments(
-  { cipher, clock }: CryptoRuntime,
+/**
+ * Writes the ciphertext to the start of `output`, and returns that range of it. Throws `source_changed`
+ * unless `plaintext` has the segment's length.
+ */
+export async function encryptSegment(
+  cipher: Cipher,
   blob: BlobContent,
-  firstSegmentIndex: number,
-  plaintext: Uint8Array,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const ciphertext = new Uint8Array(getCiphertextSize(plaintext.length));
-  for (let index = 0; index < getSegmentCount(plaintext.length); index++) {
-    if (index > 0) await clock.yieldToEventLoop();
-    await encryptMessageInto(
-      cipher,
-      getSegmentContext(blob, firstSegmentIndex + index),
-      getChunk(plaintext, SEGMENT_BYTES, index),
-      getChunk(ciphertext, ENCRYPTED_SEGMENT_BYTES, index),
+  { index, plaintext }: Segment,
+  output: Uint8Array = new Uint8Array(getCiphertextSize(plaintext.length)),
+): Promise<Uint8Array> {
+  const { plaintextLength, ciphertextLength } = getSegmentRange(blob.plaintextSize, index, 1);
+  if (plaintext.length !== plaintextLength) {
+    throw new AppError(
+      'source_changed',
+      `Segment ${index} has ${plaintext.length} bytes, expected ${plaintextLength}`,
     );
   }
+  const ciphertext = output.subarray(0, ciphertextLength);
+  await encryptMessageInto(cipher, getSegmentContext(blob, index), plaintext, ciphertext);
   return ciphertext;
 }
 
 /** Verifies the tags only. The caller checks that `ciphertext` has the length that it requested. */
-export async function decryptSegments(
+export async function decryptEachSegment(
   { cipher, clock }: CryptoRuntime,
+  blob: BlobContent,
+  firstSegmentIndex: number,
+  ciphertext: Uint8Array,
+  onSegment: SegmentHandler,
+): Promise<void> {
+  for (let chunkIndex = 0; chunkIndex * ENCRYPTED_SEGMENT_BYTES < ciphertext.length; chunkIndex++) {
+    if (chunkIndex > 0) await clock.yieldToEventLoop();
+    const index = firstSegmentIndex + chunkIndex;
+    const message = getChunk(ciphertext, ENCRYPTED_SEGMENT_BYTES, chunkIndex);
+    await onSegment({
+      index,
+      plaintext: await decryptMessage(cipher, getSegmentContext(blob, index), message),
+    });
+  }
+}
+
+/** Like `decryptEachSegment`, but returns the plaintext of the segments. */
+export async function decryptSegments(
+  runtime: CryptoRuntime,
   blob: BlobContent,
   firstSegmentIndex: number,
   ciphertext: Uint8Array,
 ): Promise<Uint8Array[]> {
   const segments: Uint8Array[] = [];
-  for (let index = 0; index * ENCRYPTED_SEGMENT_BYTES < ciphertext.length; index++) {
-    if (index > 0) await clock.yieldToEventLoop();
-    const context = getSegmentContext(blob, firstSegmentIndex + index);
-    segments.push(
-      await decryptMessage(cipher, context, getChunk(ciphertext, ENCRYPTED_SEGMENT_BYTES, index)),
-    );
-  }
+  await decryptEachSegment(runtime, blob, firstSegmentIndex, ciphertext, async ({ plaintext }) => {
+    segments.push(plaintext);
+  });
   return segments;
 }
 
-/** Throws `source_changed` unless `plaintext` has the length that `getPartRange` gives. */
-export async function encryptPart(
-  runtime: CryptoRuntime,
-  blob: BlobContent,
-  partIndex: number,
-  plaintext: Uint8Array,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const { plaintextLength } = getPartRange(blob.plaintextSize, partIndex);
-  if (plaintext.length !== plaintextLength) {
-    throw new AppError(
-      'source_changed',
-      `Part ${partIndex} has ${plaintext.length} bytes, expected ${plaintextLength}`,
-    );
-  }
-  return encryptSegments(runtime, blob, partIndex * SEGMENTS_PER_PART, plaintext);
-}
-
-/** Returns the part's plaintext segments in order, once the length and every tag match. */
-export async function decryptPart(
-  runtime: CryptoRuntime,
-  blob: BlobContent,
-  partIndex: number,
-  ciphertext: Uint8Array,
-): Promise<Uint8Array[]> {
-  const { ciphertextLength } = getPartRange(blob.plaintextSize, partIndex);
-  if (ciphertext.length !== ciphertextLength) {
-    throw new AppError(
-      'integrity_failure',
-      `Part ${partIndex} has ${ciphertext.length} bytes, expected ${ciphertextLength}`,
-    );
-  }
-  return decryptSegments(runtime, blob, partIndex * SEGMENTS_PER_PART, ciphertext);
-}
-
-/** For content that fits in memory. The result equals the concatenation of its parts. */
-export function encryptContent(
-  runtime: CryptoRuntime,
+/** For content that fits in memory. The result equals the concatenation of its segments. */
+export async function encryptContent(
+  { cipher, clock }: CryptoRuntime,
   { blobId, itemKey }: BlobKey,
   plaintext: Uint8Array,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  return encryptSegments(runtime, { blobId, itemKey, plaintextSize: plaintext.length }, 0, plaintext);
+  const blob = { blobId, itemKey, plaintextSize: plaintext.length };
+  const ciphertext = new Uint8Array(getCiphertextSize(plaintext.length));
+  for (let index = 0; index < getSegmentCount(plaintext.length); index++) {
+    if (index > 0) await clock.yieldToEventLoop();
+    const segment = { index, plaintext: getChunk(plaintext, SEGMENT_BYTES, index) };
+    await encryptSegment(cipher, blob, segment, getChunk(ciphertext, ENCRYPTED_SEGMENT_BYTES, index));
+  }
+  return ciphertext;
 }
 
 export async function decryptContent(

@@ -1,7 +1,6 @@
 import { nodeCipher } from '@dev/node/nodeCipher';
 import { mapValues } from 'es-toolkit';
 
-import { concatBytes } from '@/lib/bytes/concatBytes';
 import { decodeBase64, decodeUtf8, encodeBase64, encodeHex, encodeUtf8 } from '@/lib/bytes/encoding';
 
 import { computeContentHash, deriveAccountKeys } from './accountKeys';
@@ -11,8 +10,7 @@ import {
   decryptItemMetadata,
   decryptItemName,
 } from './accountMessages';
-import { decryptContent, encryptPart } from './content';
-import { PART_BYTES } from './contentLayout';
+import { decryptContent, encryptContent } from './content';
 import { unwrapItemKey } from './itemKey';
 import { unlockMasterKey, unwrapMasterKeyOnDevice } from './masterKey';
 import { decryptRendition } from './rendition';
@@ -84,10 +82,7 @@ describe.each([
     const nonces = largeContent.nonces.map(decodeBase64);
     const runtime = { clock, cipher: { ...cipher, getRandomBytes: () => nonces.shift()! } };
 
-    const ciphertext = concatBytes([
-      await encryptPart(runtime, { ...blobKey, plaintextSize }, 0, plaintext.subarray(0, PART_BYTES)),
-      await encryptPart(runtime, { ...blobKey, plaintextSize }, 1, plaintext.subarray(PART_BYTES)),
-    ]);
+    const ciphertext = await encryptContent(runtime, blobKey, plaintext);
 
     expect(encodeHex(await cipher.computeSha256(ciphertext))).toBe(largeContent.ciphertextSha256);
   });

@@ -5,15 +5,19 @@ import { findStoredContent, removeStoredContent, saveStoredContent } from '@/dat
 import type { StoredContent } from '@/database/schema/files';
 import { concatBytes } from '@/lib/bytes/concatBytes';
 import { decodeBase64, encodeBase64, encodeHex } from '@/lib/bytes/encoding';
-import { decryptPart, encryptPart, updateHashInSegments } from '@/lib/crypto/content';
-import { getCiphertextSize, getPartCount, getPartRange, PART_BYTES } from '@/lib/crypto/contentLayout';
+import { decryptSegments, encryptSegment, type SegmentHandler } from '@/lib/crypto/content';
+import {
+  getCiphertextSize,
+  getSegmentCount,
+  getSegmentRange,
+  PART_BYTES,
+  SEGMENT_BYTES,
+} from '@/lib/crypto/contentLayout';
 import { createItemKey } from '@/lib/crypto/itemKey';
 import { AppError } from '@/lib/errors/appError';
 import type { Platform } from '@/platform/platform';
 import { assertFreeSpace } from '@/services/deviceResources/assertFreeSpace';
-import type { ContentSource } from '@/services/transfer/contentSource';
-
-type PartWriter = (plaintext: Uint8Array) => Promise<void>;
+import { readSegments, type ContentSource } from '@/services/transfer/contentSource';
 
 export function getContentDirectoryUri({ fileSystem }: Platform, isCached: boolean): string {
   return `${fileSystem.documentDirectoryUri}${isCached ? 'cache/' : ''}files/`;
@@ -28,21 +32,20 @@ function getStagingUri({ fileSystem }: Platform, contentId: string): string {
   return `${fileSystem.cacheDirectoryUri}staging/${contentId}`;
 }
 
-/** Encrypts the parts that `writeParts` produces into a temporary file, for `commitContent`. */
+/** Encrypts the segments that `writeSegments` produces into a temporary file, for `commitContent`. */
 export async function stageContent(
   platform: Platform,
   sizeBytes: number,
-  writeParts: (writePart: PartWriter) => Promise<void>,
+  writeSegments: (writeSegment: SegmentHandler) => Promise<void>,
 ): Promise<StoredContent> {
   await assertContentFits(platform, sizeBytes);
   const blob = { blobId: createUuid(), itemKey: createItemKey(platform.cipher), plaintextSize: sizeBytes };
   const stagingUri = getStagingUri(platform, blob.blobId);
   const hasher = platform.cipher.createSha256Hasher();
-  let partIndex = 0;
   try {
-    await writeParts(async (plaintext) => {
-      await updateHashInSegments(platform, hasher, plaintext);
-      await platform.fileSystem.append(stagingUri, await encryptPart(platform, blob, partIndex++, plaintext));
+    await writeSegments(async (segment) => {
+      hasher.update(segment.plaintext);
+      await platform.fileSystem.append(stagingUri, await encryptSegment(platform.cipher, blob, segment));
     });
   } catch (error) {
     await platform.fileSystem.remove(stagingUri);
@@ -53,7 +56,9 @@ export async function stageContent(
 }
 
 export function stageSource(platform: Platform, source: ContentSource): Promise<StoredContent> {
-  return stageContent(platform, source.sizeBytes, (writePart) => readParts(source, writePart));
+  return stageContent(platform, source.sizeBytes, (writeSegment) =>
+    readSegments(platform.clock, source, writeSegment),
+  );
 }
 
 /** Call it in the transaction that saves the referring node: unreferenced content is collected. */
@@ -91,13 +96,6 @@ export async function openStoredContent(
   };
 }
 
-export async function readParts(source: ContentSource, onPart: PartWriter): Promise<void> {
-  for (let partIndex = 0; partIndex < getPartCount(source.sizeBytes); partIndex += 1) {
-    const { plaintextOffset, plaintextLength } = getPartRange(source.sizeBytes, partIndex);
-    await onPart(await source.read(plaintextOffset, plaintextLength));
-  }
-}
-
 export async function assertContentFits(platform: Platform, sizeBytes: number): Promise<void> {
   // Asking for the free space costs more than writing a small file.
   if (sizeBytes >= PART_BYTES) await assertFreeSpace(platform, getCiphertextSize(sizeBytes));
@@ -119,18 +117,18 @@ async function readRange(
     itemKey: decodeBase64(content.keyBase64),
     plaintextSize: content.sizeBytes,
   };
-  const endOffset = Math.min(offset + length, content.sizeBytes);
-  const segments: Uint8Array[] = [];
-  for (let partIndex = Math.floor(offset / PART_BYTES); partIndex * PART_BYTES < endOffset; partIndex += 1) {
-    const range = getPartRange(content.sizeBytes, partIndex);
-    const uri = getContentUri(platform, content);
-    const ciphertext = await platform.fileSystem.readRange(
-      uri,
-      range.ciphertextOffset,
-      range.ciphertextLength,
+  const firstSegmentIndex = offset / SEGMENT_BYTES;
+  const range = getSegmentRange(content.sizeBytes, firstSegmentIndex, getSegmentCount(length));
+  const uri = getContentUri(platform, content);
+  const ciphertext = await platform.fileSystem.readRange(uri, range.ciphertextOffset, range.ciphertextLength);
+  if (ciphertext.length !== range.ciphertextLength) {
+    throw new AppError(
+      'integrity_failure',
+      `Read ${ciphertext.length} bytes, expected ${range.ciphertextLength}`,
     );
-    segments.push(...(await decryptPart(platform, blob, partIndex, ciphertext)));
   }
-  const startIndex = offset % PART_BYTES;
-  return concatBytes(segments).subarray(startIndex, startIndex + length);
+  return concatBytes(await decryptSegments(platform, blob, firstSegmentIndex, ciphertext)).subarray(
+    0,
+    length,
+  );
 }

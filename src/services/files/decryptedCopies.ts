@@ -5,9 +5,9 @@ import { getMimeType } from '@/lib/files/fileTypes';
 import type { Platform } from '@/platform/platform';
 import { shareTemporaryFile } from '@/services/temporaryFiles/shareTemporaryFile';
 import { createTemporaryFile, type TemporaryFile } from '@/services/temporaryFiles/temporaryFile';
-import type { ContentSource } from '@/services/transfer/contentSource';
+import { readSegments, type ContentSource } from '@/services/transfer/contentSource';
 
-import { assertContentFits, readParts } from './contentStore';
+import { assertContentFits } from './contentStore';
 
 /** Decrypts an image or video for a viewer, which removes it when it closes. */
 export async function openTemporaryMedia(
@@ -51,7 +51,7 @@ async function writePlaintext(
   signal: AbortSignal,
 ): Promise<void> {
   await assertContentFits(platform, source.sizeBytes);
-  await readParts(source, (plaintext) => {
+  await readSegments(platform.clock, source, ({ plaintext }) => {
     throwIfAborted(signal);
     return platform.fileSystem.append(uri, plaintext);
   });

@@ -41,7 +41,7 @@ async function downloadLargeContent(
 ): Promise<Uint8Array | AppError> {
   const segments: Uint8Array[] = [];
   try {
-    await downloadContent(context, item, async (part) => void segments.push(...part.segments), options);
+    await downloadContent(context, item, async ({ plaintext }) => void segments.push(plaintext), options);
     return concatBytes(segments);
   } catch (error) {
     if (isInterruption(error)) throw error;

@@ -13,8 +13,7 @@ import { createTimeSlicer } from '@/lib/time/timers';
 import { i18n } from '@/locales';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { ScannedItem } from '@/services/jobs/categoryHandler';
-import { createBytesSource } from '@/services/transfer/contentSource';
-import { hashContent, type HashedContent } from '@/services/transfer/hashContent';
+import { hashBytes, type HashedContent } from '@/services/transfer/hashContent';
 
 import { createRecordRow, type RecordType } from './recordType';
 
@@ -28,7 +27,7 @@ export function getScanErrorCode(fingerprint: string): ErrorCode | undefined {
 }
 
 export function hashRecordJson(context: AccountContext, json: string): Promise<HashedContent> {
-  return hashContent(context, createBytesSource(encodeUtf8(json)));
+  return hashBytes(context, encodeUtf8(json));
 }
 
 /** Lists the phone's records, and puts each new content into the index, from which a backup uploads it. */

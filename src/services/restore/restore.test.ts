@@ -50,6 +50,14 @@ test('a name with path separators stays inside the temporary directory', async (
   expect(await library.readAllAssets()).toMatchObject([{ fileName: '.._.._documents_a.jpg' }]);
 });
 
+test('downloads small photos with one request', async () => {
+  const { newPhone } = await createPhones(FIVE_PHOTOS);
+
+  await newPhone.runRestore();
+
+  expect(newPhone.phone.network.countRequests(CONTENT_DOWNLOAD)).toBe(1);
+});
+
 test('restores only the selected items', async () => {
   const { newPhone, library } = await createPhones(FIVE_PHOTOS);
   const [item] = await listStoredItems(newPhone);

@@ -1,23 +1,27 @@
+import { Mutex } from 'async-mutex';
 import { compact } from 'es-toolkit';
 
 import { getLivePhotoVideoIds, listLiveItems } from '@/database/localItems/storedItemQueries';
 import type { Item } from '@/database/schema/items';
-import { getErrorCode } from '@/lib/errors/appError';
+import { PART_BYTES } from '@/lib/crypto/contentLayout';
+import { getErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import { getDiskName } from '@/lib/files/diskNames';
 import type { MediaKind } from '@/platform/mediaLibrary';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { RestoreOutcome, RestoreRun } from '@/services/jobs/categoryHandler';
 import { createCrashGuard } from '@/services/jobs/crashGuard';
 import { runWorkers } from '@/services/jobs/runWorkers';
-import { downloadToFile } from '@/services/transfer/downloadToFile';
+import { splitIntoBatches } from '@/services/transfer/splitIntoBatches';
 import { isInterruption } from '@/services/transfer/transferOptions';
 
+import { createBatchDownloader, type FileDownloader } from './batchDownloader';
 import { createDuplicateFinder } from './duplicateFinder';
 import { getRestoreDirectoryUri } from './restoreDirectory';
 import { saveToLibrary } from './saveToLibrary';
 
-/** More photos than requests in flight, so that the link stays busy while some are saved. A video fills it alone. */
+/** More batches than requests in flight, so that the link stays busy while some are saved. A video fills it alone. */
 const WORKER_COUNTS: Record<MediaKind, number> = { photo: 6, video: 2 };
+const ITEMS_PER_TAKE = 50;
 
 export async function restoreMedia(context: AccountContext, kind: MediaKind, run: RestoreRun): Promise<void> {
   const { fileSystem } = context.platform;
@@ -25,6 +29,8 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
   const isOnPhone = await createDuplicateFinder(context, run.transferOptions, guardAgainstCrash);
   const videoIdsByPhotoHash = await getLivePhotoVideoIds(context.database);
   const videoRestores = new Map<string, Promise<boolean>>();
+  const takeMutex = new Mutex();
+  const takenBatches: Item[][] = [];
 
   /** After an interruption the directory stays, so that the download resumes. */
   function getDirectoryUri(item: Item): string {
@@ -32,33 +38,33 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
   }
 
   /** `part` is `item` itself or its Live Photo video. Returns false for a duplicate. */
-  async function restorePart(item: Item, part: Item): Promise<boolean> {
+  async function restorePart(item: Item, part: Item, downloadFile: FileDownloader): Promise<boolean> {
     if (await isOnPhone(part)) return false;
     const fileUri = `${getDirectoryUri(item)}${part.kind}/${encodeURIComponent(getDiskName(part.name))}`;
-    const onProgress = (_: string, byteCount: number): void => run.addTransferredBytes(item.id, byteCount);
-    await downloadToFile(context, part, fileUri, { ...run.transferOptions, onProgress });
+    await downloadFile(part, fileUri, (byteCount) => run.addTransferredBytes(item.id, byteCount));
     await guardAgainstCrash(item.id, 'save', () => saveToLibrary(context, part, fileUri));
     return true;
   }
 
   /** A photo and its edits share one video, which only the first of them restores. */
-  async function restoreVideoOnce(item: Item, video: Item): Promise<boolean> {
+  async function restoreVideoOnce(item: Item, video: Item, downloadFile: FileDownloader): Promise<boolean> {
     const earlierRestore = videoRestores.get(video.contentHash);
     if (earlierRestore) return earlierRestore.then(() => false);
-    const restore = restorePart(item, video);
+    const restore = restorePart(item, video, downloadFile);
     videoRestores.set(video.contentHash, restore);
     return restore;
   }
 
-  async function restoreItem(item: Item): Promise<RestoreOutcome> {
+  async function restoreItem(item: Item, downloadFile: FileDownloader): Promise<RestoreOutcome> {
     const videoIds = compact([
       item.metadata.pairedItemId,
       ...(videoIdsByPhotoHash.get(item.contentHash) ?? []),
     ]);
     const videos = videoIds.length === 0 ? [] : await listLiveItems(context.database, videoIds);
     try {
-      let hasRestored = await restorePart(item, item);
-      for (const video of videos) hasRestored = (await restoreVideoOnce(item, video)) || hasRestored;
+      let hasRestored = await restorePart(item, item, downloadFile);
+      for (const video of videos)
+        hasRestored = (await restoreVideoOnce(item, video, downloadFile)) || hasRestored;
       return hasRestored
         ? { itemId: item.id, result: 'restored' }
         : { itemId: item.id, result: 'skipped', reason: 'duplicate' };
@@ -68,12 +74,33 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
     }
   }
 
+  async function takeBatch(): Promise<Item[] | undefined> {
+    if (takenBatches.length === 0) {
+      const items = await run.takeBatch(ITEMS_PER_TAKE);
+      takenBatches.push(...splitIntoBatches(items, PART_BYTES, (item) => item.sizeBytes));
+    }
+    return takenBatches.shift();
+  }
+
+  async function restoreBatch(batch: Item[]): Promise<void> {
+    const missingItems: Item[] = [];
+    for (const item of batch) if (!(await isOnPhone(item))) missingItems.push(item);
+    const downloadFile = await createBatchDownloader(context, missingItems, run.transferOptions);
+    const outcomes: RestoreOutcome[] = [];
+    try {
+      for (const item of batch) {
+        throwIfAborted(run.signal);
+        outcomes.push(await restoreItem(item, downloadFile));
+        await fileSystem.remove(getDirectoryUri(item));
+      }
+    } finally {
+      await run.report(outcomes);
+    }
+  }
+
   await runWorkers(WORKER_COUNTS[kind], async () => {
-    const [item] = await run.takeBatch(1);
-    if (!item) return false;
-    const outcome = await restoreItem(item);
-    await fileSystem.remove(getDirectoryUri(item));
-    await run.report([outcome]);
-    return true;
+    const batch = await takeMutex.runExclusive(takeBatch);
+    if (batch) await restoreBatch(batch);
+    return batch !== undefined;
   });
 }

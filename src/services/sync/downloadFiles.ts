@@ -3,7 +3,6 @@ import { partition, uniqBy, zip } from 'es-toolkit';
 import { findStoredContent, getMissingFiles, getRemoteFiles } from '@/database/files/storedContents';
 import type { StoredContent } from '@/database/schema/files';
 import type { Item } from '@/database/schema/items';
-import { concatBytes } from '@/lib/bytes/concatBytes';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
 import { AppError, getErrorCode } from '@/lib/errors/appError';
 import type { ErrorCode } from '@/lib/errors/errorCodes';
@@ -57,11 +56,8 @@ export async function downloadFile(
 ): Promise<void> {
   const { id, sizeBytes } = file;
   const content = await trackTransfer(store, { id, direction: 'download', sizeBytes }, (onProgress) =>
-    stageContent(context.platform, sizeBytes, (writePart) =>
-      downloadContent(context, file, ({ segments }) => writePart(concatBytes(segments)), {
-        ...options,
-        onProgress,
-      }),
+    stageContent(context.platform, sizeBytes, (writeSegment) =>
+      downloadContent(context, file, writeSegment, { ...options, onProgress }),
     ),
   );
   await commitContents(context, [{ ...content, isCached: sizeBytes > MAX_AUTOMATIC_TRANSFER_BYTES }]);

@@ -2,14 +2,20 @@ import { range } from 'es-toolkit';
 
 import { downloadBlob } from '@/lib/api/generated';
 import { encodeHex } from '@/lib/bytes/encoding';
-import { decryptPart } from '@/lib/crypto/content';
-import { formatRangeHeader, getPartCount, getPartRange, type PartRange } from '@/lib/crypto/contentLayout';
+import { decryptEachSegment, type SegmentHandler } from '@/lib/crypto/content';
+import {
+  formatRangeHeader,
+  getSegmentCount,
+  getSegmentRange,
+  SEGMENTS_PER_PART,
+  type PartRange,
+} from '@/lib/crypto/contentLayout';
 import { AppError } from '@/lib/errors/appError';
 import type { Sha256Hasher } from '@/platform/cipher';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { unwrapBlobKey, type StoredBlob } from './blobKeys';
-import { runInSlots } from './requestSlots';
+import { runInSlots, type RequestSlot } from './requestSlots';
 import { runWithRetry } from './retry';
 import type { TransferOptions } from './transferOptions';
 import type { StoredContent } from './uploadTypes';
@@ -17,15 +23,9 @@ import type { StoredContent } from './uploadTypes';
 /** An `Item` satisfies this. */
 export type DownloadableItem = StoredBlob & StoredContent & { id: string };
 
-interface DownloadedPart {
-  /** The plaintext, in order. */
-  segments: Uint8Array[];
-  ciphertext: Uint8Array;
-}
-
-/** The parts before `partIndex` are already stored, and `hasher` has read them. */
+/** The segments before `segmentIndex` are already stored, and `hasher` has read them. */
 export interface ResumePoint {
-  partIndex: number;
+  segmentIndex: number;
   hasher: Sha256Hasher;
 }
 
@@ -42,16 +42,17 @@ async function fetchPart(
   context: AccountContext,
   blobId: string,
   part: PartRange,
+  slot: RequestSlot,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const body = await downloadBlob({
+  const ciphertext = (await downloadBlob({
     client: context.api,
     path: { id: blobId, variant: 'content' },
     headers: { Range: formatRangeHeader(part) },
     parseAs: 'arrayBuffer',
+    meta: { responseBuffer: slot.getBuffer(part.ciphertextLength) },
     signal,
-  });
-  const ciphertext = new Uint8Array(body as ArrayBuffer);
+  })) as Uint8Array;
   // Android reports a body that ends early as a success.
   if (ciphertext.length !== part.ciphertextLength) {
     throw new AppError(
@@ -63,32 +64,30 @@ async function fetchPart(
 }
 
 /**
- * Passes each part to `onPart` in order. Resolves only when every tag, the length and the SHA-256 match,
- * so the caller must not use what it received before then.
+ * Passes each segment to `onSegment` in order. Resolves only when every tag, the length and the SHA-256
+ * match, so the caller must not use what it received before then.
  */
 export async function downloadContent(
   context: AccountContext,
   item: DownloadableItem,
-  onPart: (part: DownloadedPart) => Promise<void>,
+  onSegment: SegmentHandler,
   options: TransferOptions,
-  resumePoint: ResumePoint = { partIndex: 0, hasher: context.platform.cipher.createSha256Hasher() },
+  resumePoint: ResumePoint = { segmentIndex: 0, hasher: context.platform.cipher.createSha256Hasher() },
 ): Promise<void> {
-  const { platform } = context;
+  const { segmentIndex, hasher } = resumePoint;
   const blob = { ...(await unwrapBlobKey(context, item)), plaintextSize: item.sizeBytes };
-  const partIndexes = range(resumePoint.partIndex, getPartCount(item.sizeBytes));
-  await runInSlots(context, 'download', partIndexes, async (partIndex, previousPart) => {
-    const part = getPartRange(item.sizeBytes, partIndex);
+  const firstSegmentIndexes = range(segmentIndex, getSegmentCount(item.sizeBytes), SEGMENTS_PER_PART);
+  await runInSlots(context, 'download', firstSegmentIndexes, async (firstSegmentIndex, slot) => {
+    const part = getSegmentRange(item.sizeBytes, firstSegmentIndex, SEGMENTS_PER_PART);
     const ciphertext = await runWithRetry(context, options, () =>
-      fetchPart(context, item.blobId, part, options.signal),
+      fetchPart(context, item.blobId, part, slot, options.signal),
     );
-    await previousPart;
-    const segments = await decryptPart(platform, blob, partIndex, ciphertext);
-    for (const segment of segments) {
-      await platform.clock.yieldToEventLoop();
-      resumePoint.hasher.update(segment);
-    }
-    await onPart({ segments, ciphertext });
+    await slot.previousTask;
+    await decryptEachSegment(context.platform, blob, firstSegmentIndex, ciphertext, (segment) => {
+      hasher.update(segment.plaintext);
+      return onSegment(segment);
+    });
     options.onProgress?.(item.id, part.plaintextLength);
   });
-  assertSha256(item, encodeHex(resumePoint.hasher.digest()));
+  assertSha256(item, encodeHex(hasher.digest()));
 }

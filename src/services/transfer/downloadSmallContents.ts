@@ -1,5 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
 import { decryptContent } from '@/lib/crypto/content';
-import { PART_BYTES } from '@/lib/crypto/contentLayout';
+import { getCiphertextSize, PART_BYTES } from '@/lib/crypto/contentLayout';
 import { AppError, toAppError } from '@/lib/errors/appError';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
@@ -12,6 +14,12 @@ import { runInSlots } from './requestSlots';
 import { runWithRetry } from './retry';
 import { splitIntoBatches } from './splitIntoBatches';
 import type { TransferOptions } from './transferOptions';
+
+const MANIFEST_BYTES_PER_ENTRY = 64;
+
+function estimateResponseBytes(item: DownloadableItem): number {
+  return getCiphertextSize(item.sizeBytes) + MANIFEST_BYTES_PER_ENTRY;
+}
 
 async function decryptAndVerify(
   context: AccountContext,
@@ -35,12 +43,13 @@ export async function downloadSmallContents(
   const results: (Uint8Array | AppError)[] = [];
   const yieldIfDue = createTimeSlicer(context.platform.clock);
   const batches = splitIntoBatches(items, PART_BYTES, (item) => item.sizeBytes);
-  await runInSlots(context, 'download', batches, async (batch, previousBatch) => {
+  await runInSlots(context, 'download', batches, async (batch, slot) => {
     const entries = batch.map(({ blobId }) => ({ blobId, variant: 'content' as const }));
+    const responseBuffer = slot.getBuffer(sumBy(batch, estimateResponseBytes));
     const payloads = await runWithRetry(context, options, () =>
-      fetchBlobBatch(context, entries, options.signal),
+      fetchBlobBatch(context, entries, options.signal, responseBuffer),
     );
-    await previousBatch;
+    await slot.previousTask;
     for (const [index, item] of batch.entries()) {
       await yieldIfDue();
       const payload = payloads[index]!;

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { createTestDevice } from '@dev/testing/createTestDevice';
 import { countRequests, storeItem } from '@dev/testing/itemUploads';
 
-import { ENCRYPTED_PART_BYTES, PART_BYTES } from '@/lib/crypto/contentLayout';
+import { ENCRYPTED_PART_BYTES, PART_BYTES, SEGMENT_BYTES } from '@/lib/crypto/contentLayout';
 
 import { downloadSmallContents } from './downloadSmallContents';
 import { downloadToFile } from './downloadToFile';
@@ -65,6 +65,20 @@ test('resumes an interrupted download at the next part', async () => {
   await download(device, item);
 
   expect(countRequests(device, 'downloadBlob') - earlierRequestCount).toBe(1);
+});
+
+test('resumes a partial file that ends inside a part', async () => {
+  const device = await createTestDevice();
+  const bytes = randomBytes(PART_BYTES + SEGMENT_BYTES);
+  const item = await storeItem(device, bytes);
+  const { fileSystem } = device.platform;
+  const partialUri = `${fileSystem.cacheDirectoryUri}download/${item.contentHash}.partial`;
+  await fileSystem.append(partialUri, bytes.subarray(0, SEGMENT_BYTES));
+
+  const downloaded = await download(device, item);
+
+  expect(downloaded.equals(bytes)).toBe(true);
+  expect(countRequests(device, 'downloadBlob')).toBe(1);
 });
 
 test('a corrupt content in a batch fails alone', async () => {

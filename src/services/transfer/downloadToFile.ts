@@ -1,35 +1,42 @@
-import { updateHashInSegments } from '@/lib/crypto/content';
-import { PART_BYTES } from '@/lib/crypto/contentLayout';
+import { SEGMENT_BYTES } from '@/lib/crypto/contentLayout';
 import { AppError, throwIfAborted } from '@/lib/errors/appError';
+import type { FileSystem } from '@/platform/fileSystem';
 import type { AccountContext } from '@/services/account/accountContext';
 
+import { createFileSource, readSegments } from './contentSource';
 import { downloadContent, type DownloadableItem, type ResumePoint } from './downloadContent';
 import { isInterruption, type TransferOptions } from './transferOptions';
 
-/** Keeps a partial file that ends at a part boundary, and removes any other. */
+/** Keeps a partial file that ends at a segment boundary, and removes any other. */
 async function findResumePoint(
-  { platform }: AccountContext,
+  { platform: { cipher, clock, fileSystem } }: AccountContext,
   item: DownloadableItem,
   partialUri: string,
   options: TransferOptions,
 ): Promise<ResumePoint> {
-  const hasher = platform.cipher.createSha256Hasher();
-  const storedBytes = await platform.fileSystem.getSize(partialUri);
-  if (storedBytes === null) return { partIndex: 0, hasher };
-  if (storedBytes % PART_BYTES !== 0 || storedBytes >= item.sizeBytes) {
-    await platform.fileSystem.remove(partialUri);
-    return { partIndex: 0, hasher };
+  const hasher = cipher.createSha256Hasher();
+  const storedBytes = await fileSystem.getSize(partialUri);
+  if (storedBytes === null) return { segmentIndex: 0, hasher };
+  if (storedBytes % SEGMENT_BYTES !== 0 || storedBytes >= item.sizeBytes) {
+    await fileSystem.remove(partialUri);
+    return { segmentIndex: 0, hasher };
   }
-  for (let offset = 0; offset < storedBytes; offset += PART_BYTES) {
+  await readSegments(clock, createFileSource(fileSystem, partialUri, storedBytes), async ({ plaintext }) => {
     throwIfAborted(options.signal);
-    await updateHashInSegments(
-      platform,
-      hasher,
-      await platform.fileSystem.readRange(partialUri, offset, PART_BYTES),
-    );
-  }
+    hasher.update(plaintext);
+  });
   options.onProgress?.(item.id, storedBytes);
-  return { partIndex: storedBytes / PART_BYTES, hasher };
+  return { segmentIndex: storedBytes / SEGMENT_BYTES, hasher };
+}
+
+/** The system may purge the cache directory between two writes to a file. */
+export async function assertFileSize(
+  fileSystem: FileSystem,
+  item: DownloadableItem,
+  uri: string,
+): Promise<void> {
+  if ((await fileSystem.getSize(uri)) === item.sizeBytes) return;
+  throw new AppError('save_failed', `The file of item ${item.id} does not have ${item.sizeBytes} bytes`);
 }
 
 /**
@@ -49,16 +56,11 @@ export async function downloadToFile(
     await downloadContent(
       context,
       item,
-      async ({ segments }) => {
-        for (const segment of segments) await fileSystem.append(partialUri, segment);
-      },
+      ({ plaintext }) => fileSystem.append(partialUri, plaintext),
       options,
       resumePoint,
     );
-    // The system may purge the cache directory between two parts.
-    if ((await fileSystem.getSize(partialUri)) !== item.sizeBytes) {
-      throw new AppError('save_failed', `The file of item ${item.id} does not have ${item.sizeBytes} bytes`);
-    }
+    await assertFileSize(fileSystem, item, partialUri);
   } catch (error) {
     if (!isInterruption(error)) await fileSystem.remove(partialUri);
     throw error;

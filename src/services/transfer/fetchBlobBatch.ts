@@ -9,17 +9,17 @@ export async function fetchBlobBatch(
   context: AccountContext,
   entries: DownloadEntry[],
   signal: AbortSignal,
+  responseBuffer?: Uint8Array,
 ): Promise<(Uint8Array | AppError)[]> {
   const body = await downloadBlobs({
     client: context.api,
     body: { entries },
     parseAs: 'arrayBuffer',
+    meta: { responseBuffer },
     signal,
   });
-  const { manifest, payloads } = decodeBatchFrame(
-    new Uint8Array(body as ArrayBuffer),
-    zDownloadManifest,
-    (parsed) => parsed.entries.map(({ size }) => size),
+  const { manifest, payloads } = decodeBatchFrame(body as Uint8Array, zDownloadManifest, (parsed) =>
+    parsed.entries.map(({ size }) => size),
   );
   if (payloads.length !== entries.length) {
     throw new AppError(

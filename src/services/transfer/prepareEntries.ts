@@ -1,9 +1,11 @@
 import type { ItemWrite, WriteEntry } from '@/lib/api/generated';
 import { encryptItemMetadata, encryptItemName } from '@/lib/crypto/accountMessages';
-import { encryptContent, type BlobKey } from '@/lib/crypto/content';
+import type { BlobKey } from '@/lib/crypto/content';
+import { getCiphertextSize } from '@/lib/crypto/contentLayout';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { createBlobKey } from './blobKeys';
+import { encryptPart } from './encryptPart';
 import type { HashedContent } from './hashContent';
 import type { TransferOptions } from './transferOptions';
 import { uploadInParts } from './uploadInParts';
@@ -76,7 +78,8 @@ export async function prepareInlineContent(
   content: HashedContent,
 ): Promise<PreparedEntry> {
   const blob = await createBlobKey(context, content.contentHash);
-  const ciphertext = await encryptContent(context.platform, blob, await content.readPart(0));
+  const ciphertext = new Uint8Array(getCiphertextSize(content.sizeBytes));
+  await encryptPart(context.platform.cipher, blob, content, 0, ciphertext);
   const entry = {
     item: await encryptItemWrite(context, upload),
     blob: { id: blob.blobId, wrappedKey: blob.wrappedKey, encSize: ciphertext.length },

@@ -6,44 +6,76 @@ const PARTS_IN_FLIGHT = 4;
 
 type Direction = 'upload' | 'download';
 
-const slotsByContext = new WeakMap<AccountContext, Record<Direction, Semaphore>>();
+interface SlotPool {
+  semaphore: Semaphore;
+  /** A new buffer for every part would cost a full garbage collection every few parts. */
+  freeBuffers: Uint8Array[];
+}
 
-function getSlots(context: AccountContext, direction: Direction): Semaphore {
-  const slots = slotsByContext.get(context) ?? {
-    upload: new Semaphore(PARTS_IN_FLIGHT),
-    download: new Semaphore(PARTS_IN_FLIGHT),
-  };
-  slotsByContext.set(context, slots);
-  return slots[direction];
+export interface RequestSlot {
+  /** A task that must keep the input order awaits this. */
+  previousTask: Promise<void>;
+  /** Returns memory with arbitrary content, which another task reuses once this one has ended. */
+  getBuffer(byteCount: number): Uint8Array;
+}
+
+const poolsByContext = new WeakMap<AccountContext, Record<Direction, SlotPool>>();
+
+function createPool(): SlotPool {
+  return { semaphore: new Semaphore(PARTS_IN_FLIGHT), freeBuffers: [] };
+}
+
+function getPool(context: AccountContext, direction: Direction): SlotPool {
+  const pools = poolsByContext.get(context) ?? { upload: createPool(), download: createPool() };
+  poolsByContext.set(context, pools);
+  return pools[direction];
 }
 
 /**
  * Runs `runTask` for each input in one of the account's slots, which bound requests and memory across
  * all transfers. After a failure no further task starts, and the running ones end before it is thrown.
- * A task that must keep the input order awaits `previousTask`.
  */
 export async function runInSlots<Input>(
   context: AccountContext,
   direction: Direction,
   inputs: readonly Input[],
-  runTask: (input: Input, previousTask: Promise<void>) => Promise<void>,
+  runTask: (input: Input, slot: RequestSlot) => Promise<void>,
 ): Promise<void> {
-  const slots = getSlots(context, direction);
+  const { semaphore, freeBuffers } = getPool(context, direction);
   const tasks: Promise<void>[] = [];
   let hasFailed = false;
+
+  async function runInAcquiredSlot(input: Input, previousTask: Promise<void>): Promise<void> {
+    let buffer = freeBuffers.pop() ?? new Uint8Array();
+
+    function getBuffer(byteCount: number): Uint8Array {
+      if (buffer.length < byteCount) buffer = new Uint8Array(byteCount);
+      return buffer.subarray(0, byteCount);
+    }
+
+    try {
+      await runTask(input, { previousTask, getBuffer });
+    } catch (error) {
+      hasFailed = true;
+      throw error;
+    } finally {
+      freeBuffers.push(buffer);
+      semaphore.release();
+    }
+  }
+
   for (const input of inputs) {
-    const [, releaseSlot] = await slots.acquire();
+    await semaphore.acquire();
     if (hasFailed) {
-      releaseSlot();
+      semaphore.release();
       break;
     }
-    const task = runTask(input, tasks.at(-1) ?? Promise.resolve());
+    const task = runInAcquiredSlot(input, tasks.at(-1) ?? Promise.resolve());
     tasks.push(task);
-    task.then(releaseSlot, () => {
-      hasFailed = true;
-      releaseSlot();
-    });
+    // The rejection is thrown below, and must not count as unhandled until then.
+    void Promise.allSettled([task]);
   }
   await Promise.allSettled(tasks);
+  if (semaphore.getValue() === PARTS_IN_FLIGHT) freeBuffers.length = 0;
   await Promise.all(tasks);
 }

@@ -5,15 +5,16 @@ import { isInList } from '@/database/bulkQueries';
 import type { ItemKind } from '@/database/schema/items';
 import { pendingUploads, type PendingUpload } from '@/database/schema/transfers';
 import { cancelUpload, createUpload, uploadPart } from '@/lib/api/generated';
-import { encryptPart, type BlobKey } from '@/lib/crypto/content';
+import type { BlobKey } from '@/lib/crypto/content';
 import { getCiphertextSize, getPartCount, getPartRange } from '@/lib/crypto/contentLayout';
 import { AppError, hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { createBlobKey, unwrapBlobKey } from './blobKeys';
 import { createChecksumHeader } from './checksum';
+import { encryptPart } from './encryptPart';
 import type { HashedContent } from './hashContent';
-import { runInSlots } from './requestSlots';
+import { runInSlots, type RequestSlot } from './requestSlots';
 import { runWithRetry } from './retry';
 import type { TransferOptions } from './transferOptions';
 
@@ -103,14 +104,16 @@ export async function uploadInParts(
   const opened = (await openUpload(context, upload, options)) ?? (await openUpload(context, upload, options));
   if (!opened)
     throw new AppError('unexpected_response', `The server refused a new upload for item ${upload.id}`);
-  const blob = { ...opened.blob, plaintextSize: content.sizeBytes };
+  const { blob } = opened;
   const storedPartIndexes = new Set(opened.storedPartIndexes);
   let bytesUploaded = 0;
 
-  async function sendPart(partIndex: number): Promise<void> {
+  async function sendPart(partIndex: number, slot: RequestSlot): Promise<void> {
     throwIfAborted(options.signal);
+    const { plaintextLength, ciphertextLength } = getPartRange(content.sizeBytes, partIndex);
     if (!storedPartIndexes.has(partIndex)) {
-      const body = await encryptPart(context.platform, blob, partIndex, await content.readPart(partIndex));
+      const body = slot.getBuffer(ciphertextLength);
+      await encryptPart(context.platform.cipher, blob, content, partIndex, body);
       const headers = await createChecksumHeader(context.platform, body);
       const path = { id: blob.blobId, index: partIndex };
       await runWithRetry(context, options, () =>
@@ -118,7 +121,7 @@ export async function uploadInParts(
       );
       bytesUploaded += body.length;
     }
-    options.onProgress?.(upload.id, getPartRange(content.sizeBytes, partIndex).plaintextLength);
+    options.onProgress?.(upload.id, plaintextLength);
   }
 
   try {
