@@ -120,7 +120,10 @@ export class FakeMediaLibrary implements MediaLibrary {
     this.assertPermission();
     const fileName = decodeURIComponent(fileUri.slice(fileUri.lastIndexOf('/') + 1));
     if (!mime.getType(fileName)?.startsWith(kind === 'photo' ? 'image/' : 'video/')) {
-      throw new AppError('save_failed', `the extension of fileUri does not match kind=${kind}`);
+      throw new AppError('library_refused', `the extension of fileUri does not match kind=${kind}`);
+    }
+    if (this.isIos && /\.(webm|mkv|svg)$/i.test(fileName)) {
+      throw new AppError('library_refused', 'iOS does not hold the format of fileUri');
     }
     const content = this.phone.fileSystem.readFile(fileUri);
     const exifDate = readExifDate(content);

@@ -18,7 +18,11 @@ BLOB = VECTORS["blob"]
 ITEM_KEY = b64decode(BLOB["itemKey"])
 SHARE = VECTORS["share"]
 SEGMENT_BYTES = 1_048_576
-PLAIN_QUOTES = str.maketrans("\u2018\u2019\u201c\u201d", "''\"\"")
+PLAIN_PUNCTUATION = str.maketrans(
+    dict.fromkeys("\u2018\u2019\u201a", "'")
+    | dict.fromkeys("\u201c\u201d\u201e", '"')
+    | {"\u2014": "--"}
+)
 
 BoundField = str | int | bool | None
 
@@ -28,7 +32,7 @@ def derive_subkey(key: bytes, label: str) -> bytes:
 
 
 def stretch_text(text: str, salt: bytes, iteration_count: int) -> bytes:
-    normalized = unicodedata.normalize("NFKC", text).translate(PLAIN_QUOTES).strip()
+    normalized = unicodedata.normalize("NFKC", text).translate(PLAIN_PUNCTUATION).strip()
     return hashlib.pbkdf2_hmac("sha256", normalized.encode(), salt, iteration_count)
 
 

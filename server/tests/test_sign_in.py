@@ -36,6 +36,12 @@ def test_password_compares_in_one_unicode_form(client):
     assert request_log_in(client, EMAIL, unicodedata.normalize("NFD", "crème brûlée")).is_success
 
 
+def test_password_compares_without_smart_punctuation(client):
+    request_sign_up(client, EMAIL, "it\u2019s\u2014\u201cmine\u201d")
+
+    assert request_log_in(client, EMAIL, 'it\'s--"mine"').is_success
+
+
 def test_password_is_stored_as_argon2id(server, device):
     [account] = server.execute("SELECT password_hash FROM accounts")
 

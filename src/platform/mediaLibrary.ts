@@ -46,7 +46,10 @@ export interface MediaLibrary extends LimitedAccessGuarded {
   openLivePhotoVideo(asset: MediaAsset): Promise<OpenedMediaFile | null>;
   /** Returns a URI from which an image view can show the asset. */
   getDisplayUri(localId: string): Promise<string>;
-  /** Adds the file under the name that `fileUri` ends in. The caller still removes `fileUri`. */
+  /**
+   * Adds the file under the name that `fileUri` ends in. The caller still removes `fileUri`.
+   * Rejects with `library_refused` for a format that the system does not hold.
+   */
   saveAsset(fileUri: string, kind: MediaKind): Promise<MediaAsset>;
   /** Shows the system's prompt. Returns false when the user declines. */
   deleteAssets(localIds: string[]): Promise<boolean>;

@@ -17,9 +17,16 @@ password_hasher = PasswordHasher()
 # One Argon2id call takes 64 MiB, so the pool's size bounds the memory of a burst of sign-ins.
 hashing_executor = ThreadPoolExecutor(max_workers=4, thread_name_prefix="argon2")
 
+# What the smart punctuation of iOS makes of a typed quote or of two hyphens.
+PLAIN_PUNCTUATION = str.maketrans(
+    dict.fromkeys("\u2018\u2019\u201a", "'")
+    | dict.fromkeys("\u201c\u201d\u201e", '"')
+    | {"\u2014": "--"}
+)
+
 
 def normalize_password(password: str) -> str:
-    return unicodedata.normalize("NFKC", password)
+    return unicodedata.normalize("NFKC", password).translate(PLAIN_PUNCTUATION)
 
 
 async def hash_password(password: str) -> str:

@@ -46,3 +46,12 @@ export function isOriginalFileUri(uri: string, fileName: string): boolean {
 export function escapeFileUri(uri: string): string {
   return uri.replace(/[!'*~]/g, (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`);
 }
+
+/** The legacy API names an asset by its row id, and the current one by its URI, which differs on Android 10. */
+export function toAndroidLocalId(
+  { id, mediaType }: { id: string; mediaType: string },
+  apiLevel: number,
+): string {
+  const volume = apiLevel === 29 ? 'external_primary' : 'external';
+  return `content://media/${volume}/${mediaType === 'video' ? 'video' : 'images'}/media/${id}`;
+}

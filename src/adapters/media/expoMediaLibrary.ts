@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import * as Library from 'expo-media-library';
+import { createAssetAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import { AppError } from '@/lib/errors/appError';
@@ -9,9 +10,9 @@ import type { PermissionStatus } from '@/platform/permissions';
 
 import { toPermissionStatus } from '../permissionStatus';
 import { androidAssetReader } from './androidAssetReader';
-import { escapeFileUri, toMediaAsset } from './assetMapping';
+import { escapeFileUri, toAndroidLocalId, toMediaAsset } from './assetMapping';
 import { iosAssetReader } from './iosAssetReader';
-import { isDeletionDeclined, toLibraryError } from './libraryErrors';
+import { isDeletionDeclined, isMimeTypeRejected, toLibraryError } from './libraryErrors';
 
 /** Without this list Android also asks for audio, and denying that fails the whole request. */
 const MEDIA_TYPES: ('photo' | 'video')[] = ['photo', 'video'];
@@ -53,9 +54,19 @@ async function listAssets({ offset, limit }: { offset: number; limit: number }):
   return assets.map(toMediaAsset);
 }
 
+async function createAsset(fileUri: string): Promise<Library.Asset> {
+  try {
+    return await Library.Asset.create(fileUri);
+  } catch (error) {
+    if (!isMimeTypeRejected(error)) throw error;
+    // The legacy API leaves the decision to the system.
+    return new Library.Asset(toAndroidLocalId(await createAssetAsync(fileUri), Number(Platform.Version)));
+  }
+}
+
 /** Reads field by field, because `getInfo` rejects an asset that the system cannot decode. */
 async function saveAsset(fileUri: string): Promise<MediaAsset> {
-  const asset = await Library.Asset.create(escapeFileUri(fileUri));
+  const asset = await createAsset(escapeFileUri(fileUri));
   const shape = await asset.getShape();
   return toMediaAsset({
     id: asset.id,
@@ -92,7 +103,7 @@ export const expoMediaLibrary: MediaLibrary = {
     runWithPermission('source_unreadable', () => assetReader.openLivePhotoVideo(asset)),
   // expo-image loads both `ph://` and `content://` ids.
   getDisplayUri: async (localId) => localId,
-  saveAsset: (fileUri) => runWithPermission('save_failed', () => saveAsset(fileUri)),
+  saveAsset: (fileUri) => runWithPermission('library_refused', () => saveAsset(fileUri)),
   deleteAssets: (localIds) => runWithPermission('unknown', () => deleteAssets(localIds)),
   addChangeListener(listener) {
     changeListeners.add(listener);

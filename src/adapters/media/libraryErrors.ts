@@ -22,6 +22,11 @@ export function toLibraryError(error: unknown, defaultCode: ErrorCode): AppError
   return new AppError(ERROR_CODES[nativeCode] ?? defaultCode, message, { cause: error });
 }
 
+/** On Android, the library's own check rejects a type with a `.` or `+`, such as `image/svg+xml`, without a code. */
+export function isMimeTypeRejected(error: unknown): boolean {
+  return String(error).includes('Invalid MIME type');
+}
+
 /** iOS passes on PhotoKit's `userCancelled` error, 3072, without a code of Expo's. */
 export function isDeletionDeclined(error: unknown): boolean {
   return getNativeCode(error) === 'ERR_PERMISSIONS' || /PHPhotosErrorDomain\D+3072/.test(String(error));

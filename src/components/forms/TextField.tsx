@@ -47,6 +47,9 @@ export function TextField({
           aria-label={label}
           autoCapitalize={isPassword ? 'none' : undefined}
           autoCorrect={isPassword ? false : undefined}
+          // While the text is revealed, iOS would replace quotes and dashes on its default keyboard, and pad a paste.
+          keyboardType={isPassword ? 'ascii-capable' : undefined}
+          smartInsertDelete={isPassword ? false : undefined}
           secureTextEntry={isPassword && !isRevealed}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}

@@ -3,7 +3,7 @@ import { nodeCipher as cipher } from '@dev/node/nodeCipher';
 import { decodeBase64, encodeBase64 } from '@/lib/bytes/encoding';
 
 import { createMasterKey, unlockMasterKey, wrapMasterKeyWithPassphrase } from './masterKey';
-import { getPassphraseLength } from './passphrase';
+import { arePassphrasesEqual, getPassphraseLength } from './passphrase';
 import vectors from './testVectors.json';
 
 const { setup, passphraseChange } = vectors;
@@ -12,6 +12,10 @@ test('unlocks with the passphrase typed in another Unicode form and with plain q
   const masterKey = await unlockMasterKey(cipher, 'Zo\u00eb\'s "first" backup', setup.keyParameters);
 
   expect(encodeBase64(masterKey)).toBe(vectors.masterKey);
+});
+
+test('treats the smart punctuation of iOS as the characters that were typed', () => {
+  expect(arePassphrasesEqual('\u201eone\u201c\u2014\u201atwo\u2018', `"one"--'two'`)).toBe(true);
 });
 
 test('counts a passphrase in normalized code points', () => {

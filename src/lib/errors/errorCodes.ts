@@ -26,6 +26,8 @@ type ClientErrorCode =
   | 'crashed_repeatedly'
   | 'malformed_record'
   | 'save_failed'
+  /** The system's photo library did not accept a verified file. */
+  | 'library_refused'
   | 'device_storage_full'
   | 'wifi_required'
   | 'passphrase_equals_password'

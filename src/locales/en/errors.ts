@@ -67,6 +67,8 @@ export const errors = {
   crashed_repeatedly: 'Copal closed twice while working on it.',
   malformed_record: 'Its details could not be read.',
   save_failed: 'It could not be saved to this phone.',
+  library_refused:
+    'This phone’s photo library did not accept it. To get the file, open it in Gallery and tap Details, then Export original.',
   device_storage_full: 'This phone is out of space. Free some up and try again.',
   wifi_required: 'Waiting for Wi-Fi',
   name_taken: 'That name is already used in this folder.',

@@ -44,6 +44,7 @@ export const gallery = {
     duration: 'Length',
     livePhoto: 'Live Photo',
     livePhotoValue: 'Video included',
+    exportOriginal: 'Export original',
     encrypted: 'Encrypted with your private key.',
   },
 } as const;

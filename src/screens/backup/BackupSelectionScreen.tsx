@@ -16,6 +16,7 @@ import {
 import { ContactNotesFooter } from '@/screens/shared/ContactNotesFooter';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useLibraryScan, useSelectionSummary } from '@/state/selection';
+import { useOperatingSystem } from '@/state/settings';
 
 import { BackupCategoryRow } from './BackupCategoryRow';
 import { NewPhotosPreview } from './NewPhotosPreview';
@@ -24,6 +25,7 @@ export function BackupSelectionScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useOwnedSelectionDraft();
+  const isIos = useOperatingSystem() === 'ios';
   const scan = useLibraryScan();
   const summaryQuery = useSelectionSummary({ type: 'backup' }, selection);
   const { start, isStarting, cellularSheet } = useJobStarter(() => navigation.goBack());
@@ -75,7 +77,9 @@ export function BackupSelectionScreen(): ReactElement {
       {!failedQuery && !summary && <SkeletonRows />}
       {summary && (
         <>
-          <Group>
+          <Group
+            footer={isIos && summary.categories.photo.itemCount > 0 ? t('backup.iosPhotoLimits') : undefined}
+          >
             <BackupCategoryRow category="photo" totals={summary.categories.photo} />
             {summary.categories.photo.defaultCount > 0 && <NewPhotosPreview />}
           </Group>

@@ -7,6 +7,8 @@ import { formatBytes, formatDuration } from '@/lib/format';
 import { formatTakenAt } from '@/screens/gallery/describeTile';
 import { useCurrentTimeMs } from '@/state/currentTime';
 
+import { ExportOriginalButton } from './ExportOriginalButton';
+
 interface DetailsSheetProps {
   item: Item;
   deviceName: string | undefined;
@@ -36,6 +38,7 @@ export function DetailsSheet({ item, deviceName, isVisible, onClose }: DetailsSh
           value ? <Row key={title} title={title} value={value} /> : [],
         )}
       </Group>
+      <ExportOriginalButton item={item} />
     </Sheet>
   );
 }
