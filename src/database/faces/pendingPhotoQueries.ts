@@ -1,10 +1,10 @@
-import { and, count, desc, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { FACE_MODEL_VERSION } from '@/lib/faces/embedding';
 
 import type { QueryExecutor } from '../database';
-import { faceScans, unreadablePhotos } from '../schema/faces';
-import { items, type Item } from '../schema/items';
+import { unreadablePhotos } from '../schema/faces';
+import type { Item } from '../schema/items';
 
 export type PendingPhoto = Pick<Item, 'blobId' | 'contentHash' | 'wrappedKey'>;
 
@@ -16,26 +16,28 @@ export interface ScanProgress {
 const IS_SCANNABLE = sql`isTile = 1 and kind = 'photo' and hasPreview`;
 const IS_PENDING = sql`
   not exists (
-    select 1 from ${faceScans}
+    select 1 from faceScans indexed by faceScans_version
     where faceScans.contentHash = items.contentHash and modelVersion >= ${FACE_MODEL_VERSION}
   ) and items.contentHash not in ${unreadablePhotos}`;
 
 /** Newest first. */
-export function listPendingPhotos(executor: QueryExecutor, limit: number): Promise<PendingPhoto[]> {
-  return executor
-    .select({ blobId: items.blobId, contentHash: items.contentHash, wrappedKey: items.wrappedKey })
-    .from(items)
-    .where(and(IS_SCANNABLE, IS_PENDING))
-    .orderBy(desc(items.monthIndex), desc(items.wallClockTimeMs), desc(items.id))
-    .limit(limit);
+export async function listPendingPhotos(executor: QueryExecutor, limit: number): Promise<PendingPhoto[]> {
+  // Counting is faster than the search by date, which can then stop at the last pending photo.
+  const pendingCount = sql`select count(*) from (
+    select 1 from items indexed by items_content where ${IS_SCANNABLE} and ${IS_PENDING} limit ${limit})`;
+  const rows = await executor.values<[string, string, string]>(sql`
+    select blobId, contentHash, wrappedKey from items indexed by items_tiles
+    where ${IS_SCANNABLE} and ${IS_PENDING}
+    order by monthIndex desc, wallClockTimeMs desc, id desc limit (${pendingCount})`);
+  return rows.map(([blobId, contentHash, wrappedKey]) => ({ blobId, contentHash, wrappedKey }));
 }
 
 export async function getScanProgress(executor: QueryExecutor): Promise<ScanProgress> {
-  const [progress] = await executor
-    .select({ totalCount: count(), pendingCount: sql<number>`count() filter (where ${IS_PENDING})` })
-    .from(items)
-    .where(IS_SCANNABLE);
-  return progress!;
+  const [row] = await executor.values<[number, number]>(sql`
+    select count(*), count(*) filter (where ${IS_PENDING})
+    from items indexed by items_content where ${IS_SCANNABLE}`);
+  const [totalCount = 0, pendingCount = 0] = row ?? [];
+  return { totalCount, pendingCount };
 }
 
 export async function markPhotoUnreadable(executor: QueryExecutor, contentHash: string): Promise<void> {

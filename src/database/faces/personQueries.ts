@@ -1,4 +1,4 @@
-import { and, countDistinct, desc, eq, max, sql, type SQL } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, isNotNull, max, sql, type SQL } from 'drizzle-orm';
 
 import type { Face } from '@/lib/faces/faceRecords';
 
@@ -31,29 +31,50 @@ export function showsPerson(personId: string): SQL {
 }
 
 function listPeopleWhere(executor: QueryExecutor, condition: SQL): Promise<Person[]> {
-  const photoCount = countDistinct(faces.contentHash);
+  // Found in the order of the hashes, which is faster than a lookup for each face in the order of the clusters.
+  const hashesWithoutTile = sql`select contentHash from faces where ${condition} and not exists (
+    select 1 from items indexed by items_content where items.contentHash = faces.contentHash and isTile)`;
+  // The grouping reads only indexes. Table rows are read for the covers alone.
+  const people = executor
+    .select({
+      photoCount: countDistinct(faces.contentHash).as('photoCount'),
+      // With one `max`, SQLite takes the other columns from the row that has the maximum.
+      coverArea: max(faces.area).as('coverArea'),
+      coverRowId: sql`faces.rowid`.as('coverRowId'),
+    })
+    .from(faces)
+    .leftJoin(clusterPeople, eq(clusterPeople.clusterId, faces.clusterId))
+    .where(
+      and(condition, isNotNull(faces.clusterId), sql`${faces.contentHash} not in (${hashesWithoutTile})`),
+    )
+    .groupBy(PERSON_ID)
+    .as('people');
   const { blobId, contentHash, wrappedKey, hasThumbnail, hasPreview } = items;
   return executor
     .select({
       id: PERSON_ID,
       label: clusterPeople.label,
       isHidden: sql`coalesce(${clusterPeople.isHidden}, 0)`.mapWith(Boolean),
-      photoCount,
-      // With one `max`, SQLite takes the other columns from the row that has the maximum.
-      coverArea: max(faces.area),
+      photoCount: people.photoCount,
       cover: { blobId, contentHash, wrappedKey, hasThumbnail, hasPreview, box: faces.box },
     })
-    .from(faces)
-    .innerJoin(items, and(eq(items.contentHash, faces.contentHash), eq(items.isTile, true)))
+    .from(people)
+    .crossJoin(faces)
+    .crossJoin(items)
     .leftJoin(clusterPeople, eq(clusterPeople.clusterId, faces.clusterId))
-    .where(condition)
-    .groupBy(PERSON_ID)
-    .orderBy(sql`${clusterPeople.label} is null`, desc(photoCount), PERSON_ID);
+    .where(
+      and(
+        eq(sql`faces.rowid`, people.coverRowId),
+        eq(items.contentHash, faces.contentHash),
+        eq(items.isTile, true),
+      ),
+    )
+    .orderBy(sql`${clusterPeople.label} is null`, desc(people.photoCount), PERSON_ID);
 }
 
 /** Returns the people in at least one live photo: the named ones first, then by photo count. */
 export function listPeople(executor: QueryExecutor): Promise<Person[]> {
-  return listPeopleWhere(executor, sql`${faces.clusterId} is not null`);
+  return listPeopleWhere(executor, sql`true`);
 }
 
 export async function findPerson(executor: QueryExecutor, personId: string): Promise<Person | null> {

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, gt, sql } from 'drizzle-orm';
 
 import { fromRemoteFile, fromRemoteFolder } from '@/lib/sync/remoteMapping';
 import type { RemoteNode } from '@/lib/sync/syncNode';
@@ -26,7 +26,7 @@ export async function getRemoteChanges(
   const fileRows = await executor
     .select({ id, version, revision, parentFolderId, name, metadata, isDamaged, deletedAtMs, deletionId })
     .from(items)
-    .where(and(eq(items.kind, 'file'), gt(revision, sinceRevision)));
+    .where(and(sql`kind = 'file'`, gt(revision, sinceRevision)));
   const folderRows = await executor.select().from(folders).where(gt(folders.revision, sinceRevision));
   const tombstoneRows = await executor
     .select()

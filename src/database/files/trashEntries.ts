@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, isNotNull, isNull, not, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, not, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { NodeKind } from '@/lib/files/fileNames';
@@ -26,7 +26,6 @@ interface Page {
 }
 
 const isMedia = inArray(items.kind, ['photo', 'video']);
-const pairedItemId = sql<string | null>`${items.metadata} ->> '$.pairedItemId'`;
 
 /** Returns the most recently deleted entries first. */
 export function listTrashEntries(
@@ -98,7 +97,7 @@ export function getMediaReferences(
   executor: QueryExecutor,
   itemIds: readonly string[],
 ): Promise<MediaReference[]> {
-  const { id, kind, contentHash, deletedAtMs } = items;
+  const { id, kind, contentHash, deletedAtMs, pairedItemId } = items;
   const hashes = executor.select({ contentHash }).from(items).where(isInList(id, itemIds));
   return executor
     .select({ id, kind, contentHash, deletedAtMs, pairedItemId })
@@ -114,13 +113,13 @@ export async function getSharedPairIds(
 ): Promise<Set<string | null>> {
   if (videoIds.length === 0) return new Set();
   const rows = await executor
-    .select({ pairedItemId })
+    .select({ pairedItemId: items.pairedItemId })
     .from(items)
     .where(
       and(
         eq(items.kind, 'photo'),
         isNull(items.deletedAtMs),
-        isInList(pairedItemId, videoIds),
+        isInList(items.pairedItemId, videoIds),
         not(isInList(items.id, photoIds)),
       ),
     );

@@ -49,7 +49,7 @@ export async function countAutoUploadCandidates(
 ): Promise<{ totalCount: number; unqueuedCount: number }> {
   const [row] = await executor.values<[number, number]>(sql`
     select count(*), count(*) filter (where errorCode is null and not ${IS_IN_UNFINISHED_BACKUP})
-    from ${localItems} where ${IS_AUTO_UPLOAD_CANDIDATE}`);
+    from localItems indexed by local_items_by_content where ${IS_AUTO_UPLOAD_CANDIDATE}`);
   return { totalCount: row?.[0] ?? 0, unqueuedCount: row?.[1] ?? 0 };
 }
 

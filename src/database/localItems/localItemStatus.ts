@@ -1,5 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 
+import { CATEGORIES } from '@/lib/jobs/categories';
 import type { CategorySelection } from '@/lib/jobs/selection';
 import type { LocalItemStatus } from '@/lib/jobs/selectionTypes';
 
@@ -47,9 +48,16 @@ export const NEEDS_BACKUP = sql<number>`(${LOCAL_ITEM_STATUS} in ('new', 'change
 export function isSelected(selection: CategorySelection, id: SQL, isSelectedByDefault: SQL): SQL {
   const isIncluded = isInList(id, selection.includedIds);
   if (!selection.includesDefault) return isIncluded;
+  // Without `id` in the condition, an index can cover the query.
+  if (selection.includedIds.length + selection.excludedIds.length === 0) return isSelectedByDefault;
   return sql`(${isIncluded} or (${isSelectedByDefault} and not ${isInList(id, selection.excludedIds)}))`;
 }
 
+/** Always true. It lets a lookup by content hash use `local_items_by_content`, which starts with the category. */
+export const HAS_ANY_CATEGORY = inArray(sql`localItems.category`, CATEGORIES);
+
 /** For a query on `items`: the phone is known to hold the row's content. */
-export const IS_ON_PHONE = sql.raw(`exists (select 1 from localItems where localItems.isPresent
-  and (localItems.contentHash = items.contentHash or localItems.pairedContentHash = items.contentHash))`);
+export const IS_ON_PHONE = sql`(
+  exists (select 1 from localItems indexed by local_items_by_content
+    where ${HAS_ANY_CATEGORY} and localItems.contentHash = items.contentHash and isPresent)
+  or exists (select 1 from localItems where localItems.pairedContentHash = items.contentHash and isPresent))`;

@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { isMediaCategory, MEDIA_CATEGORIES, type Category } from '@/lib/jobs/categories';
 import type { CategorySelection, Selection } from '@/lib/jobs/selection';
@@ -7,36 +7,42 @@ import { isInList } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
 import { addJobItems } from '../jobs/jobItemQueries';
 import { localItems } from '../schema/jobs';
-import { isSelected } from './localItemStatus';
+import { HAS_ANY_CATEGORY, isSelected } from './localItemStatus';
 import type { LocalItem } from './scanQueries';
 
-/** `instr` spares the other items the parsing of their metadata. */
-const SIZE_WITH_LIVE_PHOTO_VIDEO = sql.raw(`sizeBytes + iif(instr(metadata, '"pairedItemId"'), coalesce(
-  (select paired.sizeBytes from items paired where paired.id = items.metadata ->> 'pairedItemId'), 0), 0)`);
+const SIZE_WITH_LIVE_PHOTO_VIDEO = sql.raw(`sizeBytes + iif(pairedItemId is null, 0,
+  coalesce((select paired.sizeBytes from items paired where paired.id = items.pairedItemId), 0))`);
+
+/** Keeps the copies of each content on the device that has most of them. */
+function getRecordsSource(isLive: SQL): SQL {
+  const records = sql`items indexed by items_records`;
+  const condition = sql`kind in ('contact', 'calendarEvent') and ${isLive}`;
+  const copyCounts = sql`select contentHash, deviceId, count(*) as copyCount from ${records}
+    where ${condition} group by contentHash, deviceId`;
+  // With one `max`, SQLite takes the other columns from the row that has the maximum.
+  const holders = sql`select contentHash, deviceId, max(copyCount) from (${copyCounts}) group by contentHash`;
+  return sql`(${holders}) cross join ${records} using (contentHash, deviceId) where ${condition}`;
+}
+
+/** Returns the FROM and WHERE clauses of `selectRestorableItems`. */
+function getRestorableSource(category: Category, sourceDeviceId: string | null): SQL {
+  const isLive = sql`kind = ${category} and deletedAtMs is null`;
+  if (sourceDeviceId !== null)
+    return sql`items where ${isLive} and deviceId = ${sourceDeviceId} and not isLivePhotoVideo`;
+  if (!isMediaCategory(category)) return getRecordsSource(isLive);
+  // A tile is live and no Live Photo's video.
+  return sql`items indexed by items_tiles where isTile = 1 and kind = ${category}`;
+}
 
 /**
- * Selects id, name, searchText, sortMs, sizeBytes, contentHash and metadata of what a restore offers.
+ * Selects id, name, searchText, monthIndex, sortMs, sizeBytes, contentHash and metadata of what a restore offers.
  * Content that several devices hold appears as often as on the device that has most copies of it.
  */
 export function selectRestorableItems(category: Category, sourceDeviceId: string | null): SQL {
-  const isFromSource = sourceDeviceId === null ? sql`true` : sql`deviceId = ${sourceDeviceId}`;
-  const condition = sql`kind = ${category} and deletedAtMs is null and ${isFromSource}`;
-  if (isMediaCategory(category)) {
-    // A tile is live and no Live Photo's video. The plus sign leads SQLite to the index of tiles, which covers a count.
-    const isShown =
-      sourceDeviceId === null
-        ? sql`isTile = 1 and +kind = ${category}`
-        : sql`${condition} and not isLivePhotoVideo`;
-    return sql`select id, name, searchText, wallClockTimeMs as sortMs, ${SIZE_WITH_LIVE_PHOTO_VIDEO} as sizeBytes,
-        contentHash, metadata
-      from items where ${isShown}`;
-  }
   const sortMs = category === 'contact' ? sql`null` : sql`wallClockTimeMs`;
-  const copies = sql`select id, contentHash,
-      row_number() over (partition by contentHash, deviceId order by id) as copyNumber
-    from items indexed by items_records where kind in ('contact', 'calendarEvent') and ${condition}`;
-  return sql`select id, name, searchText, ${sortMs} as sortMs, sizeBytes, contentHash, metadata
-    from (select min(id) as id from (${copies}) group by contentHash, copyNumber) left join items using (id)`;
+  return sql`select id, name, searchText, monthIndex, ${sortMs} as sortMs, ${SIZE_WITH_LIVE_PHOTO_VIDEO} as sizeBytes,
+      contentHash, metadata
+    from ${getRestorableSource(category, sourceDeviceId)}`;
 }
 
 export async function countRestorableItems(
@@ -70,12 +76,12 @@ export function addSelectedStoredItems(
   return addJobItems(transaction, jobId, sql`${chosenItems} order by sortMs desc, searchText`);
 }
 
-/** `query` selects sizeBytes and contentHash. The largest item counts twice, for its temporary copy. */
+/** `query` selects category, sizeBytes and contentHash. The largest item counts twice, for its temporary copy. */
 async function getRequiredBytes(executor: QueryExecutor, query: SQL): Promise<number> {
   const [row] = await executor.values<[number]>(sql`
     select coalesce(sum(sizeBytes) + max(sizeBytes), 0) from (${query}) required
-    where not exists (select 1 from localItems
-      where localItems.contentHash = required.contentHash and isPresent)`);
+    where not exists (select 1 from localItems indexed by local_items_by_content
+      where localItems.category = required.category and localItems.contentHash = required.contentHash and isPresent)`);
   return row?.[0] ?? 0;
 }
 
@@ -93,7 +99,7 @@ export function getRequiredBytesOfSelection(
 export function getRequiredBytesOfJob(executor: QueryExecutor, jobId: string): Promise<number> {
   return getRequiredBytes(
     executor,
-    sql`select ${SIZE_WITH_LIVE_PHOTO_VIDEO} as sizeBytes, contentHash
+    sql`select category, ${SIZE_WITH_LIVE_PHOTO_VIDEO} as sizeBytes, contentHash
       from jobItems cross join items on items.id = jobItems.itemKey
       where jobId = ${jobId} and state = 'pending' and category in ('photo', 'video')`,
   );
@@ -107,9 +113,12 @@ interface SourceTotals {
 
 /** The device that wrote most recently comes first. */
 export async function listSourceTotals(executor: QueryExecutor): Promise<SourceTotals[]> {
+  // The inner grouping follows the order of the index, so that only a few rows are sorted.
   const rows = await executor.values<[string, number, number | null]>(sql`
-    select deviceId, count(*), max(updatedAtMs) from items
-    where kind <> 'file' and deletedAtMs is null and not isLivePhotoVideo
+    select deviceId, sum(itemCount), max(updatedAtMs) from (
+      select deviceId, count(*) as itemCount, max(updatedAtMs) as updatedAtMs, max(revision) as revision
+      from items indexed by items_source
+      where kind <> 'file' and deletedAtMs is null and not isLivePhotoVideo group by kind, deviceId)
     group by deviceId order by max(revision) desc`);
   return rows.map(([deviceId, itemCount, lastBackupAtMs]) => ({ deviceId, itemCount, lastBackupAtMs }));
 }
@@ -118,18 +127,13 @@ export async function listSourceTotals(executor: QueryExecutor): Promise<SourceT
 export async function findContentOnPhone(
   executor: QueryExecutor,
   contentHashes: string[],
-): Promise<Set<string | null>> {
-  const { contentHash, pairedContentHash } = localItems;
-  const rows = await executor
-    .select({ contentHash, pairedContentHash })
-    .from(localItems)
-    .where(
-      and(
-        eq(localItems.isPresent, true),
-        or(isInList(contentHash, contentHashes), isInList(pairedContentHash, contentHashes)),
-      ),
-    );
-  return new Set(rows.flatMap((row) => [row.contentHash, row.pairedContentHash]));
+): Promise<Set<string>> {
+  const rows = await executor.values<[string]>(sql`
+    select contentHash from localItems indexed by local_items_by_content
+    where ${HAS_ANY_CATEGORY} and ${isInList(localItems.contentHash, contentHashes)} and isPresent
+    union all select pairedContentHash from localItems
+    where ${isInList(localItems.pairedContentHash, contentHashes)} and isPresent`);
+  return new Set(rows.map(([contentHash]) => contentHash));
 }
 
 export function listUnreadLocalItems(executor: QueryExecutor, category: Category): Promise<LocalItem[]> {

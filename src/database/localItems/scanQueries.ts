@@ -37,7 +37,7 @@ export async function getPresentFingerprints(
   // One JSON value crosses the native boundary several times faster than a row per item.
   const [row] = await executor.values<[string]>(sql`
     select json_group_array(json_array(localId, fingerprint)) from ${localItems}
-    where category = ${category} and isPresent`);
+    where category = ${category} and isPresent = 1`);
   return new Map(JSON.parse(row?.[0] ?? '[]') as [string, string][]);
 }
 

@@ -1,6 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { not, sql, type SQL } from 'drizzle-orm';
 
-import type { Category } from '@/lib/jobs/categories';
+import { isMediaCategory, type Category } from '@/lib/jobs/categories';
 import type { SelectionScope } from '@/lib/jobs/selection';
 import type { LocalItemStatus, SelectionRow, SelectionTotals } from '@/lib/jobs/selectionTypes';
 
@@ -36,22 +36,41 @@ type RowValues = [
 ];
 
 const IS_DEFAULT = sql`(coalesce(status, 'new') in ('new', 'changed'))`;
+const NEWEST_FIRST = sql`sortMs desc, searchText, id`;
+
+/** `content` suits a query that needs the status of every row: it reads no table row of a backed-up item. */
+type LocalIndex = 'category' | 'content';
 
 /** Selects id, name, detail, dateMs, sizeBytes, durationMs, status, searchText and sortMs. */
-function selectRows(scope: SelectionScope, category: Category): SQL {
+function selectRows(scope: SelectionScope, category: Category, index?: LocalIndex): SQL {
   if (scope.type === 'backup') {
     return sql`select localId as id, name, detail, dateMs, sizeBytes, durationMs,
         ${LOCAL_ITEM_STATUS} as status, searchText, dateMs as sortMs
-      from localItems where category = ${category} and isPresent`;
+      from localItems ${sql.raw(index ? `indexed by local_items_by_${index}` : '')}
+      where category = ${category} and isPresent = 1`;
   }
   return sql`select id, name, null as detail, metadata ->> 'takenAtMs' as dateMs, sizeBytes,
-      metadata ->> 'durationMs' as durationMs, null as status, searchText, sortMs
+      metadata ->> 'durationMs' as durationMs, null as status, searchText, monthIndex, sortMs
     from (${selectRestorableItems(category, scope.sourceDeviceId)})`;
 }
 
 function selectMatchingRows({ scope, category, searchTerms }: SelectionList): SQL {
   const conditions = searchTerms.map((term) => sql` and instr(searchText, ${term})`);
-  return sql`(${selectRows(scope, category)}) where true ${sql.join(conditions)}`;
+  return sql`(${selectRows(scope, category, 'category')}) where true ${sql.join(conditions)}`;
+}
+
+/** Selects the first `rowCount` rows of a backup's default selection, and as many of the other rows. */
+function selectLeadingRows({ scope, category }: SelectionList, rowCount: number): SQL {
+  const selectGroup = (index: LocalIndex, condition: SQL): SQL => sql`select * from (
+    select * from (${selectRows(scope, category, index)}) where ${condition} order by ${NEWEST_FIRST} limit ${rowCount})`;
+  return sql`(${selectGroup('content', IS_DEFAULT)} union all ${selectGroup('category', not(IS_DEFAULT))})`;
+}
+
+/** In a restore every row is selected by default, so an index can give the order. */
+function getOrder({ scope, category }: SelectionList): SQL {
+  if (scope.type === 'backup') return sql`isDefault desc, ${NEWEST_FIRST}`;
+  const listsTiles = scope.sourceDeviceId === null && isMediaCategory(category);
+  return listsTiles ? sql`monthIndex desc, ${NEWEST_FIRST}` : NEWEST_FIRST;
 }
 
 /** Rows that are selected by default come first, then the newest, then by name. */
@@ -60,11 +79,13 @@ export async function listSelectionRows(
   list: SelectionList,
   page: Page,
 ): Promise<SelectionRow[]> {
-  // In a restore every row is selected by default. Without that term, an index gives the order.
-  const defaultFirst = list.scope.type === 'backup' ? sql`isDefault desc,` : sql``;
+  const source =
+    list.scope.type === 'backup' && list.searchTerms.length === 0
+      ? selectLeadingRows(list, page.offset + page.limit)
+      : selectMatchingRows(list);
   const rows = await executor.values<RowValues>(sql`
-    select id, name, detail, dateMs, sizeBytes, durationMs, status, ${IS_DEFAULT} as isDefault from ${selectMatchingRows(list)}
-    order by ${defaultFirst} sortMs desc, searchText, id limit ${page.limit} offset ${page.offset}`);
+    select id, name, detail, dateMs, sizeBytes, durationMs, status, ${IS_DEFAULT} as isDefault from ${source}
+    order by ${getOrder(list)} limit ${page.limit} offset ${page.offset}`);
   return rows.map(([id, name, detail, dateMs, sizeBytes, durationMs, status, isDefault]) => ({
     id,
     name,
@@ -88,12 +109,12 @@ export async function getDefaultTotals(
   scope: SelectionScope,
   category: Category,
 ): Promise<SelectionTotals> {
-  // Materialized, so that each row's status is computed once and not once per total.
+  const rows = selectRows(scope, category, 'content');
+  const countAllRows = scope.type === 'backup' ? sql`(select count(*) from (${rows}))` : sql`count(*)`;
   const [row] = await executor.values<[number, number, number, number, number]>(sql`
-    with listed as materialized (select status, sizeBytes from (${selectRows(scope, category)}))
-    select count(*), count(*) filter (where ${IS_DEFAULT}), count(*) filter (where status = 'changed'),
-      total(sizeBytes) filter (where ${IS_DEFAULT}), count(*) filter (where ${IS_DEFAULT} and sizeBytes is null)
-    from listed`);
+    select ${countAllRows}, count(*), count(*) filter (where status = 'changed'),
+      total(sizeBytes), count(*) - count(sizeBytes)
+    from (${rows}) where ${IS_DEFAULT}`);
   const [itemCount = 0, defaultCount = 0, changedCount = 0, selectedBytes = 0, unknownSizeCount = 0] =
     row ?? [];
   return {

@@ -45,7 +45,7 @@ export function listFinishedStoredItems(
 export async function getLivePhotoVideoIds(executor: QueryExecutor): Promise<Map<string, string[]>> {
   const rows = await executor.values<[string, string]>(sql`
     select photo.contentHash, json_group_array(video.id)
-    from items video cross join items photo on photo.id = video.metadata ->> 'pairedItemId'
+    from items video cross join items photo on photo.id = video.pairedItemId
     where video.kind = 'video' and video.isLivePhotoVideo group by photo.contentHash`);
   return new Map(rows.map(([contentHash, videoIds]) => [contentHash, JSON.parse(videoIds) as string[]]));
 }

@@ -22,6 +22,7 @@ CREATE TABLE `faceScans` (
 );
 --> statement-breakpoint
 CREATE INDEX `faceScans_batch` ON `faceScans` (`batchId`);--> statement-breakpoint
+CREATE INDEX `faceScans_version` ON `faceScans` (`contentHash`,`modelVersion`);--> statement-breakpoint
 CREATE TABLE `faceSyncRows` (
 	`id` text PRIMARY KEY NOT NULL,
 	`syncedVersion` integer DEFAULT 0 NOT NULL,
@@ -38,7 +39,7 @@ CREATE TABLE `faces` (
 	PRIMARY KEY(`contentHash`, `faceIndex`)
 );
 --> statement-breakpoint
-CREATE INDEX `faces_cluster` ON `faces` (`clusterId`,`contentHash`);--> statement-breakpoint
+CREATE INDEX `faces_cluster` ON `faces` (`clusterId`,`contentHash`,`area`);--> statement-breakpoint
 CREATE TABLE `unreadablePhotos` (
 	`contentHash` text PRIMARY KEY NOT NULL
 );
@@ -113,6 +114,7 @@ CREATE TABLE `items` (
 	`metadata` text NOT NULL,
 	`sizeBytes` integer NOT NULL,
 	`sourceLocalId` text,
+	`pairedItemId` text,
 	`searchText` text NOT NULL,
 	`wallClockTimeMs` integer NOT NULL,
 	`monthIndex` integer NOT NULL,
@@ -120,13 +122,13 @@ CREATE TABLE `items` (
 	`isTile` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `items_content` ON `items` (`contentHash`,`kind`,`deletedAtMs`,`isDamaged`);--> statement-breakpoint
-CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`deletedAtMs`,`wallClockTimeMs`);--> statement-breakpoint
+CREATE INDEX `items_content` ON `items` (`contentHash`,`kind`,`deletedAtMs`,`isDamaged`,`isTile`,`hasPreview`);--> statement-breakpoint
+CREATE INDEX `items_source` ON `items` (`kind`,`deviceId`,`deletedAtMs`,`wallClockTimeMs`,`isLivePhotoVideo`,`sizeBytes`,`pairedItemId`,`updatedAtMs`,`revision`,`contentHash`);--> statement-breakpoint
 CREATE INDEX `items_records` ON `items` (`kind`,`deletedAtMs`,`contentHash`,`deviceId`,`id`) WHERE kind in ('contact', 'calendarEvent');--> statement-breakpoint
 CREATE INDEX `items_deleted` ON `items` (`kind`,`deletedAtMs`) WHERE deletedAtMs is not null;--> statement-breakpoint
 CREATE INDEX `items_parent` ON `items` (`parentFolderId`) WHERE parentFolderId is not null;--> statement-breakpoint
-CREATE INDEX `items_revision` ON `items` (`kind`,`revision`);--> statement-breakpoint
-CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind`) WHERE isTile = 1;--> statement-breakpoint
+CREATE INDEX `items_file_revision` ON `items` (`kind`,`revision`) WHERE kind = 'file';--> statement-breakpoint
+CREATE INDEX `items_tiles` ON `items` (`monthIndex`,`wallClockTimeMs`,`id`,`kind`,`sizeBytes`,`pairedItemId`) WHERE isTile = 1;--> statement-breakpoint
 CREATE INDEX `items_device_tiles` ON `items` (`deviceId`,`monthIndex`,`wallClockTimeMs`,`id`) WHERE kind in ('photo', 'video') and deletedAtMs is null and isLivePhotoVideo = 0;--> statement-breakpoint
 CREATE TABLE `rejectedRows` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -217,8 +219,8 @@ CREATE TABLE `localItems` (
 	PRIMARY KEY(`localId`, `category`)
 );
 --> statement-breakpoint
-CREATE INDEX `local_items_by_category` ON `localItems` (`category`);--> statement-breakpoint
-CREATE INDEX `local_items_by_content` ON `localItems` (`contentHash`,`isPresent`,`category`,`pairedContentHash`,`errorCode`);--> statement-breakpoint
+CREATE INDEX `local_items_by_category` ON `localItems` (`category`,`isPresent`,`dateMs`);--> statement-breakpoint
+CREATE INDEX `local_items_by_content` ON `localItems` (`category`,`contentHash`,`isPresent`,`pairedContentHash`,`errorCode`);--> statement-breakpoint
 CREATE INDEX `local_items_by_paired_content` ON `localItems` (`pairedContentHash`);--> statement-breakpoint
 CREATE TABLE `verifiedBlobs` (
 	`blobId` text PRIMARY KEY NOT NULL,

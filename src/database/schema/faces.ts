@@ -11,7 +11,10 @@ export const faceScans = sqliteTable(
     modelVersion: integer().notNull(),
     editCount: integer().notNull(),
   },
-  (table) => [index('faceScans_batch').on(table.batchId)],
+  (table) => [
+    index('faceScans_batch').on(table.batchId),
+    index('faceScans_version').on(table.contentHash, table.modelVersion),
+  ],
 );
 
 export const faces = sqliteTable(
@@ -27,7 +30,7 @@ export const faces = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.contentHash, table.faceIndex] }),
-    index('faces_cluster').on(table.clusterId, table.contentHash),
+    index('faces_cluster').on(table.clusterId, table.contentHash, table.area),
   ],
 );
 

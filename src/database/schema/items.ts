@@ -34,6 +34,7 @@ export const items = sqliteTable(
     // The remaining columns are derived from the ones above, for queries.
     sizeBytes: integer().notNull(),
     sourceLocalId: text(),
+    pairedItemId: text(),
     searchText: text().notNull(),
     wallClockTimeMs: integer().notNull(),
     monthIndex: integer().notNull(),
@@ -42,8 +43,27 @@ export const items = sqliteTable(
     isTile: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
-    index('items_content').on(table.contentHash, table.kind, table.deletedAtMs, table.isDamaged),
-    index('items_source').on(table.kind, table.deviceId, table.deletedAtMs, table.wallClockTimeMs),
+    // The later columns of these indexes let a count or a sum over all items read no table row.
+    index('items_content').on(
+      table.contentHash,
+      table.kind,
+      table.deletedAtMs,
+      table.isDamaged,
+      table.isTile,
+      table.hasPreview,
+    ),
+    index('items_source').on(
+      table.kind,
+      table.deviceId,
+      table.deletedAtMs,
+      table.wallClockTimeMs,
+      table.isLivePhotoVideo,
+      table.sizeBytes,
+      table.pairedItemId,
+      table.updatedAtMs,
+      table.revision,
+      table.contentHash,
+    ),
     index('items_records')
       .on(table.kind, table.deletedAtMs, table.contentHash, table.deviceId, table.id)
       .where(sql`kind in ('contact', 'calendarEvent')`),
@@ -53,9 +73,11 @@ export const items = sqliteTable(
     index('items_parent')
       .on(table.parentFolderId)
       .where(sql`parentFolderId is not null`),
-    index('items_revision').on(table.kind, table.revision),
+    index('items_file_revision')
+      .on(table.kind, table.revision)
+      .where(sql`kind = 'file'`),
     index('items_tiles')
-      .on(table.monthIndex, table.wallClockTimeMs, table.id, table.kind)
+      .on(table.monthIndex, table.wallClockTimeMs, table.id, table.kind, table.sizeBytes, table.pairedItemId)
       .where(sql`isTile = 1`),
     index('items_device_tiles')
       .on(table.deviceId, table.monthIndex, table.wallClockTimeMs, table.id)

@@ -88,11 +88,11 @@ export const localItems = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.localId, table.category] }),
-    index('local_items_by_category').on(table.category),
+    index('local_items_by_category').on(table.category, table.isPresent, table.dateMs),
     index('local_items_by_content').on(
+      table.category,
       table.contentHash,
       table.isPresent,
-      table.category,
       table.pairedContentHash,
       table.errorCode,
     ),

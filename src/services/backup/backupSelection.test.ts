@@ -42,6 +42,23 @@ test('lists new and changed photos before those that are backed up', async () =>
   expect(rows.map((row) => row.status)).toEqual(['changed', 'new', 'backedUp']);
 });
 
+test('pages continue from the new photos to those that are backed up, each newest first', async () => {
+  const device = await createTestDevice();
+  const addPhoto = (day) =>
+    device.phone.mediaLibrary.addAsset({ fileName: `${day}.jpg`, createdAtMs: Date.UTC(2020, 0, day) });
+  [2, 6, 4].forEach(addPhoto);
+  await device.runBackup();
+  [1, 5, 3].forEach(addPhoto);
+  await device.services.jobs.scan(['photo']);
+  const list = { scope: SCOPE, category: 'photo' as const, searchTerms: [] };
+
+  const pages = await Promise.all(
+    [0, 2, 4].map((offset) => listSelectionRows(device.context.database, list, { offset, limit: 2 })),
+  );
+
+  expect(pages.flat().map((row) => row.name[0])).toEqual(['5', '3', '1', '6', '4', '2']);
+});
+
 test('search ignores case and accents, and takes wildcards literally', async () => {
   const device = await createTestDevice({ photoCount: 2 });
   device.phone.mediaLibrary.addAsset({ fileName: 'CAFÉ 100%.jpg' });

@@ -47,6 +47,7 @@ export async function decryptItem({ platform, keys }: AccountContext, row: api.I
     metadata,
     sizeBytes: metadata.sizeBytes,
     sourceLocalId: metadata.sourceLocalId ?? null,
+    pairedItemId: metadata.pairedItemId ?? null,
     searchText: getSearchKey(name),
     wallClockTimeMs,
     monthIndex: getMonthIndex(wallClockTimeMs),
