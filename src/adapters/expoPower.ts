@@ -5,8 +5,9 @@ import type { Power } from '@/platform/power';
 
 const KEEP_AWAKE_TAG = 'job';
 
+/** Android reports `NOT_CHARGING` for a phone on a charger that holds its battery at a limit, such as 80%. */
 function isChargingState(state: BatteryState): boolean {
-  return state === BatteryState.CHARGING || state === BatteryState.FULL;
+  return [BatteryState.CHARGING, BatteryState.FULL, BatteryState.NOT_CHARGING].includes(state);
 }
 
 export const expoPower: Power = {

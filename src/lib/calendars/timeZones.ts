@@ -26,6 +26,26 @@ export const COMMON_TIME_ZONES = [
   'Pacific/Auckland',
 ];
 
+/** A phone can know a renamed zone under only one of its two names. */
+const RENAMED_TIME_ZONES = [
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/New_York', 'US/Eastern'],
+  ['America/Chicago', 'US/Central'],
+  ['America/Denver', 'US/Mountain'],
+  ['America/Los_Angeles', 'US/Pacific'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['UTC', 'Etc/UTC'],
+];
+
+/** The zones of whole hours without clock changes, whose sign is inverted. Hermes on iOS can reject them. */
+const FIXED_TIME_ZONE_PATTERN = /^Etc\/GMT([+-]\d\d?)?$/;
+
 // Intl calls cross into native code on Hermes, and a long series needs thousands of offsets.
 const getFormatter = memoize(
   (timeZone: string) =>
@@ -41,8 +61,38 @@ const getFormatter = memoize(
     }),
 );
 
+function isKnownToIntl(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+/**
+ * Returns the name under which this phone knows the IANA zone `name`, if it does.
+ * Rejects abbreviations such as `EST`, which Intl accepts as zones without clock changes.
+ */
+export const resolveTimeZone = memoize((name: string): string | undefined => {
+  if (name !== 'UTC' && !name.includes('/')) return undefined;
+  if (FIXED_TIME_ZONE_PATTERN.test(name)) return name;
+  return [name, ...(RENAMED_TIME_ZONES.find((names) => names.includes(name)) ?? [])].find(isKnownToIntl);
+});
+
+export function isIanaTimeZone(name: string): boolean {
+  return resolveTimeZone(name) !== undefined;
+}
+
 function computeOffsetMs(timeZone: string, epochMs: number): number {
-  const fields = getFormatter(timeZone).format(epochMs).match(/\d+/g)?.map(Number) ?? [];
+  const fixedZone = FIXED_TIME_ZONE_PATTERN.exec(timeZone);
+  if (fixedZone) return (0 - Number(fixedZone[1] ?? 0)) * 60 * MINUTE_MS;
+  const fields =
+    getFormatter(resolveTimeZone(timeZone) ?? timeZone)
+      .format(epochMs)
+      .match(/\d+/g)
+      ?.map(Number) ?? [];
   const [month = 0, day = 0, year = 0, hour = 0, minute = 0, second = 0] = fields;
   // Some engines write midnight as hour 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute, second) - Math.floor(epochMs / 1_000) * 1_000;
@@ -71,15 +121,3 @@ export function fromWallClockMs(wallClockMs: number, timeZone: string): number {
   if (toWallClockMs(earlierMs, timeZone) === wallClockMs) return earlierMs;
   return toWallClockMs(laterMs, timeZone) === wallClockMs ? laterMs : earlierMs;
 }
-
-/** Rejects abbreviations such as `EST`, which Intl accepts as zones without clock changes. */
-export const isIanaTimeZone = memoize((name: string): boolean => {
-  if (name !== 'UTC' && !name.includes('/')) return false;
-  try {
-    getFormatter(name);
-    return true;
-  } catch (error) {
-    if (error instanceof RangeError) return false;
-    throw error;
-  }
-});

@@ -6,7 +6,7 @@ import { addToEventTime, getTimeForm, toEpochMs, type EventTime } from './eventT
 import { WEEKDAYS } from './expandRule';
 import { getNativeTimeZone } from './fromNativeEvent';
 import type { NativeAlarm, NativeEvent, NativeRule, PhoneSettings } from './nativeCalendarApi';
-import { DAY_MS, isIanaTimeZone, MINUTE_MS } from './timeZones';
+import { DAY_MS, MINUTE_MS, resolveTimeZone } from './timeZones';
 
 export function toNativeTime(time: EventTime, phone: PhoneSettings): string {
   return new Date(toEpochMs(time, getNativeTimeZone(getTimeForm(time), phone))).toISOString();
@@ -76,7 +76,7 @@ function getNotes(event: CalendarEvent, phone: PhoneSettings): string | undefine
 /** Both platforms throw on a zone that they do not know. An all-day event on iOS has none. */
 function getTimeZone(event: CalendarEvent, phone: PhoneSettings): string | undefined {
   if (getTimeForm(event.start) === 'date') return phone.operatingSystem === 'android' ? 'UTC' : undefined;
-  return event.timeZone && isIanaTimeZone(event.timeZone) ? event.timeZone : phone.timeZone;
+  return resolveTimeZone(event.timeZone ?? '') ?? phone.timeZone;
 }
 
 export function toNativeEvent(event: CalendarEvent, phone: PhoneSettings): NativeEvent {
