@@ -16,6 +16,7 @@ import { createNodeFileSystem } from '../node/nodeFileSystem';
 import { createNodeSqlite } from '../node/nodeSqlite';
 import { sharpImageDecoder } from '../node/sharpImageDecoder';
 import { sharpRenditionRenderer } from '../node/sharpRenditionRenderer';
+import { timeSqlite } from '../node/sqliteTiming';
 import { DirectoryMediaLibrary } from './directoryMediaLibrary';
 import { createJsonFileStore } from './jsonFileStore';
 
@@ -44,7 +45,7 @@ export function createCliPlatform(stateDirectory: string, libraryDirectory: stri
     renditionRenderer: sharpRenditionRenderer,
     reportError: console.error,
     secureStore: createJsonFileStore(path.join(stateDirectory, 'secrets.json')),
-    sqlite: createNodeSqlite(path.join(stateDirectory, 'index')),
+    sqlite: timeSqlite(createNodeSqlite(path.join(stateDirectory, 'index'))),
     VideoView: () => null,
   };
 }

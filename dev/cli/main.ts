@@ -1,14 +1,11 @@
-import { monitorEventLoopDelay } from 'node:perf_hooks';
-
 import { AppError, getErrorCode } from '@/lib/errors/appError';
 import { type AppServices, createAppServices } from '@/services/appServices';
 
+import { monitorStalls } from '../node/sqliteTiming';
 import { createCliPlatform } from './cliPlatform';
 import { type CommandResult, COMMANDS } from './commands';
 import { parseArguments } from './parseArguments';
 import { lockStateDirectory } from './stateDirectoryLock';
-
-const DELAY_SAMPLE_INTERVAL_MS = 2;
 
 /** The end of a session closes the index, so the command's own error names only a symptom. */
 function throwIfSessionEnded(app: AppServices): void {
@@ -25,13 +22,12 @@ async function runCommand(): Promise<CommandResult> {
   const app = createAppServices(platform);
   try {
     await app.launch();
-    const eventLoopDelay = monitorEventLoopDelay({ resolution: DELAY_SAMPLE_INTERVAL_MS });
-    eventLoopDelay.enable();
+    const getStallP99Ms = monitorStalls();
     const { isSuccess, output } = await command.run(app, values);
     const usage = {
       requestCount: platform.network.requests.length,
       peakMemoryBytes: process.resourceUsage().maxRSS * 1024,
-      eventLoopDelayP99Ms: Math.max(0, eventLoopDelay.percentile(99) / 1e6 - DELAY_SAMPLE_INTERVAL_MS),
+      eventLoopDelayP99Ms: getStallP99Ms(),
     };
     return { isSuccess, output: { ...output, ...usage } };
   } catch (error) {

@@ -10,7 +10,7 @@ import type { TestDevice } from './testDevice';
 
 export const PART_UPLOAD = /^PUT \/uploads\/.*\/parts\//;
 export const BATCH_WRITE = /^POST \/items\/batch/;
-export const CONTENT_DOWNLOAD = /^GET \/blobs\/.*\/content/;
+export const CONTENT_DOWNLOAD = /^(GET \/blobs\/.*\/content|POST \/blobs\/download)/;
 
 export function getOverview(device: TestDevice): Promise<BackupOverview> {
   return getBackupOverview(device.context);

@@ -2,6 +2,8 @@ import type { Cipher, Sha256Hasher } from '@/platform/cipher';
 
 import { KEY_BYTES, TAG_BYTES } from './message';
 
+const RANDOM_POOL_BYTES = 4_096;
+
 interface Hash {
   update(bytes: Uint8Array): unknown;
   digest(): Uint8Array;
@@ -67,9 +69,20 @@ function createHasher(hash: CopyableHash): Sha256Hasher {
   };
 }
 
+/** One native call serves hundreds of nonces and keys. Each byte is handed out once, and erased from the pool. */
+function createRandomPool(crypto: NodeStyleCrypto): Cipher['getRandomBytes'] {
+  let pool: Uint8Array = new Uint8Array();
+  return (length) => {
+    if (pool.length < length) pool = toPlainBytes(crypto.randomBytes(Math.max(length, RANDOM_POOL_BYTES)));
+    const bytes = pool.slice(0, length);
+    pool = pool.fill(0, 0, length).subarray(length);
+    return bytes;
+  };
+}
+
 export function createNodeStyleCipher(crypto: NodeStyleCrypto): Cipher {
   return {
-    getRandomBytes: (length) => toPlainBytes(crypto.randomBytes(length)),
+    getRandomBytes: createRandomPool(crypto),
 
     async encryptAesGcm({ key, nonce, associatedData }, plaintext, output) {
       const encryptor = crypto.createCipheriv('aes-256-gcm', key, nonce);

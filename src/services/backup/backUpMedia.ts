@@ -17,7 +17,7 @@ import { createAssetUploader, toErrorOutcome } from './uploadAssets';
 
 /** While some batches upload, the next is read and hashed. */
 const CONCURRENT_BATCH_COUNT = 3;
-const MAX_BATCH_BYTES = 30_000_000;
+const MAX_BATCH_BYTES = 50_000_000;
 /** Batches start small and double, so that the first photos are stored within moments. */
 const FIRST_BATCH_ASSET_COUNT = 4;
 const MAX_BATCH_ASSET_COUNT = 100;

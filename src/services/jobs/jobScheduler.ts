@@ -91,6 +91,8 @@ export function createJobScheduler(dependencies: SchedulerDependencies): JobSche
     } catch (error) {
       if (signal.aborted) await store.applyEvent(jobId, 'interrupt');
       else await stopJob(job, toAppError(error));
+    } finally {
+      progress.stop();
     }
     await store.reload();
     await dependencies.onRunEnd(await getJob(context.database, jobId));

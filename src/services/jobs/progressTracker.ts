@@ -11,7 +11,7 @@ import {
 } from '@/lib/jobs/jobProgress';
 import type { Job } from '@/lib/jobs/jobTypes';
 import { createRateEstimator } from '@/lib/jobs/rateEstimator';
-import type { Clock } from '@/platform/clock';
+import type { Clock, Unsubscribe } from '@/platform/clock';
 
 const PUBLISH_INTERVAL_MS = 250;
 const THUMBNAIL_COUNT = 7;
@@ -26,6 +26,8 @@ export interface ProgressTracker {
   finishItems(job: Job, itemKeys: string[], doneKeys: string[]): void;
   setJob(job: Job): void;
   getCurrentJob(): CurrentJob;
+  /** Cancels the pending call of `publish`. */
+  stop(): void;
 }
 
 /** Adds what is in transit to a running job's stored counts, and calls `publish` a few times a second. */
@@ -35,7 +37,7 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
   let kind: ItemKind | null = null;
   let rateEstimator = createRateEstimator();
   let recentKeys: string[] = [];
-  let isThrottled = false;
+  let cancelThrottle: Unsubscribe | null = null;
   let hasUnpublishedChange = false;
 
   function getBytesDone(): number {
@@ -44,11 +46,10 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
 
   /** Publishes the first change at once, and those that follow it together after the interval. */
   function publishSample(): void {
-    hasUnpublishedChange = isThrottled;
-    if (isThrottled) return;
-    isThrottled = true;
-    clock.startTimer(PUBLISH_INTERVAL_MS, () => {
-      isThrottled = false;
+    hasUnpublishedChange = cancelThrottle !== null;
+    if (cancelThrottle) return;
+    cancelThrottle = clock.startTimer(PUBLISH_INTERVAL_MS, () => {
+      cancelThrottle = null;
       if (hasUnpublishedChange) publishSample();
     });
     rateEstimator.addSample(clock.getMonotonicTimeMs(), getBytesDone());
@@ -114,5 +115,6 @@ export function createProgressTracker(clock: Clock, startedJob: Job, publish: ()
       }
       return { ...job, progress };
     },
+    stop: () => cancelThrottle?.(),
   };
 }

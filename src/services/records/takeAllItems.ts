@@ -1,6 +1,7 @@
 import type { CategoryRun } from '@/services/jobs/categoryHandler';
 
-const TAKE_COUNT = 5_000;
+/** The rows of one take are converted without yielding. */
+const TAKE_COUNT = 1_000;
 
 /** Records are planned as a whole, because whether one is a duplicate depends on the others. */
 export async function takeAllItems<Input>(

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
@@ -106,6 +107,8 @@ export async function uploadInParts(
     throw new AppError('unexpected_response', `The server refused a new upload for item ${upload.id}`);
   const { blob } = opened;
   const storedPartIndexes = new Set(opened.storedPartIndexes);
+  // Parts are encrypted one after another, so that the first is on the network while the next is prepared.
+  const encryptionMutex = new Mutex();
   let bytesUploaded = 0;
 
   async function sendPart(partIndex: number, slot: RequestSlot): Promise<void> {
@@ -113,8 +116,10 @@ export async function uploadInParts(
     const { plaintextLength, ciphertextLength } = getPartRange(content.sizeBytes, partIndex);
     if (!storedPartIndexes.has(partIndex)) {
       const body = slot.getBuffer(ciphertextLength);
-      await encryptPart(context.platform.cipher, blob, content, partIndex, body);
-      const headers = await createChecksumHeader(context.platform, body);
+      const headers = await encryptionMutex.runExclusive(async () => {
+        await encryptPart(context.platform.cipher, blob, content, partIndex, body);
+        return createChecksumHeader(context.platform, body);
+      });
       const path = { id: blob.blobId, index: partIndex };
       await runWithRetry(context, options, () =>
         uploadPart({ client: context.api, path, headers, body, signal: options.signal }),
