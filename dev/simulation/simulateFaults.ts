@@ -26,7 +26,13 @@ async function main(): Promise<void> {
     target,
     injector,
     random: new SeededRandom(seed),
-    expected: { mediaHashes: new Map(), deletedMediaNames: [], contactNames: [], fileHashes: new Set() },
+    expected: {
+      mediaHashes: new Map(),
+      deletedMediaNames: [],
+      contactNames: [],
+      events: [],
+      fileHashes: new Set(),
+    },
   };
   try {
     await source.call('link', 'signUp', server.deviceUrl);
@@ -35,7 +41,8 @@ async function main(): Promise<void> {
     for (; injector.faults.length < runCount; roundCount += 1) await runRound(workload, roundCount);
     await checker.call('link', 'signIn', server.deviceUrl);
     const totals = await checkFinalState(workload, checker);
-    console.log(JSON.stringify({ seed, roundCount, ...injector.summarize(), ...totals }));
+    const durationSeconds = Math.round(process.uptime());
+    console.log(JSON.stringify({ seed, roundCount, durationSeconds, ...injector.summarize(), ...totals }));
     process.exitCode = 0;
   } catch (error) {
     console.error(`The server's log:\n${server.getLog()}`);

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 
 import { isNull } from 'drizzle-orm';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
@@ -20,11 +19,8 @@ import { deleteMedia } from '@/services/trash/mediaTrash';
 
 import { getAccountServices, signInDevice, signUpDevice } from '../../accountSetup';
 import { DEMO_LOGIN } from '../../logins';
+import { computeSha256 } from '../../node/sha256';
 import { runJob } from '../../runJob';
-
-export function computeSha256(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 async function completeJob(app: AppServices, request: ManualJobRequest): Promise<void> {
   const { state, errorCode, failedCount } = await runJob(getAccountServices(app), request);

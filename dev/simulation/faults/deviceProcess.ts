@@ -23,6 +23,7 @@ const getWorkerPath = once(() => buildBundle(path.join(__dirname, 'deviceWorker.
 export interface DeviceProcess {
   mediaDirectory: string;
   contactDirectory: string;
+  calendarDirectory: string;
   /** Resolves to null if the process was killed before it answered. */
   send(request: WorkerRequest): Promise<WorkerResponse | null>;
   call<Name extends keyof Commands>(
@@ -36,7 +37,8 @@ export interface DeviceProcess {
 export async function createDeviceProcess(directory: string): Promise<DeviceProcess> {
   const { stateDirectory, libraryDirectory, mediaDirectory } = new CliDevice(directory);
   const contactDirectory = path.join(libraryDirectory, 'contacts');
-  for (const subdirectory of [mediaDirectory, contactDirectory])
+  const calendarDirectory = path.join(libraryDirectory, 'calendars');
+  for (const subdirectory of [mediaDirectory, contactDirectory, calendarDirectory])
     await mkdir(subdirectory, { recursive: true });
   const workerPath = await getWorkerPath();
 
@@ -63,6 +65,7 @@ export async function createDeviceProcess(directory: string): Promise<DeviceProc
   return {
     mediaDirectory,
     contactDirectory,
+    calendarDirectory,
     send,
     async call(name, ...args) {
       const response = await send({ name, args, fatalQueryNumber: null });

@@ -1,9 +1,12 @@
-import { countBy } from 'es-toolkit';
+import { countBy, difference } from 'es-toolkit';
 
 import type { SeededRandom } from '../seededRandom';
 import type { DeviceProcess } from './deviceProcess';
 import type { ProxiedServer, TrafficCounter } from './proxiedServer';
 
+const STEP_NAMES = ['backUp', 'restore', 'sync', 'maintenance'] as const;
+
+type StepName = (typeof STEP_NAMES)[number];
 type FaultKind = 'killDevice' | 'killServer' | 'cutDatabase';
 type Counter = TrafficCounter | 'indexQueries';
 type Counts = Record<Counter, number>;
@@ -17,7 +20,7 @@ interface Fault {
 type Step =
   | { name: 'maintenance'; elapsedDays: number }
   | {
-      name: 'backUp' | 'restore' | 'sync';
+      name: Exclude<StepName, 'maintenance'>;
       device: DeviceProcess;
       /** How many more bytes the step transfers than it did in the first round. */
       extraBytes: number;
@@ -36,9 +39,9 @@ const MAX_RECOVERY_ATTEMPT_COUNT = 3;
 
 /** Runs steps to completion, and interrupts them until `faultCount` faults have landed. */
 export class FaultInjector {
-  readonly faults: (Fault & { stepName: Step['name'] })[] = [];
+  readonly faults: (Fault & { stepName: StepName })[] = [];
   /** What each step counted on its first run, which has no fault. Thresholds are drawn below that. */
-  private readonly baselines = new Map<Step['name'], Counts>();
+  private readonly baselines = new Map<StepName, Counts>();
 
   constructor(
     private readonly server: ProxiedServer,
@@ -79,9 +82,19 @@ export class FaultInjector {
     };
   }
 
+  /** Reserves one fault for each other step that has had none, so that a short run covers every step. */
+  private hasFaultLeft(stepName: StepName): boolean {
+    const uncoveredNames = difference(
+      STEP_NAMES,
+      this.faults.map((fault) => fault.stepName),
+    );
+    const reservedCount = uncoveredNames.includes(stepName) ? 0 : uncoveredNames.length;
+    return this.faults.length + reservedCount < this.faultCount;
+  }
+
   private planFault(step: Step): Fault | null {
     const baseline = this.baselines.get(step.name);
-    if (!baseline || this.faults.length === this.faultCount) return null;
+    if (!baseline || !this.hasFaultLeft(step.name)) return null;
     const hasDevice = step.name !== 'maintenance';
     const kind = this.random.pick(FAULT_KINDS.filter((kind) => hasDevice || kind !== 'killDevice'))!;
     const counters: Counter[] = [kind === 'killDevice' ? 'indexQueries' : 'databaseMessages'];

@@ -1,27 +1,21 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { omit } from 'es-toolkit';
 
+import { hashFiles } from '../../node/sha256';
 import { listIntegrityProblems } from '../../serverControls';
-import { computeSha256 } from './deviceCommands';
 import type { DeviceProcess } from './deviceProcess';
+import { listContacts, listEvents } from './recordInputs';
 import { RETENTION_DAYS, type Workload } from './workload';
 
 async function checkLibrary(
   device: DeviceProcess,
-  mediaHashes: object,
-  contactNames: string[],
+  mediaHashes: Record<string, string>,
+  { contactNames, events }: Workload['expected'],
 ): Promise<void> {
-  const actualHashes: Record<string, string> = {};
-  for (const name of await readdir(device.mediaDirectory)) {
-    actualHashes[name] = computeSha256(await readFile(path.join(device.mediaDirectory, name)));
-  }
-  assert.deepEqual(actualHashes, mediaHashes);
-  const vcards = await readFile(path.join(device.contactDirectory, 'restored.vcf'), 'utf8');
-  const actualNames = [...vcards.matchAll(/^FN:(.*)/gm)].map(([, name]) => name);
-  assert.deepEqual(actualNames.sort(), [...contactNames].sort());
+  assert.deepEqual(hashFiles(device.mediaDirectory), mediaHashes);
+  assert.deepEqual(await listContacts(device), [...contactNames].sort());
+  assert.deepEqual(await listEvents(device), [...events].sort());
 }
 
 async function checkFiles(device: DeviceProcess, fileHashes: Set<string>): Promise<void> {
@@ -39,12 +33,15 @@ export async function checkFinalState(workload: Workload, checker: DeviceProcess
 
   const allMediaHashes = Object.fromEntries(expected.mediaHashes);
   const liveMediaHashes = omit(allMediaHashes, expected.deletedMediaNames);
-  await checkLibrary(target, allMediaHashes, expected.contactNames);
-  await checkLibrary(checker, liveMediaHashes, expected.contactNames);
+  await checkLibrary(target, allMediaHashes, expected);
+  await checkLibrary(checker, liveMediaHashes, expected);
   for (const device of [source, target, checker]) await checkFiles(device, expected.fileHashes);
 
   const itemCount =
-    Object.keys(liveMediaHashes).length + expected.contactNames.length + expected.fileHashes.size;
+    Object.keys(liveMediaHashes).length +
+    expected.contactNames.length +
+    expected.events.length +
+    expected.fileHashes.size;
   assert.equal((await checker.call('listLiveItems')).length, itemCount);
   const { usedBytes, servedBytes } = await checker.call('measureUsage');
   assert.equal(usedBytes, servedBytes);

@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { range } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
 
+import { computeSha256 } from '../../node/sha256';
 import type { SeededRandom } from '../seededRandom';
-import { computeSha256 } from './deviceCommands';
 import type { DeviceProcess } from './deviceProcess';
 import type { FaultInjector } from './faultInjector';
 import type { ProxiedServer } from './proxiedServer';
+import { addContacts, addEvents } from './recordInputs';
 
 /** Longer than an upload and a deleted item are kept. */
 export const RETENTION_DAYS = 31;
@@ -32,6 +32,7 @@ export interface Workload {
     mediaHashes: Map<string, string>;
     deletedMediaNames: string[];
     contactNames: string[];
+    events: string[];
     fileHashes: Set<string>;
   };
 }
@@ -56,19 +57,8 @@ async function fillLibrary(workload: Workload, roundIndex: number, largeFileSize
     await writeFile(path.join(source.mediaDirectory, name), bytes);
     expected.mediaHashes.set(name, computeSha256(bytes));
   }
-  for (const name of range(2).map((index) => `Contact ${roundIndex}-${index}`)) {
-    const lines = [
-      'BEGIN:VCARD',
-      'VERSION:3.0',
-      `UID:${name}`,
-      `N:;${name};;;`,
-      `FN:${name}`,
-      'END:VCARD',
-      '',
-    ];
-    await writeFile(path.join(source.contactDirectory, `${name}.vcf`), lines.join('\r\n'));
-    expected.contactNames.push(name);
-  }
+  expected.contactNames.push(...(await addContacts(source, roundIndex)));
+  expected.events.push(...(await addEvents(source, roundIndex)));
 }
 
 /** Removes the originals, so that no later attempt can repair a false report of success. */
