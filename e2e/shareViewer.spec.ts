@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
@@ -7,6 +7,7 @@ import { mapValues, range } from 'es-toolkit';
 import { findItem } from '@/database/items/itemQueries';
 import type { AccountServices } from '@/services/account/accountServices';
 import { getCachedShareLinks, refreshShareLinks } from '@/services/sharing/shareLinks';
+import { computeSha256 } from '@dev/node/sha256';
 import { listBlobObjectPaths } from '@dev/serverControls';
 import { shareFiles } from '@dev/testing/linkVisits';
 import { createTree } from '@dev/testing/storedFiles';
@@ -23,10 +24,6 @@ let page: Page;
 test.beforeEach(async ({ openPage }) => {
   page = await openPage();
 });
-
-function hashBytes(content: string | Uint8Array): string {
-  return createHash('sha256').update(content).digest('hex');
-}
 
 async function damageLastPart(sender: AccountServices, serverUrl: string, itemId: string): Promise<void> {
   const item = await findItem(sender.context.database, itemId);
@@ -154,7 +151,7 @@ test('a ZIP keeps folders and empty files, and holds no path that leaves it', as
 
   expect(download.suggestedFilename()).toBe('Trip.zip');
   expect(await readZipHashes(download)).toEqual(
-    mapValues({ '.._x': 'outside', 'empty.txt': '', 'Größe/_a.txt': 'nested' }, hashBytes),
+    mapValues({ '.._x': 'outside', 'empty.txt': '', 'Größe/_a.txt': 'nested' }, computeSha256),
   );
 });
 
@@ -167,7 +164,7 @@ test('streams 500 files into one ZIP through the service worker', async ({ sende
   const download = await clickDownload(page, 'Download all');
 
   expect(download.url()).toContain('/s/stream/');
-  expect(await readZipHashes(download)).toEqual(mapValues(files, hashBytes));
+  expect(await readZipHashes(download)).toEqual(mapValues(files, computeSha256));
 });
 
 test('downloads a large file in memory without a service worker', async ({ sender }) => {
@@ -177,7 +174,7 @@ test('downloads a large file in memory without a service worker', async ({ sende
 
   const download = await clickDownload(page, 'Download');
 
-  expect(hashBytes(await readFile(await download.path()))).toBe(hashBytes(content));
+  expect(computeSha256(await readFile(await download.path()))).toBe(computeSha256(content));
 });
 
 test('explains the 500 MB limit without a service worker', async ({ sender }) => {

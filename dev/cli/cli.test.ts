@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
 
 import { DEMO_LOGIN } from '../logins';
+import { computeSha256, hashFiles } from '../node/sha256';
 import { advanceServerClock, listIntegrityProblems } from '../serverControls';
 import { CliDevice } from '../testing/cliDevice';
 import { type RealServer, startRealServer } from '../testing/realServer';
@@ -44,21 +45,11 @@ function createLogin() {
   return { ...DEMO_LOGIN, email: `${randomUUID()}@example.com` };
 }
 
-function computeSha256(bytes: Uint8Array) {
-  return createHash('sha256').update(bytes).digest();
-}
-
 function readFiles(root: string) {
   const entries = readdirSync(root, { recursive: true, withFileTypes: true }).filter((entry) =>
     entry.isFile(),
   );
   return entries.map(({ name, parentPath }) => ({ name, bytes: readFileSync(path.join(parentPath, name)) }));
-}
-
-function hashMedia(device: CliDevice) {
-  return new Map(
-    readFiles(device.mediaDirectory).map(({ name, bytes }) => [name, computeSha256(bytes).toString('hex')]),
-  );
 }
 
 describe('after a backup of a photo, an empty file and a video of several parts', () => {
@@ -89,7 +80,7 @@ describe('after a backup of a photo, an empty file and a video of several parts'
     const { exitCode } = await target.run('restore');
 
     expect(exitCode).toBe(0);
-    expect(hashMedia(target)).toEqual(hashMedia(source));
+    expect(hashFiles(target.mediaDirectory)).toEqual(hashFiles(source.mediaDirectory));
   });
 
   test('a second backup uploads nothing', async () => {
@@ -105,7 +96,7 @@ describe('after a backup of a photo, an empty file and a video of several parts'
     const texts = ['passport', 'wedding', '2019-07-14', '2019:07:14', '1563140285', login.passphrase];
     const secrets = [
       ...texts.map((text) => Buffer.from(text)),
-      ...files.flatMap(({ bytes }) => [computeSha256(bytes), bytes.subarray(0, 48)]),
+      ...files.flatMap(({ bytes }) => [Buffer.from(computeSha256(bytes), 'hex'), bytes.subarray(0, 48)]),
     ];
     const serverData = Buffer.concat([
       execFileSync('pg_dump', [server.databaseUrl]),

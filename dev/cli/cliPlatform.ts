@@ -7,6 +7,7 @@ import { AdjustableClock } from '../fakes/adjustableClock';
 import { FakeDeviceInfo } from '../fakes/fakeDeviceInfo';
 import type { FakeNetwork } from '../fakes/fakeNetwork';
 import { createFakePhone } from '../fakes/fakePhone';
+import { raiseAbortListenerLimit } from '../node/abortListenerLimit';
 import { createDirectoryCalendarStore } from '../node/directoryCalendarStore';
 import { createDirectoryContactStore } from '../node/directoryContactStore';
 import { lazyFaceModels } from '../node/lazyFaceModels';
@@ -26,6 +27,7 @@ interface CliPlatform extends Platform {
 
 /** A phone whose app data is in `stateDirectory`, and whose photos and records are in `libraryDirectory`. */
 export function createCliPlatform(stateDirectory: string, libraryDirectory: string): CliPlatform {
+  raiseAbortListenerLimit();
   const clock = new AdjustableClock(() => setImmediate());
   const deviceInfo = new FakeDeviceInfo('ios', path.basename(stateDirectory), null);
   deviceInfo.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;

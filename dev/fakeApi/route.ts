@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import type { z } from 'zod';
 
 import { decodeUtf8 } from '@/lib/bytes/encoding';
 
+import { computeSha256 } from '../node/sha256';
 import { ApiError } from './errors';
 import type { Server } from './state';
 
@@ -47,7 +46,7 @@ export function parseBody<Body>(request: RouteRequest, schema: z.ZodType<Body>):
 
 /** Returns a copy, so that the stored bytes do not change with the client's buffer. */
 export function readChecksummedBody(request: RouteRequest): Uint8Array {
-  if (createHash('sha256').update(request.body).digest('hex') !== request.headers.get('X-Checksum')) {
+  if (computeSha256(request.body) !== request.headers.get('X-Checksum')) {
     throw new ApiError('checksum_mismatch');
   }
   return new Uint8Array(request.body);

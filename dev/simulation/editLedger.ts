@@ -1,8 +1,4 @@
-import { createHash } from 'node:crypto';
-
-function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
+import { computeSha256 } from '../node/sha256';
 
 /**
  * Knows which texts must exist in the end, independently of how sync works: every saved text,
@@ -33,7 +29,7 @@ export class EditLedger {
 
   getRequiredTexts(): string[] {
     return [...this.savedTexts].filter((text) => {
-      const sha256 = hashText(text);
+      const sha256 = computeSha256(text);
       return !this.discardedHashes.has(sha256) && !this.deletingDevices.get(sha256)?.size;
     });
   }

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { expect, type Locator } from '@playwright/test';
 
+import { computeSha256 } from '@dev/node/sha256';
 import { listBlobObjectPaths } from '@dev/serverControls';
 
 import type { PreviewDevice } from './previewDevice';
@@ -53,9 +53,7 @@ export function countAssets(device: PreviewDevice): Promise<number> {
 /** Returns "name sha256" for every asset in the phone's library, by name. */
 export async function listAssetHashes(device: PreviewDevice): Promise<string[]> {
   const assets = await device.control(({ phone }) => phone.mediaLibrary.readAllAssets());
-  return assets.map(
-    ({ fileName, bytes }) => `${fileName} ${createHash('sha256').update(bytes).digest('hex')}`,
-  );
+  return assets.map(({ fileName, bytes }) => `${fileName} ${computeSha256(bytes)}`);
 }
 
 /** Overwrites the stored content of one photo on the server's disk, and returns the photo's name. */

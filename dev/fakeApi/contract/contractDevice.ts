@@ -1,9 +1,11 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { type ApiClient, createApiClient } from '@/lib/api/apiClient';
 import { encodeBatchFrame } from '@/lib/api/batchFraming';
 import * as api from '@/lib/api/generated';
 import { createTokenCache } from '@/lib/api/tokenCache';
+
+import { computeSha256 } from '../../node/sha256';
 
 export const PASSWORD = 'contract password';
 
@@ -35,7 +37,7 @@ export function createOpaqueValue(): string {
 }
 
 export function getChecksumHeader(body: Uint8Array): { 'X-Checksum': string } {
-  return { 'X-Checksum': createHash('sha256').update(body).digest('hex') };
+  return { 'X-Checksum': computeSha256(body) };
 }
 
 export function createPublicClient({ platform, baseUrl }: ContractServer): ApiClient {

@@ -1,11 +1,12 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { getAccountServices, signInDevice, signUpDevice } from '@dev/accountSetup';
 import { createCliPlatform } from '@dev/cli/cliPlatform';
 import { DEMO_LOGIN } from '@dev/logins';
+import { hashFiles } from '@dev/node/sha256';
 import { runJob } from '@dev/runJob';
 import { listIntegrityProblems } from '@dev/serverControls';
 import { CliDevice } from '@dev/testing/cliDevice';
@@ -45,15 +46,6 @@ function createDevice(fileSizes: Record<string, number> = {}): CliDevice {
     writeFileSync(path.join(device.mediaDirectory, name), randomBytes(sizeBytes));
   }
   return device;
-}
-
-function hashMedia({ mediaDirectory }: CliDevice): string[] {
-  return readdirSync(mediaDirectory).map(
-    (name) =>
-      `${name} ${createHash('sha256')
-        .update(readFileSync(path.join(mediaDirectory, name)))
-        .digest('hex')}`,
-  );
 }
 
 /** Runs the device's services in this process, with one connection per request and short backoff delays. */
@@ -121,7 +113,7 @@ test('200 items are backed up and restored intact while one connection in five i
     });
 
     expect([backup, restore]).toMatchObject(Array(2).fill({ state: 'done', done: 200, failedCount: 0 }));
-    expect(hashMedia(target)).toEqual(hashMedia(source));
+    expect(hashFiles(target.mediaDirectory)).toEqual(hashFiles(source.mediaDirectory));
     expect(await getAccountServices(targetApp).context.database.$count(items)).toBe(200);
     expect(await listIntegrityProblems(server.url)).toEqual([]);
     expect(backupDropCount).toBeGreaterThanOrEqual(4);
