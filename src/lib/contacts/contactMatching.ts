@@ -1,14 +1,14 @@
 import { isSubset, memoize } from 'es-toolkit';
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parseDigits } from 'libphonenumber-js';
 
 import { normalizeForMatching } from '@/lib/records/matchingText';
 
 import type { Contact } from './contact';
 import { getContactName } from './contactNames';
+import { parsePhoneNumber } from './phoneNumbers';
 
 function normalizePhone(text: string, regionCode: string | null): string {
-  const country = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
-  const phone = parsePhoneNumberFromString(text.normalize('NFKC'), country);
+  const phone = parsePhoneNumber(text, regionCode);
   return phone ? phone.getURI() : parseDigits(text) || normalizeForMatching(text);
 }
 

@@ -7,6 +7,7 @@ test.each([
   ['1,000', 1_000],
   ['1\u00a0000', 1_000],
   ['２５', 25],
+  ['٢٥', 25],
 ])('reads the view limit %j', (otherViewLimit, expected) => {
   expect(shareFormSchema.parse({ ...form, otherViewLimit })).toEqual({
     expiresInDays: 7,

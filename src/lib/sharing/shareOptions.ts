@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js';
 import { z } from 'zod';
 
 import type { CreateShareRequest } from '@/lib/api/generated';
@@ -13,7 +14,11 @@ export interface ShareOptions extends Pick<CreateShareRequest, 'expiresInDays' |
 
 /** Returns NaN unless `text` is a whole number, with or without thousands separators. */
 function parseViewCount(text: string): number {
-  const digits = text.normalize('NFKC').trim();
+  const digits = text
+    .normalize('NFKC')
+    .trim()
+    // An Arabic or Persian keypad types its own digits.
+    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit);
   return GROUPED_DIGITS_PATTERN.test(digits) ? Number(digits.replace(/\D/g, '')) : NaN;
 }
 

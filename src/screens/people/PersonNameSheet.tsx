@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { PromptSheet } from '@/components';
 import type { Person } from '@/database/faces/personQueries';
 import { MAX_PERSON_NAME_LENGTH, normalizePersonName } from '@/lib/faces/personName';
+import { getSearchKey } from '@/lib/search/searchKey';
 import { usePeople, usePersonEdits } from '@/state/people';
 
 import { MergeSheet } from './MergeSheet';
@@ -25,11 +26,9 @@ export function PersonNameSheet({ person, isVisible, onClose }: PersonNameSheetP
 
   async function saveName(name: string): Promise<void> {
     await rename(person.id, name);
-    const lowercaseName = normalizePersonName(name)?.toLowerCase();
-    const others = people.filter(
-      ({ id, label, isHidden }) => id !== person.id && label !== null && !isHidden,
-    );
-    setNamesake(others.find(({ label }) => label?.toLowerCase() === lowercaseName) ?? null);
+    const nameKey = getSearchKey(normalizePersonName(name) ?? '');
+    const others = people.filter(({ id, isHidden }) => id !== person.id && !isHidden);
+    setNamesake(others.find(({ label }) => label !== null && getSearchKey(label) === nameKey) ?? null);
   }
 
   return (

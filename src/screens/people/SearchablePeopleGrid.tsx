@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, SearchField } from '@/components';
-import { getSearchKey } from '@/lib/search/searchKey';
+import { getSearchTerms, matchesSearchTerms } from '@/lib/search/searchKey';
 import { spacing } from '@/theme';
 
 import { PeopleGrid } from './PeopleGrid';
@@ -18,10 +18,8 @@ export function SearchablePeopleGrid({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const hasSearch = people.filter(({ label }) => label !== null).length >= MIN_NAME_COUNT_FOR_SEARCH;
-  const searchText = hasSearch ? getSearchKey(query.trim()) : '';
-  const matches = searchText
-    ? people.filter(({ label }) => getSearchKey(label ?? '').includes(searchText))
-    : people;
+  const terms = hasSearch ? getSearchTerms(query) : [];
+  const matches = terms.length > 0 ? people.filter(({ label }) => matchesSearchTerms(label ?? '', terms)) : people;
   return (
     <>
       {hasSearch && (

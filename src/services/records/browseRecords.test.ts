@@ -38,6 +38,7 @@ test('a linked device opens a contact offline', async () => {
 test.each([
   ['ZOE  chemist', 'Dr. Zoë'],
   ['(202) 555-01', 'Dr. Zoë'],
+  ['011 44 20 7946 0000', 'Ben'],
   ['zoe@example', 'Dr. Zoë'],
   ['%', 'Ben'],
 ])('the search for %s finds one contact', async (searchText, expectedName) => {

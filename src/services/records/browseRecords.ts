@@ -3,9 +3,10 @@ import { getRecordJsonByHash } from '@/database/records/recordContents';
 import { listRecordRows, type RecordListRow } from '@/database/records/recordItems';
 import type { Item } from '@/database/schema/items';
 import { decodeContact, getPhotoUri } from '@/lib/contacts/contact';
+import { getPhoneSearchTerms } from '@/lib/contacts/phoneNumbers';
 import { AppError } from '@/lib/errors/appError';
 import type { RecordKind } from '@/lib/records/recordSummary';
-import { getSearchKey } from '@/lib/search/searchKey';
+import { getSearchKey, getSearchTerms } from '@/lib/search/searchKey';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { loadRecords } from './loadRecords';
@@ -16,17 +17,15 @@ export interface StoredRecord<Content> {
   content: Content;
 }
 
-const PHONE_NUMBER_PATTERN = /^[\d\s()+./-]*\d[\d\s()+./-]*$/;
-
 /** A phone number is found by its digits, however it is punctuated. */
 export function searchRecords(
-  { database }: AccountContext,
+  { database, platform }: AccountContext,
   kind: RecordKind,
   searchText: string,
 ): Promise<RecordListRow[]> {
-  const searchKey = getSearchKey(searchText);
-  const isPhoneNumber = kind === 'contact' && PHONE_NUMBER_PATTERN.test(searchKey);
-  return listRecordRows(database, kind, searchKey.match(isPhoneNumber ? /\d+/g : /\S+/g) ?? []);
+  const regionCode = platform.deviceInfo.getRegionCode();
+  const phoneTerms = kind === 'contact' ? getPhoneSearchTerms(getSearchKey(searchText), regionCode) : null;
+  return listRecordRows(database, kind, phoneTerms ?? getSearchTerms(searchText));
 }
 
 /** Returns null when the account no longer has the item. */
