@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Unsubscribe } from '@/platform/clock';
 
 import type { TestDevice } from '../testing/testDevice';
@@ -6,18 +8,17 @@ import type { Action } from './userActions';
 
 const MAX_LATENCY_MS = 150;
 const LOSS_PROBABILITY = 0.04;
-const DAY_MS = 24 * 60 * 60_000;
 
 /** Delays every request and response, so that the devices' syncs overlap, and loses some of each. */
 export function degradeNetwork({ server, clock }: TestDevice, random: SeededRandom): Unsubscribe {
-  async function transmit(direction: string): Promise<void> {
+  async function transmitMessage(direction: string): Promise<void> {
     await new Promise<void>((resolve) => clock.startTimer(random.getInteger(MAX_LATENCY_MS), resolve));
     if (random.isBelow(LOSS_PROBABILITY)) throw new Error(`The ${direction} was lost`);
   }
   return server.intercept(async (_request, proceed) => {
-    await transmit('request');
+    await transmitMessage('request');
     const response = await proceed();
-    await transmit('response');
+    await transmitMessage('response');
     return response;
   });
 }
@@ -43,7 +44,7 @@ const killProcess: Action = async ({ device, random }) => {
 
 const skewClock: Action = async ({ device: { device }, random }) => {
   const skewDays = random.pick([-365, -1, 1, 365])!;
-  device.clock.setTimeMs(device.clock.getTimeMs() + skewDays * DAY_MS);
+  device.clock.setTimeMs(device.clock.getTimeMs() + skewDays * millisecondsInDay);
   return `moves its clock by ${skewDays} days`;
 };
 

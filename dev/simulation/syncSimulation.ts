@@ -19,7 +19,7 @@ import { type Action, USER_ACTIONS } from './userActions';
 
 const STEP_COUNT = 50;
 const MAX_STEP_DURATION_MS = 500;
-const MAX_SETTLE_ROUND_COUNT = 4;
+const MAX_CONVERGENCE_ROUND_COUNT = 4;
 const ACTIONS = [...USER_ACTIONS, ...FAULT_ACTIONS].flatMap(([action, weight]) =>
   Array<Action>(weight).fill(action),
 );
@@ -51,7 +51,7 @@ export async function simulateSync(seed: number): Promise<SimulationResult> {
   const devices = await createDevices(random);
   try {
     await runSteps(devices, random, ledger, result.trace);
-    const tree = await settle(devices);
+    const tree = await syncUntilConverged(devices);
     const texts = new Set(Object.values(tree));
     const requiredTexts = ledger.getRequiredTexts();
     assert.deepEqual(
@@ -114,7 +114,7 @@ function describeRefusal(error: unknown): string {
 }
 
 /** Ends the faults, syncs until nothing changes, and returns the tree that all devices must then have. */
-async function settle(devices: SimulatedDevice[]): Promise<Record<string, string | null>> {
+async function syncUntilConverged(devices: SimulatedDevice[]): Promise<Record<string, string | null>> {
   for (const device of devices) {
     device.cancelScheduledKill();
     device.device.phone.network.setConnectionType('wifi');
@@ -127,7 +127,7 @@ async function settle(devices: SimulatedDevice[]): Promise<Record<string, string
     server.requests.filter(({ operation }) => WRITE_OPERATIONS.includes(operation)).length +
     sum([...server.getState().accounts.values()].map(getRevision));
   for (let roundIndex = 0, activityCount = -1; activityCount !== countActivity(); roundIndex += 1) {
-    assert.ok(roundIndex <= MAX_SETTLE_ROUND_COUNT, 'The devices keep writing');
+    assert.ok(roundIndex <= MAX_CONVERGENCE_ROUND_COUNT, 'The devices keep writing');
     activityCount = countActivity();
     await syncInOrder(...devices);
   }

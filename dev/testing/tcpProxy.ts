@@ -77,7 +77,7 @@ export async function startTcpProxy(targetUrl: string, options: TcpProxyOptions 
       upstream.destroy();
     }
 
-    function forward(source: Socket, destination: Socket, direction: keyof typeof links): void {
+    function forwardChunks(source: Socket, destination: Socket, direction: keyof typeof links): void {
       sockets.add(source);
       source.on('close', () => sockets.delete(source));
       source.on('error', closeConnection);
@@ -92,8 +92,8 @@ export async function startTcpProxy(targetUrl: string, options: TcpProxyOptions 
       source.pipe(createLinkStream(links[direction], options)).pipe(destination);
     }
 
-    forward(client, upstream, 'uploadedBytes');
-    forward(upstream, client, 'downloadedBytes');
+    forwardChunks(client, upstream, 'uploadedBytes');
+    forwardChunks(upstream, client, 'downloadedBytes');
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 

@@ -31,7 +31,7 @@ class Cluster:
         self.byte_counts = Counter()
         self.is_kill_armed = False
 
-    def arm_kill(self):
+    def schedule_kill(self):
         self.byte_counts.clear()
         self.is_kill_armed = True
 
@@ -100,7 +100,7 @@ def test_main_job_survives_a_killed_instance(minio_url, tmp_path, interrupted_co
             state_directory = tmp_path / f"{job_command}-state"
             run_device(login_command, state_directory, *login)
             if job_command == interrupted_command:
-                cluster.arm_kill()
+                cluster.schedule_kill()
             job = run_device(job_command, state_directory, "--library-directory", library)
             assert (job["state"], job["done"]) == ("done", PHOTO_COUNT + 1)
 

@@ -1,10 +1,11 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import { ListenerSet } from '../../fakes/listenerSet';
 import { advanceServerClock } from '../../serverControls';
 import { createTestDatabaseUrl, startRealServer } from '../../testing/realServer';
 import { startTcpProxy } from '../../testing/tcpProxy';
 
 const DEFAULT_DATABASE_PORT = '5432';
-const DAY_SECONDS = 24 * 60 * 60;
 
 export type TrafficCounter = 'databaseMessages' | 'httpBytes';
 
@@ -50,8 +51,8 @@ export async function startProxiedServer(): Promise<ProxiedServer> {
       await server.start({ CLOCK_OFFSET_SECONDS: String(clockOffsetSeconds) });
     },
     async runMaintenance(elapsedDays) {
-      clockOffsetSeconds += elapsedDays * DAY_SECONDS;
-      await advanceServerClock(server.url, elapsedDays * DAY_SECONDS);
+      clockOffsetSeconds += elapsedDays * secondsInDay;
+      await advanceServerClock(server.url, elapsedDays * secondsInDay);
     },
     async stop() {
       await httpProxy.stop();

@@ -11,12 +11,12 @@ TrafficObserver = Callable[[int, int], None]
 """Receives a backend's port and the number of bytes just forwarded to or from it."""
 
 
-def forward(source: socket.socket, target: socket.socket, observe: Callable[[int], None]) -> None:
+def forward_bytes(source: socket.socket, target: socket.socket, on_chunk: Callable[[int], None]) -> None:
     # A reset on either side ends the connection, as it does in a real proxy.
     with suppress(OSError):
         while data := source.recv(BUFFER_BYTES):
             target.sendall(data)
-            observe(len(data))
+            on_chunk(len(data))
     with suppress(OSError):
         target.shutdown(socket.SHUT_RDWR)
 
@@ -38,13 +38,13 @@ def run_load_balancer(ports: list[int], observe_traffic: TrafficObserver) -> Ite
         def handle(self) -> None:
             backend, port = connect_to_backend(ports, next(connection_indexes))
 
-            def observe(byte_count: int) -> None:
+            def on_chunk(byte_count: int) -> None:
                 observe_traffic(port, byte_count)
 
             with backend:
-                responses = threading.Thread(target=forward, args=(backend, self.request, observe))
+                responses = threading.Thread(target=forward_bytes, args=(backend, self.request, on_chunk))
                 responses.start()
-                forward(self.request, backend, observe)
+                forward_bytes(self.request, backend, on_chunk)
                 responses.join()
 
     with socketserver.ThreadingTCPServer(("127.0.0.1", 0), Handler) as server:

@@ -12,7 +12,7 @@ function normalizePhone(text: string, regionCode: string | null): string {
   return phone ? phone.getURI() : parseDigits(text) || normalizeForMatching(text);
 }
 
-function getNameKey(contact: Contact): string {
+function getContactNameKey(contact: Contact): string {
   return normalizeForMatching(getContactName(contact));
 }
 
@@ -51,7 +51,7 @@ export function createContactIndex(contacts: Contact[], regionCode: string | nul
   const getPhoneKeys = memoize((phones: Contact['phones']) => listPhoneKeys(phones, regionCode));
 
   function add(contact: Contact): void {
-    const nameKey = getNameKey(contact);
+    const nameKey = getContactNameKey(contact);
     const namesakes = namesakesByName.get(nameKey);
     if (namesakes) namesakes.push(contact);
     else namesakesByName.set(nameKey, [contact]);
@@ -69,15 +69,15 @@ export function createContactIndex(contacts: Contact[], regionCode: string | nul
   return {
     add,
     hasDuplicate: (contact) =>
-      namesakesByName.get(getNameKey(contact))?.some((namesake) => isDuplicate(contact, namesake)) ?? false,
+      namesakesByName.get(getContactNameKey(contact))?.some((namesake) => isDuplicate(contact, namesake)) ?? false,
   };
 }
 
 /** Tells an edit from another person under a local id that the phone has reused. */
 export function isEditedContact(previous: Contact, current: Contact, regionCode: string | null): boolean {
-  const nameKey = getNameKey(current);
+  const nameKey = getContactNameKey(current);
   return (
-    (nameKey !== '' && nameKey === getNameKey(previous)) ||
+    (nameKey !== '' && nameKey === getContactNameKey(previous)) ||
     hasSharedKey(listEmailKeys(previous), listEmailKeys(current)) ||
     hasSharedKey(listPhoneKeys(previous.phones, regionCode), listPhoneKeys(current.phones, regionCode))
   );

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   BATCH_WRITE,
   findLatestJob,
@@ -13,7 +14,6 @@ import { listRecentJobs } from '@/database/jobs/jobQueries';
 
 import { runBackgroundTask } from './backgroundTask';
 
-const DAY_MS = 24 * 3_600_000;
 
 async function createAutoUploadDevice(
   options: TestDeviceOptions = {},
@@ -78,7 +78,7 @@ test('a week without new photos causes no warning', async () => {
   const device = await createAutoUploadDevice({ photoCount: 1 }, true);
   await waitForJobState(device, 'done');
 
-  await device.clock.jump(8 * DAY_MS);
+  await device.clock.jump(8 * millisecondsInDay);
 
   expect((await getOverview(device)).status).toBe('backedUp');
 });

@@ -76,7 +76,7 @@ export function createClusterer(context: AccountContext): Clusterer {
   let cache: { index: ClusterIndex; revision: number | undefined } | null = null;
 
   /** `plan` changes the index, and returns the matching write. It runs again if a user or an import came between. */
-  async function commit(plan: (index: ClusterIndex) => Promise<Write | null>): Promise<void> {
+  async function commitWrite(plan: (index: ClusterIndex) => Promise<Write | null>): Promise<void> {
     for (;;) {
       const revision = await clusterRevision.get(database);
       const index = cache && cache.revision === revision ? cache.index : await loadClusterIndex(context);
@@ -97,7 +97,7 @@ export function createClusterer(context: AccountContext): Clusterer {
 
   return {
     addScan: ({ contentHash, batchId }, foundFaces) =>
-      commit(async (index) => {
+      commitWrite(async (index) => {
         const [previousScan] = await listScans(database, [contentHash]);
         if (previousScan && previousScan.modelVersion >= FACE_MODEL_VERSION) return null;
         // A face that an earlier model found keeps its cluster, and with it the name.
@@ -115,7 +115,7 @@ export function createClusterer(context: AccountContext): Clusterer {
     async reassignNextPhoto() {
       const contentHash = await findHashWithUnassignedFace(database);
       if (contentHash === undefined) return false;
-      await commit(async (index) => {
+      await commitWrite(async (index) => {
         const [scan] = await listScans(database, [contentHash]);
         if (!scan) return null;
         const faces = await assignClusters(index, contentHash, scan.faces);
@@ -127,7 +127,7 @@ export function createClusterer(context: AccountContext): Clusterer {
     async checkNextCluster() {
       const clusterId = await findChangedClusterId(database);
       if (clusterId === undefined) return false;
-      await commit(async (index) => {
+      await commitWrite(async (index) => {
         const similarId = await index.mergeNearest(clusterId);
         return async (transaction) => {
           // A merge moves the centroid, so the cluster stays queued.

@@ -22,7 +22,7 @@ async function createSyncedDevice(names: string[]): Promise<TestDevice> {
   return device;
 }
 
-async function rename(device: TestDevice, photoName: string, label: string): Promise<void> {
+async function renamePersonOfPhoto(device: TestDevice, photoName: string, label: string): Promise<void> {
   await renamePerson(device.context, (await getPerson(device, photoName)).id, label);
 }
 
@@ -34,7 +34,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a new phone shows people and names without indexing again', async () => {
   const first = await createSyncedDevice(['a0', 'a1', 'b0']);
-  await rename(first, 'a0', 'Mira');
+  await renamePersonOfPhoto(first, 'a0', 'Mira');
   await first.services.faceSync.syncAll();
   const second = await first.linkDevice();
   const decoder = jest.spyOn(second.phone.imageDecoder, 'decode');
@@ -68,8 +68,8 @@ describe('two devices that index at once', () => {
   });
 
   test('keep the name that each gave before they synced', async () => {
-    await rename(devices[0], 'a0', 'Mira');
-    await rename(devices[1], 'b0', 'Jonas');
+    await renamePersonOfPhoto(devices[0], 'a0', 'Mira');
+    await renamePersonOfPhoto(devices[1], 'b0', 'Jonas');
 
     await expectPeople(['a0 a1 (Mira)', 'b0 (Jonas)']);
   });
@@ -100,7 +100,7 @@ test('a rename on one device and a hide on another both apply', async () => {
   const first = await createSyncedDevice(['a0']);
   const second = await first.linkDevice();
   await syncFaces(second);
-  await rename(first, 'a0', 'Mira');
+  await renamePersonOfPhoto(first, 'a0', 'Mira');
   await setPersonHidden(second.context, (await getPerson(second, 'a0')).id, true);
 
   await first.services.faceSync.syncAll();
@@ -114,10 +114,10 @@ test('a rename wins over an earlier one from a device whose clock is ahead', asy
   const first = await createSyncedDevice(['a0']);
   const second = await first.linkDevice();
   first.clock.setTimeMs(Date.UTC(2040, 0));
-  await rename(first, 'a0', 'Mira');
+  await renamePersonOfPhoto(first, 'a0', 'Mira');
   await syncFaces(first, second);
 
-  await rename(second, 'a0', 'Ada');
+  await renamePersonOfPhoto(second, 'a0', 'Ada');
   await syncFaces(first, second);
 
   expect(await describePeople(first)).toEqual(['a0 (Ada)']);
@@ -154,7 +154,7 @@ test('sends everything again to a server that was restored from an older backup'
   const second = await first.linkDevice();
   const snapshot = first.server.createSnapshot();
   await syncFaces(first);
-  await rename(first, 'a0', 'Mira');
+  await renamePersonOfPhoto(first, 'a0', 'Mira');
   await syncFaces(first);
 
   first.server.restoreSnapshot(snapshot);

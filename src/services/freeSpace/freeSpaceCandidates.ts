@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { chunk, sumBy } from 'es-toolkit';
 
 import { countUnverifiedMedia, listVerifiedMedia } from '@/database/localItems/freeSpaceQueries';
@@ -11,12 +12,11 @@ import type { MediaAssetDetails } from '@/platform/mediaLibrary';
 import type { AccountContext } from '@/services/account/accountContext';
 import { NATIVE_CALL_TIMEOUT_MS } from '@/services/backup/readAsset';
 
-const DAY_MS = 24 * 60 * 60_000;
 /** On iOS each call loads a screen-sized image. */
 const CONCURRENT_CALL_COUNT = 8;
 
 export function getCutoffMs(clock: Clock, minAgeDays: number): number {
-  return clock.getTimeMs() - minAgeDays * DAY_MS;
+  return clock.getTimeMs() - minAgeDays * millisecondsInDay;
 }
 
 export function isStoredInPart(row: LocalItem, details: MediaAssetDetails): boolean {

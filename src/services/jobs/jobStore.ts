@@ -36,7 +36,7 @@ export function createJobStore({ database, platform, changes }: AccountContext):
     return job ? { ...job, progress: getJobProgress(job) } : null;
   }
 
-  function publish(): void {
+  function publishState(): void {
     state.setState({ unfinishedJobs, currentJob: getCurrentJob() });
   }
 
@@ -45,7 +45,7 @@ export function createJobStore({ database, platform, changes }: AccountContext):
     const runningJob = unfinishedJobs.find((job) => job.id === tracked?.jobId && job.state === 'running');
     if (runningJob) tracked?.tracker.setJob(runningJob);
     else tracked = null;
-    publish();
+    publishState();
     changes.notify('jobs');
     return unfinishedJobs;
   }
@@ -61,7 +61,7 @@ export function createJobStore({ database, platform, changes }: AccountContext):
       return isAccepted;
     },
     trackProgress(job) {
-      tracked = { jobId: job.id, tracker: createProgressTracker(platform.clock, job, publish) };
+      tracked = { jobId: job.id, tracker: createProgressTracker(platform.clock, job, publishState) };
       return tracked.tracker;
     },
   };

@@ -29,24 +29,24 @@ export function watchJobConditions(
   const { platform, settings, changes, signal } = context;
   let cancelQuotaTimer: Unsubscribe;
 
-  function run(action: () => Promise<void>): void {
+  function runAction(action: () => Promise<void>): void {
     action().catch((error: unknown) => signal.aborted || platform.reportError(error));
   }
 
   function startQuotaTimer(): void {
     cancelQuotaTimer = platform.clock.startTimer(QUOTA_CHECK_INTERVAL_MS, () => {
-      run(actions.resumeIfQuotaFreed);
+      runAction(actions.resumeIfQuotaFreed);
       startQuotaTimer();
     });
   }
 
   const subscriptions = [
-    platform.network.addChangeListener(() => run(actions.retryNow)),
+    platform.network.addChangeListener(() => runAction(actions.retryNow)),
     platform.appLifecycle.addChangeListener(
-      (appState) => appState === 'active' && run(actions.retryWaitingJobs),
+      (appState) => appState === 'active' && runAction(actions.retryWaitingJobs),
     ),
-    settings.subscribe((current, previous) => current.network !== previous.network && run(actions.retryNow)),
-    changes.subscribe((topic) => topic === 'items' && run(actions.resumeIfQuotaFreed)),
+    settings.subscribe((current, previous) => current.network !== previous.network && runAction(actions.retryNow)),
+    changes.subscribe((topic) => topic === 'items' && runAction(actions.resumeIfQuotaFreed)),
     state.subscribe((current, previous) => {
       const isAwake = isManualJobRunning(current);
       if (isAwake !== isManualJobRunning(previous)) setKeepAwake(platform, 'job', isAwake);
@@ -58,5 +58,5 @@ export function watchJobConditions(
     setKeepAwake(platform, 'job', false);
   });
   startQuotaTimer();
-  run(actions.retryWaitingJobs);
+  runAction(actions.retryWaitingJobs);
 }

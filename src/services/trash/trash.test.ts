@@ -20,7 +20,7 @@ function getLiveItems({ context }: TestDevice) {
   return context.database.select().from(items).where(isNull(items.deletedAtMs));
 }
 
-function purge(device: TestDevice, id: string, password = device.login.password) {
+function purgeEntry(device: TestDevice, id: string, password = device.login.password) {
   return device.waitFor(purgeTrash(device.context, device.services.fileSync, [id], password));
 }
 
@@ -37,7 +37,7 @@ describe('files', () => {
   test('deletes a folder for good, with the copies on every device', async () => {
     const [a, b] = await createFilePair({ 'docs/2026/f.txt': 'text' });
 
-    await purge(a.device, await a.delete('docs/'));
+    await purgeEntry(a.device, await a.delete('docs/'));
     await b.sync();
 
     expect(await getTrashNames(b.device, 'files')).toEqual([]);
@@ -48,7 +48,7 @@ describe('files', () => {
     const [a] = await createFilePair({ 'uploaded.txt': 'text' });
     await a.writeFile('local.txt', 'draft');
 
-    await expect(purge(a.device, await a.delete(name), 'wrong password')).rejects.toMatchObject({
+    await expect(purgeEntry(a.device, await a.delete(name), 'wrong password')).rejects.toMatchObject({
       code: 'wrong_password',
     });
 
@@ -108,7 +108,7 @@ describe('photos', () => {
   test('deletes the stills and their videos for good', async () => {
     const { device, id } = await deleteLivePhoto();
 
-    await purge(device, id);
+    await purgeEntry(device, id);
 
     expect(await device.context.database.select().from(items)).toEqual([]);
   });
