@@ -11,7 +11,9 @@ TrafficObserver = Callable[[int, int], None]
 """Receives a backend's port and the number of bytes just forwarded to or from it."""
 
 
-def forward_bytes(source: socket.socket, target: socket.socket, on_chunk: Callable[[int], None]) -> None:
+def forward_bytes(
+    source: socket.socket, target: socket.socket, on_chunk: Callable[[int], None]
+) -> None:
     # A reset on either side ends the connection, as it does in a real proxy.
     with suppress(OSError):
         while data := source.recv(BUFFER_BYTES):
@@ -42,7 +44,9 @@ def run_load_balancer(ports: list[int], observe_traffic: TrafficObserver) -> Ite
                 observe_traffic(port, byte_count)
 
             with backend:
-                responses = threading.Thread(target=forward_bytes, args=(backend, self.request, on_chunk))
+                responses = threading.Thread(
+                    target=forward_bytes, args=(backend, self.request, on_chunk)
+                )
                 responses.start()
                 forward_bytes(self.request, backend, on_chunk)
                 responses.join()

@@ -69,7 +69,8 @@ export function createContactIndex(contacts: Contact[], regionCode: string | nul
   return {
     add,
     hasDuplicate: (contact) =>
-      namesakesByName.get(getContactNameKey(contact))?.some((namesake) => isDuplicate(contact, namesake)) ?? false,
+      namesakesByName.get(getContactNameKey(contact))?.some((namesake) => isDuplicate(contact, namesake)) ??
+      false,
   };
 }
 

@@ -1,4 +1,9 @@
-import { isSupportedCountry, parseDigits, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js';
+import {
+  isSupportedCountry,
+  parseDigits,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js';
 
 const PHONE_NUMBER_PATTERN = /^[\p{Nd}\s()+./-]+$/u;
 

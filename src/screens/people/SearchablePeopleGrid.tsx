@@ -19,7 +19,8 @@ export function SearchablePeopleGrid({
   const [query, setQuery] = useState('');
   const hasSearch = people.filter(({ label }) => label !== null).length >= MIN_NAME_COUNT_FOR_SEARCH;
   const terms = hasSearch ? getSearchTerms(query) : [];
-  const matches = terms.length > 0 ? people.filter(({ label }) => matchesSearchTerms(label ?? '', terms)) : people;
+  const matches =
+    terms.length > 0 ? people.filter(({ label }) => matchesSearchTerms(label ?? '', terms)) : people;
   return (
     <>
       {hasSearch && (

@@ -14,7 +14,6 @@ import { listRecentJobs } from '@/database/jobs/jobQueries';
 
 import { runBackgroundTask } from './backgroundTask';
 
-
 async function createAutoUploadDevice(
   options: TestDeviceOptions = {},
   includesExisting = false,

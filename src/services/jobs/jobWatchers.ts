@@ -45,7 +45,9 @@ export function watchJobConditions(
     platform.appLifecycle.addChangeListener(
       (appState) => appState === 'active' && runAction(actions.retryWaitingJobs),
     ),
-    settings.subscribe((current, previous) => current.network !== previous.network && runAction(actions.retryNow)),
+    settings.subscribe(
+      (current, previous) => current.network !== previous.network && runAction(actions.retryNow),
+    ),
     changes.subscribe((topic) => topic === 'items' && runAction(actions.resumeIfQuotaFreed)),
     state.subscribe((current, previous) => {
       const isAwake = isManualJobRunning(current);
