@@ -104,13 +104,18 @@ export class DirectoryMediaLibrary implements MediaLibrary {
 
   private scanDirectory(): MediaAsset[] {
     if (!existsSync(this.directory)) return [];
-    return readdirSync(this.directory, { recursive: true, encoding: 'utf8' })
-      .filter((localId) => !localId.split(path.sep).some((name) => name.startsWith('.')))
-      .flatMap((localId) => {
-        const stats = statSync(path.join(this.directory, localId), { throwIfNoEntry: false });
-        return stats?.isFile() ? this.describeAsset(localId, stats) : [];
-      })
-      .sort((left, right) => (right.createdAtMs ?? 0) - (left.createdAtMs ?? 0));
+    return this.listAssetsBelow('').sort((left, right) => (right.createdAtMs ?? 0) - (left.createdAtMs ?? 0));
+  }
+
+  /** Node's recursive `readdirSync` would read the status of each file a second time. */
+  private listAssetsBelow(idPrefix: string): MediaAsset[] {
+    const directory = path.join(this.directory, idPrefix, path.sep);
+    return readdirSync(directory).flatMap((name) => {
+      if (name.startsWith('.')) return [];
+      const stats = statSync(directory + name, { throwIfNoEntry: false });
+      if (stats?.isDirectory()) return this.listAssetsBelow(idPrefix + name + path.sep);
+      return stats?.isFile() ? this.describeAsset(idPrefix + name, stats) : [];
+    });
   }
 
   private describeAsset(localId: string, stats: Stats): MediaAsset {
