@@ -15,7 +15,7 @@ async function download(device, item) {
   return Buffer.from(await fileSystem.readRange(uri, 0, item.sizeBytes + 1));
 }
 
-test.each([0, 1, PART_BYTES, PART_BYTES + 1])(
+test.each([0, 1, PART_BYTES, PART_BYTES + 1, 5 * PART_BYTES + 1])(
   'returns the %i bytes that were uploaded',
   async (sizeBytes) => {
     const device = await createTestDevice();
