@@ -3,7 +3,7 @@ import os
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from app.context import get_context
 from app.database.connection import Database
@@ -105,6 +105,25 @@ def test_database_failure_in_a_write_rolls_it_back(server, device, monkeypatch, 
 
     assert get_error(response) == DATABASE_UNAVAILABLE
     assert (device.get_used_bytes(), server.list_objects()) == (0, [])
+
+
+def test_connection_that_was_closed_while_idle_is_replaced(server):
+    async def query_around_termination(context):
+        database = Database(context.settings.database_url, pool_size=1)
+        async with database.connect() as session:
+            first_pid = await session.scalar(text("SELECT pg_backend_pid()"))
+        async with context.database.connect() as session:
+            await session.execute(
+                text("SELECT pg_terminate_backend(:pid, 5000)"), {"pid": first_pid}
+            )
+        async with database.connect() as session:
+            second_pid = await session.scalar(text("SELECT pg_backend_pid()"))
+        await database.engine.dispose()
+        return first_pid, second_pid
+
+    first_pid, second_pid = server.run(query_around_termination)
+
+    assert first_pid != second_pid
 
 
 def test_unreachable_database_fails_readiness_but_not_health(server, client, monkeypatch):

@@ -4,13 +4,14 @@ from contextlib import asynccontextmanager, contextmanager
 from functools import partial
 
 import asyncpg
-from sqlalchemy import exc
+from sqlalchemy import event, exc
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from app.errors import ApiError, ErrorCode
 
@@ -31,15 +32,25 @@ async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Reco
     )
 
 
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Makes the pool replace a connection that closed while idle. Costs no round trip."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise exc.DisconnectionError("The pooled connection is closed")
+
+
 def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     # asyncpg parses the URL itself, so that libpq parameters such as sslmode work.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(open_connection, database_url),
         pool_size=pool_size,
         max_overflow=0,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def is_outage(error: Exception) -> bool:
