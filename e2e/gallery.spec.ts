@@ -35,6 +35,17 @@ test('swiping moves to the next photo and back', async ({ openDevice }) => {
   await expect(viewer).toHaveAttribute('aria-label', firstName);
 });
 
+test('the details export the original under its name', async ({ openDevice }) => {
+  const { page } = await openBackedUpGallery(openDevice);
+  const name = await (await openViewer(page)).getAttribute('aria-label');
+  await page.getByRole('button', { name: 'Details' }).click();
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Export original' }).click();
+
+  expect((await download).suggestedFilename()).toBe(name);
+});
+
 test('swiping down closes the viewer', async ({ openDevice }) => {
   const { page } = await openBackedUpGallery(openDevice);
   await openViewer(page);
