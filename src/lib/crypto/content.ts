@@ -24,7 +24,7 @@ export interface BlobKey {
   itemKey: Uint8Array;
 }
 
-export interface BlobContent extends BlobKey {
+interface BlobContent extends BlobKey {
   plaintextSize: number;
 }
 
