@@ -16,7 +16,8 @@ import {
 import { CATEGORIES, type Category } from '@/lib/jobs/categories';
 import type { Selection, SelectionScope } from '@/lib/jobs/selection';
 import type { SelectionRow, SelectionSummary } from '@/lib/jobs/selectionTypes';
-import { getSearchTerms } from '@/lib/search/searchKey';
+import { getCategorySearchTerms } from '@/lib/search/categorySearch';
+import type { Platform } from '@/platform/platform';
 import { measureSizes } from '@/services/backup/measureSizes';
 import type { ScanResult } from '@/services/jobs/scanLibrary';
 import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
@@ -35,9 +36,12 @@ interface SelectionSearch {
   searchText: string;
 }
 
-function toSelectionList({ scope, category, searchText }: SelectionSearch): SelectionList {
-  const searchTerms = getSearchTerms(searchText).slice(0, MAX_SEARCH_TERM_COUNT);
-  return { scope, category, searchTerms };
+function toSelectionList(
+  { deviceInfo }: Platform,
+  { scope, category, searchText }: SelectionSearch,
+): SelectionList {
+  const searchTerms = getCategorySearchTerms(category, searchText, deviceInfo.getRegionCode());
+  return { scope, category, searchTerms: searchTerms.slice(0, MAX_SEARCH_TERM_COUNT) };
 }
 
 export function useSelectionRows(
@@ -45,8 +49,8 @@ export function useSelectionRows(
   category: Category,
   searchText: string,
 ): UseInfiniteQueryResult<SelectionRow[]> {
-  const { database } = useAccountServices().context;
-  const list = toSelectionList({ scope, category, searchText });
+  const { database, platform } = useAccountServices().context;
+  const list = toSelectionList(platform, { scope, category, searchText });
   return usePagedQuery({
     queryKey: ['localItems', 'selectionRows', list],
     topics: ['items'],
@@ -76,8 +80,10 @@ export function useSelectionSummary(
 
 /** Returns the id of every row that matches, including those of pages that are not loaded. */
 export function useMatchingIds(): UseMutationResult<string[], Error, SelectionSearch> {
-  const { database } = useAccountServices().context;
-  return useMutation({ mutationFn: (search) => listMatchingIds(database, toSelectionList(search)) });
+  const { database, platform } = useAccountServices().context;
+  return useMutation({
+    mutationFn: (search) => listMatchingIds(database, toSelectionList(platform, search)),
+  });
 }
 
 /** Scans the permitted categories on mount. Sizes arrive later, as a change to the rows. */

@@ -1,9 +1,11 @@
 import { createUniqueContent } from '@dev/fakes/fakeAsset';
 import { getOverview, selectPhotos } from '@dev/testing/backupState';
 import { createTestDevice } from '@dev/testing/createTestDevice';
+import { createPerson } from '@dev/testing/recordFixtures';
 
 import { listSelectionRows } from '@/database/localItems/selectionQueries';
 import { ALL_ITEMS, createSelection, setItemsSelected } from '@/lib/jobs/selection';
+import { getCategorySearchTerms } from '@/lib/search/categorySearch';
 import { getDefaultSummary, getSelectionSummary } from '@/services/jobs/selectionSummary';
 
 import { measureSizes } from './measureSizes';
@@ -68,6 +70,17 @@ test('search ignores case and accents, and takes wildcards literally', async () 
   expect(await listSelectionRows(device.context.database, list, FIRST_PAGE)).toMatchObject([
     { name: 'CAFÉ 100%.jpg' },
   ]);
+});
+
+test('search finds a contact by its phone number in another format', async () => {
+  const device = await createTestDevice();
+  device.phone.contacts.setContact(createPerson('Ben', '+44 20 7946-0000'));
+  device.phone.contacts.setContact(createPerson('Ada', '+44 20 7946-0001'));
+  await device.services.jobs.scan(['contact']);
+  const searchTerms = getCategorySearchTerms('contact', '020 79460000', 'GB');
+  const list = { scope: SCOPE, category: 'contact' as const, searchTerms };
+
+  expect(await listSelectionRows(device.context.database, list, FIRST_PAGE)).toMatchObject([{ name: 'Ben' }]);
 });
 
 test('sums the sizes of the selected photos', async () => {

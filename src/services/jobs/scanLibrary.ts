@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { parseDigits } from 'libphonenumber-js';
 
 import {
   getPresentFingerprints,
@@ -27,7 +28,8 @@ interface ScanDependencies {
 }
 
 export function toScannedRow(item: ScannedItem): ScannedRow {
-  return { ...item, searchText: getSearchKey(`${item.name} ${item.detail ?? ''}`) };
+  const detail = item.detail ?? '';
+  return { ...item, searchText: getSearchKey(`${item.name} ${detail} ${parseDigits(detail)}`) };
 }
 
 async function updateIndex(

@@ -3,10 +3,9 @@ import { getRecordJsonByHash } from '@/database/records/recordContents';
 import { listRecordRows, type RecordListRow } from '@/database/records/recordItems';
 import type { Item } from '@/database/schema/items';
 import { decodeContact, getPhotoUri } from '@/lib/contacts/contact';
-import { getPhoneSearchTerms } from '@/lib/contacts/phoneNumbers';
 import { AppError } from '@/lib/errors/appError';
 import type { RecordKind } from '@/lib/records/recordSummary';
-import { getSearchKey, getSearchTerms } from '@/lib/search/searchKey';
+import { getCategorySearchTerms } from '@/lib/search/categorySearch';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { loadRecords } from './loadRecords';
@@ -17,15 +16,13 @@ export interface StoredRecord<Content> {
   content: Content;
 }
 
-/** A phone number is found by its digits, however it is punctuated. */
 export function searchRecords(
   { database, platform }: AccountContext,
   kind: RecordKind,
   searchText: string,
 ): Promise<RecordListRow[]> {
-  const regionCode = platform.deviceInfo.getRegionCode();
-  const phoneTerms = kind === 'contact' ? getPhoneSearchTerms(getSearchKey(searchText), regionCode) : null;
-  return listRecordRows(database, kind, phoneTerms ?? getSearchTerms(searchText));
+  const terms = getCategorySearchTerms(kind, searchText, platform.deviceInfo.getRegionCode());
+  return listRecordRows(database, kind, terms);
 }
 
 /** Returns null when the account no longer has the item. */
