@@ -3,8 +3,17 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from app.feed.schemas import FeedPage
+from app.items.schemas import Item
 from app.limits import MIB
-from tests.support.bodies import create_base64, create_cluster_write, create_entry
+from tests.support.bodies import (
+    create_base64,
+    create_cluster_write,
+    create_entry,
+    create_folder_write,
+    create_hash,
+    create_upload_request,
+    encode_entries,
+)
 from tests.support.device import get_error
 
 ARRAY_NAMES = ("items", "folders", "faceClusters", "purgedItems", "purgedFolders")
@@ -43,6 +52,38 @@ def test_page_matches_its_schema(device):
     page = FeedPage.model_validate_json(device.request("GET", "/items").content, strict=True)
 
     assert len(list_rows(page.model_dump(by_alias=True))) == 5
+
+
+def test_page_holds_the_same_item_as_the_write_result(device):
+    folder = device.add_folder()
+    entry = create_entry(parentFolderId=folder["id"]).add_renditions(b"thumbnail", b"preview")
+
+    item = device.write_item(entry)
+
+    assert Item.model_validate(device.find_row(item)) == Item.model_validate(item)
+
+
+@pytest.mark.parametrize("character", ['"', "\\", "\n"])
+def test_text_that_json_must_escape_is_never_stored(device, character):
+    text = f"AAAA{character}"
+    entries = [
+        create_entry(encNameCipher=text),
+        create_entry(encMetadataCipher=text),
+        create_entry(contentHash=create_hash() + character),
+        create_entry(),
+    ]
+    entries[-1].manifest["blob"]["wrappedKey"] = text
+
+    responses = [
+        *(device.request_binary("POST", "/items/batch", encode_entries([e])) for e in entries),
+        device.request("POST", "/uploads", create_upload_request(100, wrappedKey=text)),
+        device.request("POST", "/folders", {"entries": [create_folder_write(encNameCipher=text)]}),
+        device.request(
+            "POST", "/face-clusters", {"entries": [create_cluster_write(encClusterCipher=text)]}
+        ),
+    ]
+
+    assert {get_error(response)[1] for response in responses} == {"invalid_request"}
 
 
 def test_pages_follow_revision_order_across_row_types(device):

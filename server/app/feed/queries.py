@@ -6,14 +6,14 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     FromClause,
+    Select,
     Table,
-    Text,
     and_,
     bindparam,
-    cast,
     func,
-    literal,
+    literal_column,
     select,
+    true,
     union_all,
 )
 
@@ -22,6 +22,8 @@ from app.database.account_index import is_account_row
 from app.database.bulk import get_table
 from app.faces.models import FaceClusterRow
 from app.faces.schemas import FaceCluster
+from app.feed.cursor import select_position
+from app.feed.json_rows import format_json_object, to_sql_constant
 from app.feed.schemas import PurgedFolder, PurgedItem
 from app.folders.models import FolderRow, PurgedFolderRow
 from app.folders.schemas import Folder
@@ -31,7 +33,6 @@ from app.limits import MIB
 from app.wire import WireModel
 
 MAX_PAGE_CLUSTER_BYTES = 4 * MIB
-ISO_8601_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 items = get_table(ItemRow)
 blobs = get_table(BlobRow)
@@ -40,94 +41,94 @@ face_clusters = get_table(FaceClusterRow)
 purged_items = get_table(PurgedItemRow)
 purged_folders = get_table(PurgedFolderRow)
 
+ROW_COUNT = bindparam("row_count", type_=BigInteger)
+ACCOUNT_REVISION = bindparam("account_revision", type_=BigInteger)
 
-def is_in_page(table: Table) -> ColumnElement[bool]:
+
+def is_in_range(table: Table, last_revision: ColumnElement[int]) -> ColumnElement[bool]:
     return and_(
         is_account_row(table, bindparam("account_id")),
         table.c.revision > bindparam("after_revision", type_=BigInteger),
-        table.c.revision <= bindparam("last_revision", type_=BigInteger),
+        table.c.revision <= last_revision,
     )
 
 
-def format_time(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    return func.to_char(func.timezone("UTC", column), ISO_8601_FORMAT)
+def select_first_rows(table: Table, *columns: ColumnElement[int]) -> Select[*tuple[Any, ...]]:
+    query = select(table.c.revision, *columns).where(is_in_range(table, ACCOUNT_REVISION))
+    return query.order_by(table.c.revision).limit(ROW_COUNT)
 
 
-def select_json_array(
+def select_page_end() -> Select[int]:
+    """The last revision that keeps the page within its row count and its bytes of face clusters."""
+    tables = (items, folders, face_clusters, purged_items, purged_folders)
+    last_counted = (
+        union_all(*map(select_first_rows, tables))
+        .order_by("revision")
+        .offset(ROW_COUNT - 1)
+        .limit(1)
+    )
+    size = func.octet_length(face_clusters.c.enc_cluster_cipher)
+    running_size = func.sum(size).over(order_by=face_clusters.c.revision)
+    clusters = select_first_rows(face_clusters, running_size.label("size")).subquery()
+    last_fitting = select(func.min(clusters.c.revision)).where(
+        clusters.c.size >= MAX_PAGE_CLUSTER_BYTES
+    )
+    # LEAST ignores the null of a limit that is not reached.
+    return select(
+        func.least(ACCOUNT_REVISION, last_counted.scalar_subquery(), last_fitting.scalar_subquery())
+    )
+
+
+page_end = select_page_end().cte().prefix_with("MATERIALIZED")
+SELECT_END_POSITION = select_position(select(page_end).scalar_subquery())
+
+
+def select_objects(
     schema: type[WireModel],
     table: Table,
     source: FromClause | None = None,
     **expressions: ColumnElement[Any],
-) -> ColumnElement[str]:
+) -> Select[bytes]:
     """Each field of `schema` comes from `expressions`, or from the column with its name."""
-    columns = [
-        (expressions[name] if name in expressions else table.c[name]).label(field.alias)
-        for name, field in schema.model_fields.items()
-    ]
-    rows = (
-        select(*columns)
+    return (
+        select(format_json_object(schema, dict(table.c.items()) | expressions))
         .select_from(table if source is None else source)
-        .where(is_in_page(table))
+        .where(is_in_range(table, bindparam("last_revision", type_=BigInteger)))
         .order_by(table.c.revision)
-        .subquery()
     )
-    json_array = cast(func.json_agg(rows.table_valued()), Text)
-    return select(func.coalesce(json_array, "[]")).select_from(rows).scalar_subquery()
 
 
-SELECT_PAGE_ARRAYS = select(
-    select_json_array(
+# The limit leaves the planner one choice, whatever the statistics: an index scan for each item.
+item_blob = (
+    select(
+        blobs.c.enc_size,
+        blobs.c.wrapped_key,
+        (blobs.c.thumbnail_size > 0).label("has_thumbnail"),
+        (blobs.c.preview_size > 0).label("has_preview"),
+        blobs.c.status.in_([to_sql_constant(status) for status in DAMAGED_STATUSES]).label(
+            "damaged"
+        ),
+    )
+    .where(blobs.c.id == items.c.blob_id, blobs.c.account_id == items.c.account_id)
+    .limit(literal_column("1"))
+    .lateral()
+)
+
+QUERIES_BY_ARRAY_NAME = {
+    "items": select_objects(
         Item,
         items,
-        items.join(blobs),
-        updated_at=format_time(items.c.updated_at),
+        items.join(item_blob, true()),
         deleted=items.c.deleted_at.is_not(None),
-        deleted_at=format_time(items.c.deleted_at),
-        enc_size=blobs.c.enc_size,
-        wrapped_key=blobs.c.wrapped_key,
-        has_thumbnail=blobs.c.thumbnail_size > 0,
-        has_preview=blobs.c.preview_size > 0,
-        damaged=blobs.c.status.in_(DAMAGED_STATUSES),
-    ).label("items"),
-    select_json_array(
-        Folder,
-        folders,
-        modified_at=format_time(folders.c.modified_at),
-        deleted=folders.c.deleted_at.is_not(None),
-        deleted_at=format_time(folders.c.deleted_at),
-    ).label("folders"),
-    select_json_array(FaceCluster, face_clusters).label("faceClusters"),
-    select_json_array(PurgedItem, purged_items).label("purgedItems"),
-    select_json_array(PurgedFolder, purged_folders).label("purgedFolders"),
-)
-
-SIZE_BY_TABLE: dict[Table, ColumnElement[int]] = {
-    items: literal(0),
-    folders: literal(0),
-    face_clusters: func.octet_length(face_clusters.c.enc_cluster_cipher),
-    purged_items: literal(0),
-    purged_folders: literal(0),
+        **item_blob.c,
+    ),
+    "folders": select_objects(Folder, folders, deleted=folders.c.deleted_at.is_not(None)),
+    "faceClusters": select_objects(FaceCluster, face_clusters),
+    "purgedItems": select_objects(PurgedItem, purged_items),
+    "purgedFolders": select_objects(PurgedFolder, purged_folders),
 }
-page_rows = (
-    union_all(
-        *(
-            select(table.c.revision, size.label("size"))
-            .where(is_in_page(table))
-            .order_by(table.c.revision)
-            .limit(bindparam("row_count"))
-            for table, size in SIZE_BY_TABLE.items()
-        )
-    )
-    .order_by("revision")
-    .limit(bindparam("row_count"))
-    .subquery()
-)
-running_size = func.sum(page_rows.c.size).over(order_by=page_rows.c.revision)
-sized_rows = select(
-    page_rows.c.revision, (running_size - page_rows.c.size).label("start")
-).subquery()
 
-# The last revision that keeps the page within its row count and its bytes of face clusters.
-SELECT_PAGE_END = select(func.max(sized_rows.c.revision)).where(
-    sized_rows.c.start < MAX_PAGE_CLUSTER_BYTES
+# One row for each object: aggregating a page would make PostgreSQL allocate megabytes per request.
+SELECT_PAGE_OBJECTS = union_all(
+    *(query.add_columns(to_sql_constant(name)) for name, query in QUERIES_BY_ARRAY_NAME.items())
 )
