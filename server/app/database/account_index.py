@@ -24,3 +24,12 @@ def declare_account_index(positive_column_name: str, *, unique: bool = False) ->
 def is_account_row(table: Table, account_id: Any) -> ColumnElement[bool]:
     [index] = (index for index in table.indexes if index.columns[0].name == "account_id")
     return and_(table.c.account_id == account_id, index.columns[1] > literal_column("0"))
+
+
+def has_account_id(table: Table, account_id: Any) -> ColumnElement[bool]:
+    """Compares in a way that no index can serve, for a lookup by a list of hashes or ids.
+
+    A plan that was cached while the table was small would otherwise scan the whole primary key,
+    whose second column is `account_id`.
+    """
+    return table.c.account_id.is_not_distinct_from(account_id)

@@ -15,6 +15,7 @@ from app.blobs.references import repoint_items
 from app.blobs.removal import remove_blobs, remove_unused_blobs
 from app.blobs.schemas import BlobVariant
 from app.blobs.staging import Payload, Staging
+from app.database.account_index import has_account_id
 from app.database.bulk import RowValues, get_table, is_in, upsert_rows
 from app.errors import ApiError, ErrorCode
 from app.items.schemas import ItemKind, ItemWrite, NewBlob, WriteEntry
@@ -61,11 +62,15 @@ class BlobPlan:
         upload_ids = [entry.upload_id for entry in entries if entry.upload_id]
         new_ids = [entry.blob.id for entry in entries if entry.blob]
         table = get_table(BlobRow)
-        query = select(table).where(table.c.account_id == self._lock.account_id)
+        account_id = self._lock.account_id
+        blob_ids = [*current_blob_ids, *upload_ids, *new_ids]
+        hashes = {entry.item.content_hash for entry in entries}
         for row in await self._lock.session.execute(
             union(
-                query.where(is_in(table.c.id, [*current_blob_ids, *upload_ids, *new_ids])),
-                query.where(is_in(table.c.content_hash, {e.item.content_hash for e in entries})),
+                select(table).where(table.c.account_id == account_id, is_in(table.c.id, blob_ids)),
+                select(table).where(
+                    has_account_id(table, account_id), is_in(table.c.content_hash, hashes)
+                ),
             )
         ):
             blob = self._blobs[row.id] = BlobState(**row._mapping)

@@ -10,6 +10,7 @@ from sqlmodel import col
 from app.accounts.lock import AccountLock
 from app.blobs.models import DAMAGED_STATUSES
 from app.blobs.staging import Staging
+from app.database.account_index import has_account_id
 from app.database.bulk import get_table, is_in, upsert_rows
 from app.errors import ApiError, ErrorCode
 from app.folders.tree import FolderTree, load_named_folders
@@ -86,7 +87,11 @@ class ItemPlan:
         media_hashes = [write.content_hash for write in writes if write.kind in MEDIA_KINDS]
         table = get_table(ItemRow)
         query = select(table).where(table.c.account_id == self._lock.account_id)
-        own_media_query = query.where(IS_MEDIA_ITEM, table.c.device_id == self._device_id)
+        own_media_query = select(table).where(
+            has_account_id(table, self._lock.account_id),
+            IS_MEDIA_ITEM,
+            table.c.device_id == self._device_id,
+        )
         for row in await self._lock.session.execute(
             union(
                 query.where(is_in(table.c.id, item_ids)),

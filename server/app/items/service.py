@@ -8,6 +8,7 @@ from app.blobs.download import stream_blob
 from app.blobs.models import BlobRow, BlobStatus
 from app.blobs.schemas import BlobVariant
 from app.context import AppContext
+from app.database.account_index import has_account_id
 from app.database.bulk import get_table, is_in_parameter
 from app.errors import ApiError, ErrorCode
 from app.items.models import IS_MEDIA_ITEM, ItemRow, PurgedItemRow
@@ -16,7 +17,7 @@ from app.items.schemas import CheckResult
 
 def select_requested_hashes(table: Table) -> Select[str]:
     return select(table.c.content_hash).where(
-        table.c.account_id == bindparam("account_id"),
+        has_account_id(table, bindparam("account_id")),
         is_in_parameter(table.c.content_hash, "content_hashes"),
     )
 

@@ -10,6 +10,7 @@ from sqlalchemy import select, union
 from sqlmodel import col
 
 from app.accounts.lock import AccountLock
+from app.database.account_index import has_account_id
 from app.database.bulk import get_table, is_in, update_rows
 from app.folders.models import FolderRow
 from app.folders.tree import FolderState, FolderTree, load_folder_tree
@@ -59,7 +60,7 @@ async def load_item_nodes(
         items.c.revision,
         items.c.deleted_at,
         items.c.deletion_id,
-    ).where(items.c.account_id == lock.account_id)
+    ).where(has_account_id(items, lock.account_id))
     rows = await lock.session.execute(
         union(
             query.where(is_in(items.c.id, item_ids)),
