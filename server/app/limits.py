@@ -17,6 +17,8 @@ MAX_INLINE_BYTES = 64 * KIB
 DEFAULT_BODY_BYTES = 64 * KIB
 MAX_LIST_BODY_BYTES = 1 * MIB
 MAX_BATCH_BYTES = 16 * MIB
+# Lower, because the response is built in memory and its reader needs no account.
+MAX_LINK_BATCH_BYTES = 2 * MIB
 MAX_BATCH_ENTRY_COUNT = 500
 MAX_CHECK_HASH_COUNT = 5_000
 MAX_ID_COUNT = 2_000

@@ -2,7 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.bodies import create_base64, create_id, create_share_request
+from app.limits import MAX_LINK_BATCH_BYTES
+from tests.support.bodies import create_base64, create_id, create_share_request, decode_download
 from tests.support.device import create_bearer_header, get_error, get_json
 from tests.support.link import create_link
 
@@ -18,6 +19,33 @@ def test_grant_fetches_the_shared_content(device):
     link = create_link(device, item)
 
     assert link.request_blob(link.get_grant(), item).content == b"shared"
+
+
+def test_batch_returns_the_contents_in_the_requested_order(device):
+    first, second = device.add_item(b"first"), device.add_item(b"second")
+    link = create_link(device, first, second)
+
+    response = link.request_batch(link.get_grant(), second, first, second)
+
+    assert decode_download(response.content) == [b"second", b"first", b"second"]
+
+
+def test_batch_refuses_the_entries_past_its_size_limit(device):
+    content = b"x" * (MAX_LINK_BATCH_BYTES // 2 + 1)
+    item = device.add_item(content)
+    link = create_link(device, item)
+
+    response = link.request_batch(link.get_grant(), item, item)
+
+    assert decode_download(response.content) == [content, "payload_too_large"]
+
+
+def test_batch_with_a_blob_of_another_link_is_refused(device):
+    item, other_item = device.add_item(), device.add_item()
+    link = create_link(device, item)
+    create_link(device, other_item)
+
+    assert get_error(link.request_batch(link.get_grant(), item, other_item)) == (404, "not_found")
 
 
 def test_entries_keep_their_order(device):
@@ -140,6 +168,7 @@ def test_revocation_ends_a_grant(device):
     device.call("DELETE", f"/shares/{link.id}")
 
     assert get_error(link.request_blob(grant, item)) == UNAVAILABLE
+    assert get_error(link.request_batch(grant, item)) == UNAVAILABLE
 
 
 def test_link_keeps_the_version_that_was_shared(server, device):
@@ -173,6 +202,7 @@ def test_deleted_item_is_not_served(device):
 
     assert len(get_json(link.request_contents(grant))["entries"]) == 1
     assert get_error(link.request_blob(grant, deleted_item)) == (404, "not_found")
+    assert get_error(link.request_batch(grant, deleted_item)) == (404, "not_found")
 
 
 def test_link_is_unavailable_while_all_its_items_are_deleted(device):

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import * as api from '@/lib/api/generated';
+import { decodeBlobBatch } from '@/services/transfer/fetchBlobBatch';
 
 import {
   type ContractDevice,
@@ -48,6 +49,17 @@ export function defineShareContract(getServer: () => ContractServer): void {
       id,
       openView: (body: Partial<api.OpenLinkRequest> = {}) =>
         api.openLink({ client, path: { token }, body: { viewId: randomUUID(), accessKey, ...body } }),
+      async downloadBatch(grant: string, blobIds: string[]) {
+        const body = { entries: blobIds.map((blobId) => ({ blobId, variant: 'content' as const })) };
+        const frame = await api.downloadLinkBlobs({
+          client,
+          auth: grant,
+          path: { token },
+          body,
+          parseAs: 'arrayBuffer',
+        });
+        return decodeBlobBatch(frame as Uint8Array, blobIds.length);
+      },
       downloadBlob: (grant: string, blobId: string) =>
         api.downloadLinkBlob({
           client,
@@ -91,6 +103,19 @@ export function defineShareContract(getServer: () => ContractServer): void {
     });
     await expect(api.getFeed({ client: device.client, auth: grant })).rejects.toMatchObject({
       code: 'invalid_access_token',
+    });
+  });
+
+  test('serves a batch only if the link holds all of its blobs', async () => {
+    const otherItem = await storeItem(device);
+    const link = await createLink([item]);
+    const { grant } = await link.openView();
+
+    expect(await link.downloadBatch(grant, [item.blobId])).toEqual([
+      await link.downloadBlob(grant, item.blobId),
+    ]);
+    await expect(link.downloadBatch(grant, [item.blobId, otherItem.blobId])).rejects.toMatchObject({
+      code: 'not_found',
     });
   });
 

@@ -28,9 +28,13 @@ import {
 import type { AccountRow, BlobRow } from '../state';
 import { authenticateDevice, type Caller } from '../tokens';
 
-function encodeDownloadBatch(account: AccountRow, entries: DownloadEntry[]): Uint8Array {
+export function encodeDownloadBatch(
+  account: AccountRow,
+  entries: DownloadEntry[],
+  maxBytes = MAX_BATCH_BYTES,
+): Uint8Array {
   const payloads: Uint8Array[] = [];
-  let remainingBytes = MAX_BATCH_BYTES;
+  let remainingBytes = maxBytes;
   const manifest: DownloadManifest = { entries: [] };
   for (const { blobId, variant } of entries) {
     const { value, error } = runEntry(() => {

@@ -1,15 +1,17 @@
 import type { LinkContents, LinkInfo, LinkView } from '@/lib/api/generated';
-import { zBlobVariant, zOpenLinkRequest } from '@/lib/api/generated/zod.gen';
+import { zBlobVariant, zDownloadRequest, zOpenLinkRequest } from '@/lib/api/generated/zod.gen';
 
 import { createRangeResponse, describeBlob, readObject } from '../blobStore';
 import { ApiError, requireFound } from '../errors';
-import { defineRoute, getParameter, parseBody, type RouteRequest } from '../route';
+import { createBinaryResponse, defineRoute, getParameter, parseBody, type RouteRequest } from '../route';
 import { hasShareEnded, isShareExhausted } from '../shareLifetime';
 import { type AccountRow, DAY_MS, type ShareRow } from '../state';
 import { getBearerToken } from '../tokens';
+import { encodeDownloadBatch } from './blobRoutes';
 import { getServedEntries } from './shareRoutes';
 
 const GRANT_LIFETIME_MS = DAY_MS / 2;
+const MAX_LINK_BATCH_BYTES = 2 * 1024 * 1024;
 
 interface Link {
   account: AccountRow;
@@ -80,5 +82,13 @@ export const linkRoutes = {
     );
     const variant = zBlobVariant.parse(getParameter(request, 'variant'));
     return createRangeResponse(readObject(account, entry.blobId, variant), request.headers);
+  }),
+
+  downloadLinkBlobs: defineRoute('POST', '/s/{token}/blobs/download', (request) => {
+    const { account, share } = authenticateGrant(request);
+    const { entries } = parseBody(request, zDownloadRequest);
+    const servedIds = new Set(getServedEntries(account, share).map(({ blobId }) => blobId));
+    if (!entries.every(({ blobId }) => servedIds.has(blobId))) throw new ApiError('not_found');
+    return createBinaryResponse(encodeDownloadBatch(account, entries, MAX_LINK_BATCH_BYTES));
   }),
 };

@@ -18,7 +18,7 @@ from app.storage.object_store import ObjectNotFoundError, ObjectStore
 
 
 async def find_payloads(
-    context: AppContext, account_id: UUID, entries: list[DownloadEntry]
+    context: AppContext, account_id: UUID, entries: list[DownloadEntry], max_bytes: int
 ) -> list[Payload | ErrorCode]:
     # Two lookups by key. As a join, stale statistics can give a plan that scans every blob.
     blob_ids = {entry.blob_id for entry in entries}
@@ -43,7 +43,7 @@ async def find_payloads(
     rows_by_key = {(row.blob_id, row.variant): row for row in rows}
 
     payloads: list[Payload | ErrorCode] = []
-    remaining_bytes = MAX_BATCH_BYTES
+    remaining_bytes = max_bytes
     for entry in entries:
         row = rows_by_key.get((entry.blob_id, entry.variant))
         if row is None:
@@ -74,11 +74,14 @@ async def read_payload(
 
 
 async def download_batch(
-    context: AppContext, account_id: UUID, entries: list[DownloadEntry]
+    context: AppContext,
+    account_id: UUID,
+    entries: list[DownloadEntry],
+    max_bytes: int = MAX_BATCH_BYTES,
 ) -> Response:
     outcomes = await map_concurrently(
         lambda payload: read_payload(context.object_store, payload),
-        await find_payloads(context, account_id, entries),
+        await find_payloads(context, account_id, entries, max_bytes),
     )
     if ErrorCode.BLOB_DAMAGED in outcomes:
         await context.object_store.check_availability()

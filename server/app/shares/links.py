@@ -12,13 +12,14 @@ from sqlmodel import col
 
 from app.auth.rate_limits import RateLimit, limit_failures
 from app.auth.secrets import hash_key, hash_token
+from app.blobs.batch_download import download_batch
 from app.blobs.download import stream_blob
 from app.blobs.models import BlobRow
-from app.blobs.schemas import BlobVariant
+from app.blobs.schemas import BlobVariant, DownloadEntry
 from app.context import AppContext
-from app.database.bulk import upsert_rows
+from app.database.bulk import is_in, upsert_rows
 from app.errors import ApiError, ErrorCode
-from app.limits import GRANT_IDLE_LIFETIME
+from app.limits import GRANT_IDLE_LIFETIME, MAX_LINK_BATCH_BYTES
 from app.shares.conditions import IS_SERVED_ENTRY, is_live
 from app.shares.models import ShareEntryRow, ShareGrantRow, ShareRow
 from app.shares.schemas import LinkContents, LinkEntry, LinkInfo, LinkView, OpenLinkRequest
@@ -159,6 +160,22 @@ async def get_link_contents(context: AppContext, token: str, grant: str) -> Link
         return await read_contents(session, share)
 
 
+async def authorize_blobs(context: AppContext, token: str, grant: str, blob_ids: set[UUID]) -> UUID:
+    """Returns the id of the link's account, if the link serves every one of `blob_ids`."""
+    async with context.database.connect() as session:
+        share = await load_granted_share(context, session, token, grant)
+        served_ids = await session.scalars(
+            select(col(ShareEntryRow.blob_id)).where(
+                col(ShareRow.token) == token,
+                IS_SERVED_ENTRY,
+                is_in(ShareEntryRow.blob_id, blob_ids),
+            )
+        )
+    if set(served_ids) != blob_ids:
+        raise ApiError(ErrorCode.NOT_FOUND, "A requested blob is not part of the link")
+    return share.account_id
+
+
 async def stream_link_blob(
     context: AppContext,
     token: str,
@@ -167,11 +184,12 @@ async def stream_link_blob(
     variant: BlobVariant,
     range_header: str | None,
 ) -> Response:
-    is_shared = exists().where(
-        col(ShareRow.token) == token, IS_SERVED_ENTRY, col(ShareEntryRow.blob_id) == blob_id
-    )
-    async with context.database.connect() as session:
-        share = await load_granted_share(context, session, token, grant)
-        if not await session.scalar(select(is_shared)):
-            raise ApiError(ErrorCode.NOT_FOUND, "The blob is not part of the link")
-    return await stream_blob(context, share.account_id, blob_id, variant, range_header)
+    account_id = await authorize_blobs(context, token, grant, {blob_id})
+    return await stream_blob(context, account_id, blob_id, variant, range_header)
+
+
+async def download_link_batch(
+    context: AppContext, token: str, grant: str, entries: list[DownloadEntry]
+) -> Response:
+    account_id = await authorize_blobs(context, token, grant, {entry.blob_id for entry in entries})
+    return await download_batch(context, account_id, entries, MAX_LINK_BATCH_BYTES)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Path, Response
 
 from app.auth.dependencies import BearerToken, ClientAddress, CurrentDevice
-from app.blobs.schemas import BlobVariant
+from app.blobs.schemas import BlobVariant, DownloadRequest
 from app.context import Context
 from app.http.routing import BINARY_RESPONSES, RangeHeader, create_router, describe_json_body
 from app.limits import MAX_BATCH_BYTES
@@ -90,3 +90,14 @@ async def download_link_blob(
 ) -> Response:
     """Like `downloadBlob`, with a grant. A blob outside the link is `not_found`."""
     return await links.stream_link_blob(context, token, grant, id, variant, range_header)
+
+
+@router.post("/s/{token}/blobs/download", response_class=Response, responses=BINARY_RESPONSES)
+async def download_link_blobs(
+    context: Context, grant: BearerToken, token: LinkToken, body: DownloadRequest
+) -> Response:
+    """Like `downloadBlobs`, with a grant and at most 2 MiB of payloads.
+
+    One blob outside the link makes the whole request `not_found`.
+    """
+    return await links.download_link_batch(context, token, grant, body.entries)

@@ -73,4 +73,4 @@ class LinkContents(WireModel):
 
 class LinkView(LinkContents):
     grant: str
-    """The bearer token of `getLinkContents` and `downloadLinkBlob`."""
+    """The bearer token of `getLinkContents`, `downloadLinkBlob` and `downloadLinkBlobs`."""

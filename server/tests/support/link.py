@@ -30,6 +30,11 @@ class Link:
         path = f"{self.path}/blobs/{item['blobId']}/content"
         return self.client.get(path, headers=create_bearer_header(grant))
 
+    def request_batch(self, grant: str, *items: Json) -> Response:
+        body = {"entries": [{"blobId": item["blobId"], "variant": "content"} for item in items]}
+        path = f"{self.path}/blobs/download"
+        return self.client.post(path, json=body, headers=create_bearer_header(grant))
+
 
 def create_link(device: Device, *items: Json, **fields: Any) -> Link:
     request = create_share_request(list(items) or [device.add_item()], **fields)

@@ -8,7 +8,7 @@ from tests.support.bodies import Json, create_id
 
 DOCUMENT = build_openapi_document()
 SESSION_OPERATION_IDS = {"get_keys", "set_keys", "register_device"}
-GRANT_OPERATION_IDS = {"get_link_contents", "download_link_blob"}
+GRANT_OPERATION_IDS = {"get_link_contents", "download_link_blob", "download_link_blobs"}
 
 
 @dataclass(frozen=True)

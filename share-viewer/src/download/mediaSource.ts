@@ -3,8 +3,9 @@ import { getMimeType } from '@/lib/files/fileTypes';
 import type { SharedFile } from '@/lib/sharing/shareFormat';
 import type { LinkAccess } from '@/services/sharing/linkContents';
 import { readSharedFile } from '@/services/sharing/linkDownloads';
+import { createRangeReader, splitRange } from '@/services/sharing/rangeReader';
 
-import { createChunkStream, createRangeReader, splitRange } from './plaintextStream';
+import { createChunkStream, readRanges } from './plaintextStream';
 import { MAX_SMALL_DOWNLOAD_BYTES } from './saveDownload';
 import { enableStreaming, serveStream, type StreamResponse } from './streamHost';
 
@@ -34,11 +35,11 @@ function respondToPlayer(
   const controller = new AbortController();
   signal.addEventListener('abort', () => controller.abort(), { signal: controller.signal });
   const ranges = splitRange({ file, offset, length }, PLAYBACK_REQUEST_BYTES);
-  const readRanges = createRangeReader(access, ranges, PLAYBACK_REQUEST_COUNT, controller.signal);
+  const readNextRange = createRangeReader(access, ranges, controller.signal, PLAYBACK_REQUEST_COUNT);
 
   async function* readChunks(): AsyncGenerator<Uint8Array, void> {
     try {
-      yield* readRanges(ranges.length);
+      yield* readRanges(readNextRange, ranges.length);
     } catch (error) {
       if (!controller.signal.aborted) onError(error);
       throw error;

@@ -1,19 +1,10 @@
 import { makeZip, predictLength } from 'client-zip';
-import { range } from 'es-toolkit';
 
-import { PART_BYTES } from '@/lib/crypto/contentLayout';
 import { assignArchivePaths } from '@/lib/sharing/archivePaths';
 import type { SharedFile } from '@/lib/sharing/shareFormat';
 import type { LinkAccess } from '@/services/sharing/linkContents';
-import { readSharedRange } from '@/services/sharing/linkDownloads';
-
-const DOWNLOAD_REQUEST_COUNT = 4;
-
-interface FileRange {
-  file: SharedFile;
-  offset: number;
-  length: number;
-}
+import type { PlaintextReader } from '@/services/sharing/linkDownloads';
+import { createRangeReader, splitIntoParts } from '@/services/sharing/rangeReader';
 
 type Chunks = AsyncGenerator<Uint8Array, void>;
 
@@ -22,45 +13,8 @@ export interface Download {
   body: ReadableStream<Uint8Array>;
 }
 
-/** Cuts at multiples of `maxBytes`, so that no segment is fetched twice. An empty range stays one range. */
-export function splitRange({ file, offset, length }: FileRange, maxBytes: number): FileRange[] {
-  const firstIndex = Math.floor(offset / maxBytes);
-  const endIndex = Math.max(Math.ceil((offset + length) / maxBytes), firstIndex + 1);
-  return range(firstIndex, endIndex).map((index) => {
-    const start = Math.max(offset, index * maxBytes);
-    return { file, offset: start, length: Math.min(offset + length, (index + 1) * maxBytes) - start };
-  });
-}
-
-/** Returns a function that yields the next `rangeCount` ranges, while later ones are already being fetched. */
-export function createRangeReader(
-  access: LinkAccess,
-  ranges: FileRange[],
-  requestCount: number,
-  signal: AbortSignal,
-): (rangeCount: number) => Chunks {
-  const unrequestedRanges = ranges.values();
-  const pendingReads: Promise<PromiseSettledResult<Uint8Array[]>[]>[] = [];
-
-  function fillWindow(): void {
-    while (pendingReads.length < requestCount) {
-      const { value } = unrequestedRanges.next();
-      if (!value) return;
-      // Settled, because a later read can fail before anything awaits it.
-      pendingReads.push(
-        Promise.allSettled([readSharedRange(access, value.file, value.offset, value.length, signal)]),
-      );
-    }
-  }
-
-  return async function* readRanges(rangeCount) {
-    for (let index = 0; index < rangeCount; index++) {
-      fillWindow();
-      const [result] = (await pendingReads.shift()) ?? [];
-      if (result?.status !== 'fulfilled') throw result?.reason;
-      yield* result.value;
-    }
-  };
+export async function* readRanges(readNextRange: PlaintextReader, rangeCount: number): Chunks {
+  for (let index = 0; index < rangeCount; index++) yield* await readNextRange();
 }
 
 export function createChunkStream(chunks: Chunks, onCancel?: () => void): ReadableStream<Uint8Array> {
@@ -74,14 +28,10 @@ export function createChunkStream(chunks: Chunks, onCancel?: () => void): Readab
   });
 }
 
-function splitFile(file: SharedFile): FileRange[] {
-  return splitRange({ file, offset: 0, length: file.sizeBytes }, PART_BYTES);
-}
-
 export function createFileDownload(access: LinkAccess, file: SharedFile, signal: AbortSignal): Download {
-  const ranges = splitFile(file);
-  const readRanges = createRangeReader(access, ranges, DOWNLOAD_REQUEST_COUNT, signal);
-  return { sizeBytes: file.sizeBytes, body: createChunkStream(readRanges(ranges.length)) };
+  const parts = splitIntoParts(file);
+  const chunks = readRanges(createRangeReader(access, parts, signal), parts.length);
+  return { sizeBytes: file.sizeBytes, body: createChunkStream(chunks) };
 }
 
 export function createArchiveDownload(
@@ -89,13 +39,13 @@ export function createArchiveDownload(
   files: SharedFile[],
   signal: AbortSignal,
 ): Download {
-  const readRanges = createRangeReader(access, files.flatMap(splitFile), DOWNLOAD_REQUEST_COUNT, signal);
+  const readNextPart = createRangeReader(access, files.flatMap(splitIntoParts), signal);
   // A generator starts when the archive reaches it, so the files read their ranges in order.
   const entries = assignArchivePaths(files).map(({ file, path }) => ({
     name: path,
     size: file.sizeBytes,
     lastModified: new Date(file.modifiedAtMs),
-    input: readRanges(splitFile(file).length),
+    input: readRanges(readNextPart, splitIntoParts(file).length),
   }));
   return {
     sizeBytes: Number(predictLength(entries.map(({ name, size }) => ({ name, size })))),

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
+import { PART_BYTES } from '@/lib/crypto/contentLayout';
 import { AppError } from '@/lib/errors/appError';
 
 export const MAX_SHARE_ENTRY_COUNT = 10_000;
+
+/** The server's limit. A download lists the parts of its files before it starts. */
+const MAX_CONTENT_BYTES = 65_536 * PART_BYTES;
 
 const MAX_DATE_MS = 8.64e15;
 
@@ -17,7 +21,7 @@ const shareMetadataSchema = z.object({
 const shareEntrySchema = z.object({
   /** Folder names, then the file's name. They come from the sender, and can hold any characters. */
   path: z.array(z.string()).min(1),
-  sizeBytes: z.int().nonnegative(),
+  sizeBytes: z.int().nonnegative().max(MAX_CONTENT_BYTES),
   mimeType: z.string(),
   modifiedAtMs: z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS),
   itemKey: z.base64(),

@@ -1,11 +1,14 @@
 import { randomBytes } from 'node:crypto';
 
+import { computeSha256 } from '@dev/node/sha256';
 import { createTestDevice } from '@dev/testing/createTestDevice';
+import { countRequests } from '@dev/testing/itemUploads';
 import { requireOpenedLink, shareFiles, visitLink } from '@dev/testing/linkVisits';
+import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { concatBytes } from '@/lib/bytes/concatBytes';
-import { SEGMENT_BYTES } from '@/lib/crypto/contentLayout';
+import { PART_BYTES, SEGMENT_BYTES } from '@/lib/crypto/contentLayout';
 
 import { readSharedFile, readSharedRange } from './linkDownloads';
 import { exportSharedFile, saveSharedMedia } from './saveSharedFiles';
@@ -64,6 +67,23 @@ test('exports a file whose name points at a parent directory inside the cache', 
   await exportSharedFile(transfer, file);
 
   expect(device.phone.systemUi.sharedFiles).toMatchObject([{ name: '.._x' }]);
+});
+
+test('saves small photos from one request and a video from one request per part', async () => {
+  const contents = {
+    'a.jpg': Buffer.from('first'),
+    'b.jpg': Buffer.from('second'),
+    'c.mp4': randomBytes(PART_BYTES + SEGMENT_BYTES + 1),
+  };
+  const { device, files, transfer } = await openSharedFiles(contents);
+
+  await saveSharedMedia(transfer, sortBy(files, ['name']), new Set());
+
+  const assets = await device.phone.mediaLibrary.readAllAssets();
+  expect(assets.map(({ bytes }) => computeSha256(bytes))).toEqual(Object.values(contents).map(computeSha256));
+  expect([countRequests(device, 'downloadLinkBlobs'), countRequests(device, 'downloadLinkBlob')]).toEqual([
+    1, 2,
+  ]);
 });
 
 test('saves each photo once across a failure and a retry, and leaves no plaintext', async () => {

@@ -1,14 +1,23 @@
-import { type BlobVariant, downloadLinkBlob } from '@/lib/api/generated';
+import { type BlobVariant, downloadLinkBlob, downloadLinkBlobs } from '@/lib/api/generated';
 import { concatBytes } from '@/lib/bytes/concatBytes';
 import { decryptSegments } from '@/lib/crypto/content';
-import { formatRangeHeader, getSegmentRange, SEGMENT_BYTES } from '@/lib/crypto/contentLayout';
+import {
+  formatRangeHeader,
+  getCiphertextSize,
+  getSegmentRange,
+  SEGMENT_BYTES,
+} from '@/lib/crypto/contentLayout';
 import { decryptRendition } from '@/lib/crypto/rendition';
 import { AppError } from '@/lib/errors/appError';
 import { getMimeType } from '@/lib/files/fileTypes';
 import type { SharedFile } from '@/lib/sharing/shareFormat';
+import { decodeBlobBatch } from '@/services/transfer/fetchBlobBatch';
 import { runWithRetry } from '@/services/transfer/retry';
 
 import type { LinkAccess } from './linkContents';
+
+/** Resolves to verified plaintext, in order. */
+export type PlaintextReader = () => Promise<Uint8Array[]>;
 
 interface SharedPicture {
   bytes: Uint8Array;
@@ -23,9 +32,8 @@ async function fetchCiphertext(
   headers?: { Range: string },
 ): Promise<Uint8Array> {
   const path = { token, id: file.blobId, variant };
-  return new Uint8Array(
-    await downloadLinkBlob({ client, auth: grant, path, headers, parseAs: 'arrayBuffer', signal }),
-  );
+  const body = await downloadLinkBlob({ client, auth: grant, path, headers, parseAs: 'arrayBuffer', signal });
+  return body as Uint8Array;
 }
 
 /**
@@ -59,6 +67,38 @@ export async function readSharedRange(
   return segments.map((segment, index) => {
     const start = offset - (firstSegmentIndex + index) * SEGMENT_BYTES;
     return segment.subarray(Math.max(0, start), start + length);
+  });
+}
+
+/** Fetches small files in one request. Each is decrypted when it is read, so that it can fail alone. */
+export async function fetchSharedBatch(
+  access: LinkAccess,
+  files: SharedFile[],
+  signal: AbortSignal,
+): Promise<PlaintextReader[]> {
+  const { client, token, grant, platform } = access;
+  const body = { entries: files.map(({ blobId }) => ({ blobId, variant: 'content' as const })) };
+  const payloads = await runWithRetry(access, { signal }, async () => {
+    const frame = await downloadLinkBlobs({
+      client,
+      auth: grant,
+      path: { token },
+      body,
+      parseAs: 'arrayBuffer',
+      signal,
+    });
+    return decodeBlobBatch(frame as Uint8Array, files.length);
+  });
+  return files.map((file, index) => async () => {
+    const payload = payloads[index]!;
+    if (payload instanceof AppError) throw payload;
+    if (payload.length !== getCiphertextSize(file.sizeBytes)) {
+      throw new AppError(
+        'integrity_failure',
+        `Got ${payload.length} bytes of blob ${file.blobId}, whose plaintext has ${file.sizeBytes}`,
+      );
+    }
+    return decryptSegments(platform, { ...file, plaintextSize: file.sizeBytes }, 0, payload);
   });
 }
 

@@ -18,14 +18,16 @@ export async function fetchBlobBatch(
     meta: { responseBuffer },
     signal,
   });
-  const { manifest, payloads } = decodeBatchFrame(body as Uint8Array, zDownloadManifest, (parsed) =>
+  return decodeBlobBatch(body as Uint8Array, entries.length);
+}
+
+/** Returns the payload or the error of each entry. */
+export function decodeBlobBatch(frame: Uint8Array, entryCount: number): (Uint8Array | AppError)[] {
+  const { manifest, payloads } = decodeBatchFrame(frame, zDownloadManifest, (parsed) =>
     parsed.entries.map(({ size }) => size),
   );
-  if (payloads.length !== entries.length) {
-    throw new AppError(
-      'unexpected_response',
-      `Got ${payloads.length} payloads for ${entries.length} entries`,
-    );
+  if (payloads.length !== entryCount) {
+    throw new AppError('unexpected_response', `Got ${payloads.length} payloads for ${entryCount} entries`);
   }
   return payloads.map((payload, index) => {
     const errorCode = manifest.entries[index]?.error;
