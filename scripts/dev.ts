@@ -39,8 +39,10 @@ async function startProcesses(children: ChildProcess[]): Promise<void> {
   const previewPort = await getPort('PREVIEW_PORT');
   const serverUrl = `http://${getServerHost()}:${serverPort}`;
   const previewUrl = `http://localhost:${previewPort}`;
+  console.log('Building the share page.');
   await Promise.all([generateSampleLibrary(), publishLiteRt(), buildShareViewer()]);
 
+  console.log('Starting the server, Metro and the preview.');
   const server = spawnDevelopmentServer({ PORT: serverPort });
   children.push(server);
   if (!(await waitUntilServing(server, `${serverUrl}/health`))) throw new Error('The server did not start.');

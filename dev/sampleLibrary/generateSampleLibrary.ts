@@ -113,6 +113,7 @@ async function createVideos(index: number, takenAt: Date): Promise<SampleAsset[]
 export async function generateSampleLibrary(): Promise<void> {
   const manifestPath = path.join(OUTPUT_DIRECTORY, MANIFEST_FILE_NAME);
   if (existsSync(manifestPath)) return;
+  console.log('Drawing the sample library. This happens once.');
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   const dates = DAYS.flatMap(([ageDays, photoCount]) =>
     Array.from({ length: photoCount }, (_, index) =>
