@@ -29,9 +29,15 @@ export function SearchablePeopleGrid({
         </View>
       )}
       {matches.length > 0 ? (
-        <PeopleGrid {...gridProps} people={matches} />
+        // A new key starts each search at the top.
+        <PeopleGrid key={terms.join()} {...gridProps} people={matches} />
       ) : (
-        <EmptyState icon="search" title={t('people.noMatchTitle')} message={t('people.noMatchMessage')} />
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={t('people.noMatchTitle')}
+          message={t('people.noMatchMessage')}
+        />
       )}
     </>
   );
