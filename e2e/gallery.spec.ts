@@ -142,6 +142,15 @@ test('a deleted selection comes back with Undo', async ({ openDevice }) => {
   await expect(getTiles(page)).toHaveCount(3);
 });
 
+test('a selected month offers to deselect itself', async ({ openDevice }) => {
+  const { page } = await openBackedUpGallery(openDevice, 1);
+  await getTiles(page).first().click({ delay: 700 });
+
+  await page.getByRole('button', { name: /^Deselect all of/ }).click();
+
+  await expect(page.getByRole('heading', { name: '0 selected' })).toBeVisible();
+});
+
 test('another device saves a photo to its library', async ({ openDevice }) => {
   await openBackedUpGallery(openDevice);
   const second = await openDevice('b');

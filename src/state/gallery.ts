@@ -66,7 +66,7 @@ export function useTilesAround(scope: TileScope, anchor: Item): UseQueryResult<I
 
 export function useListMonthTiles(
   scope: TileScope,
-): UseMutationResult<Pick<Item, 'id' | 'kind'>[], Error, number> {
+): UseMutationResult<Pick<Item, 'id' | 'kind' | 'monthIndex'>[], Error, number> {
   const { database } = useAccountServices().context;
   return useMutation({ mutationFn: (monthIndex: number) => listMonthTiles(database, scope, monthIndex) });
 }

@@ -52,9 +52,9 @@ export function listMonthTiles(
   executor: QueryExecutor,
   scope: TileScope,
   monthIndex: number,
-): Promise<Pick<Item, 'id' | 'kind'>[]> {
+): Promise<Pick<Item, 'id' | 'kind' | 'monthIndex'>[]> {
   return executor
-    .select({ id: items.id, kind: items.kind })
+    .select({ id: items.id, kind: items.kind, monthIndex: items.monthIndex })
     .from(items)
     .where(and(matchScope(scope), eq(items.monthIndex, monthIndex)));
 }

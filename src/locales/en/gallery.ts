@@ -6,6 +6,8 @@ export const gallery = {
   selectedCount_one: '{{count, number}} selected',
   selectedCount_other: '{{count, number}} selected',
   selectMonth: 'Select all of {{month}}',
+  deselect: 'Deselect',
+  deselectMonth: 'Deselect all of {{month}}',
   options: 'Gallery options',
   tileSize: 'Thumbnail size',
   tileSizes: { columns2: 'Largest', columns3: 'Large', columns4: 'Medium', columns6: 'Small' },

@@ -60,7 +60,7 @@ export function GalleryScreen(): ReactElement {
   const header = (
     <>
       {selection.tilesById ? (
-        <LargeTitleHeader title={t('gallery.selectedCount', { count: selection.tilesById.size })}>
+        <LargeTitleHeader title={t('gallery.selectedCount', { count: selection.tilesById.size })} isWrapping>
           <TextButton label={t('common.done')} isLarge onPress={selection.end} />
         </LargeTitleHeader>
       ) : (

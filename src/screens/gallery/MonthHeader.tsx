@@ -26,10 +26,17 @@ export function MonthHeader({ scope, month, selection }: MonthHeaderProps): Reac
   const { t } = useTranslation();
   const listMonthTiles = useListMonthTiles(scope);
   const title = formatMonth(getMonthDate(month.monthIndex));
+  const isSelected = (selection.countsByMonth[month.monthIndex] ?? 0) >= month.tileCount;
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={1}
+          style={styles.title}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {!selection.tilesById && (
@@ -47,8 +54,10 @@ export function MonthHeader({ scope, month, selection }: MonthHeaderProps): Reac
       {selection.tilesById && (
         <TextButton
           isInHeader
-          label={t('gallery.select')}
-          accessibilityLabel={t('gallery.selectMonth', { month: title })}
+          label={t(isSelected ? 'gallery.deselect' : 'gallery.select')}
+          accessibilityLabel={t(isSelected ? 'gallery.deselectMonth' : 'gallery.selectMonth', {
+            month: title,
+          })}
           onPress={() =>
             listMonthTiles.mutate(month.monthIndex, { onSuccess: selection.toggle, onError: showErrorToast })
           }
@@ -67,5 +76,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { maxWidth: '100%' },
   count: { flexShrink: 1 },
 });

@@ -1,12 +1,15 @@
+import { countBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Item } from '@/database/schema/items';
 
-export type SelectedTile = Pick<Item, 'id' | 'kind'>;
+export type SelectedTile = Pick<Item, 'id' | 'kind' | 'monthIndex'>;
 
 export interface TileSelection {
   /** Null while the user is not selecting. */
   tilesById: ReadonlyMap<string, SelectedTile> | null;
+  /** The number of selected tiles, by `monthIndex`. */
+  countsByMonth: Partial<Record<number, number>>;
   begin: () => void;
   end: () => void;
   /** Selects `tiles`, or deselects them if all of them are selected. */
@@ -19,15 +22,21 @@ export function useTileSelection(): TileSelection {
     setTilesById((previous) => {
       const next = new Map(previous);
       const areAllSelected = tiles.every(({ id }) => next.has(id));
-      for (const { id, kind } of tiles) {
+      for (const { id, kind, monthIndex } of tiles) {
         if (areAllSelected) next.delete(id);
-        else next.set(id, { id, kind });
+        else next.set(id, { id, kind, monthIndex });
       }
       return next;
     });
   }, []);
   return useMemo(
-    () => ({ tilesById, toggle, begin: () => setTilesById(new Map()), end: () => setTilesById(null) }),
+    () => ({
+      tilesById,
+      countsByMonth: countBy([...(tilesById?.values() ?? [])], ({ monthIndex }) => monthIndex),
+      toggle,
+      begin: () => setTilesById(new Map()),
+      end: () => setTilesById(null),
+    }),
     [tilesById, toggle],
   );
 }
