@@ -14,7 +14,14 @@ import { createTree } from '@dev/testing/storedFiles';
 
 import { getButton } from './support/accountSteps';
 import { expect } from './support/fixtures';
-import { clickDownload, readSample, readZipHashes, test } from './support/sharing';
+import {
+  clickDownload,
+  createWav,
+  getPlaybackSeconds,
+  readSample,
+  readZipHashes,
+  test,
+} from './support/sharing';
 
 /** Above the size that the page collects in memory. */
 const STREAMED_BYTES = 40_000_000;
@@ -206,6 +213,17 @@ test('plays a video while it is decrypted', async ({ sender }) => {
 
   await expect(video).toHaveAttribute('src', /\/s\/stream\//);
   await expect(video).toHaveJSProperty('readyState', 4);
+});
+
+test('plays audio from a position in a later part', async ({ sender }) => {
+  await page.goto((await shareFiles(sender, { 'Interview.wav': createWav(1_800) })).url);
+  const audio = page.locator('audio');
+  await expect(audio).toHaveJSProperty('duration', 1_800);
+
+  await audio.evaluate((element: HTMLAudioElement) => void (element.currentTime = 1_700));
+  await audio.press('Space');
+
+  await expect.poll(() => getPlaybackSeconds(audio)).toBeGreaterThan(1_700);
 });
 
 test('says that a video is damaged instead of playing it', async ({ sender, server }) => {

@@ -7,7 +7,14 @@ import { createTree } from '@dev/testing/storedFiles';
 import { enterPasscode, getButton, openSettingsRow, PASSCODE, setPasscode } from './support/accountSteps';
 import { addFiles, chooseFromMenu, expectStatus, openFilesTab } from './support/fileSteps';
 import { expect } from './support/fixtures';
-import { clickDownload, openShareSheet, readSample, submitShareSheet, test } from './support/sharing';
+import {
+  clickDownload,
+  getPlaybackSeconds,
+  openShareSheet,
+  readSample,
+  submitShareSheet,
+  test,
+} from './support/sharing';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -95,6 +102,15 @@ test('a deep link opens without an account, and saves its files', async ({ sende
 
   await expect(page.getByText('Saved to Photos')).toBeVisible();
   expect((await clickDownload(page, 'Download notes.txt')).suggestedFilename()).toBe('notes.txt');
+});
+
+test('a deep link plays its video', async ({ sender, openDevice }) => {
+  const { url } = await shareFiles(sender, { 'stream.mp4': readSample('videos/stream.mp4') });
+  const device = await openDevice('b');
+
+  await device.openDeepLink(toAppUrl(url));
+
+  await expect.poll(() => getPlaybackSeconds(device.page.locator('video'))).toBeGreaterThan(0);
 });
 
 test('a deep link waits for the passcode, and uses no view before it', async ({ sender, openDevice }) => {

@@ -8,7 +8,7 @@ import { createTree } from '@dev/testing/storedFiles';
 import { getButton, openSettingsRow } from '../support/accountSteps';
 import { expect } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { openShareSheet, readSample, submitShareSheet, test } from '../support/sharing';
+import { createWav, openShareSheet, readSample, submitShareSheet, test } from '../support/sharing';
 
 const PHOTO_NAMES = ['autumn-hills', 'dandelion', 'dogs', 'mountains', 'stream', 'sunset'];
 
@@ -90,6 +90,11 @@ test('a link in the app', async ({ sender, openDevice }) => {
   await getButton(page, 'Back').click();
   await page.getByRole('button', { name: /^Notes/ }).click();
   await device.capture('sharing/app-text');
+  await device.openDeepLink(
+    (await shareFiles(sender, { 'Stream.mp4': readSample('videos/stream.mp4') })).url,
+  );
+  await expect(page.locator('video')).toBeVisible();
+  await device.capture('sharing/app-video');
   await device.openDeepLink(url.replace('/s/', '/s/A'));
   await expect(page.getByText('Link unavailable')).toBeVisible();
   await device.capture('sharing/app-unavailable');
@@ -133,6 +138,7 @@ test('the share page', async ({ sender, openPage }) => {
     'video',
     (await shareFiles(sender, { 'Stream.mp4': readSample('videos/stream.mp4') })).url,
   );
+  await capturePage('audio', (await shareFiles(sender, { 'Interview.wav': createWav(95) })).url);
   await capturePage('file', (await shareFiles(sender, { 'Route notes.pdf': 'a' })).url);
 
   const desktopPage = await openPage();

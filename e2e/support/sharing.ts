@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Download, Page } from '@playwright/test';
+import type { Download, Locator, Page } from '@playwright/test';
 
 import type { AccountServices } from '@/services/account/accountServices';
 import { ROOT_DIRECTORY } from '@dev/node/childProcesses';
@@ -28,6 +28,22 @@ export const test = base.extend<{ sender: AccountServices }>({
 
 export function readSample(relativePath: string): Buffer {
   return readFileSync(path.join(ROOT_DIRECTORY, 'dev/sampleLibrary', relativePath));
+}
+
+/** Returns a silent WAV file: mono, 8,000 samples of one byte per second. */
+export function createWav(durationSeconds: number): Buffer {
+  const samples = Buffer.alloc(8_000 * durationSeconds, 128);
+  const header = Buffer.from(
+    'RIFF....WAVEfmt \x10\0\0\0\x01\0\x01\0\x40\x1f\0\0\x40\x1f\0\0\x01\0\x08\0data....',
+    'latin1',
+  );
+  header.writeUInt32LE(header.length - 8 + samples.length, 4);
+  header.writeUInt32LE(samples.length, 40);
+  return Buffer.concat([header, samples]);
+}
+
+export function getPlaybackSeconds(player: Locator): Promise<number> {
+  return player.evaluate((element: HTMLMediaElement) => element.currentTime);
 }
 
 export async function clickDownload(page: Page, buttonName: string): Promise<Download> {
