@@ -30,7 +30,7 @@ test('frees space only after a full check, and keeps a deselected photo', async 
   await device.runJob();
   await openSettingsRow(device.page, 'Free up space');
   await device.page.getByRole('radio', { name: 'Any age' }).click();
-  await expect(device.page.getByText('4 items can be offered once')).toBeVisible();
+  await expect(device.page.getByText('4 items must pass a full check')).toBeVisible();
   await expect(getButton(device.page, /^Remove/)).toBeHidden();
 
   await getButton(device.page, 'Run full check').click();

@@ -73,6 +73,8 @@ export const typography = {
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: 0 },
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Text in a header bar grows less than body text, so that the title and the actions share one line. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 

@@ -13,6 +13,7 @@ import { getAccountServices, signInDevice, signUpDevice } from '../accountSetup'
 import type { NamedFile } from '../fakes/fakeSystemUi';
 import { DEMO_LOGIN, type Login } from '../logins';
 import { runJob } from '../runJob';
+import { setFontScale } from './fontScale';
 import { PhoneStorage } from './phoneStorage';
 import type { PreviewOptions } from './previewOptions';
 import { createPreviewPhone, type PreviewPhone } from './previewPhone';
@@ -27,6 +28,7 @@ declare global {
 
 export class PreviewControls {
   readonly app: AppServices;
+  readonly setFontScale = setFontScale;
 
   private constructor(
     readonly phone: PreviewPhone,

@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test';
+
+const LARGE_TEXT_SCALE = 2;
+
 interface Fiber {
   return: Fiber | null;
   type: unknown;
@@ -8,7 +12,7 @@ interface Fiber {
  * Runs in the page. react-native-web has no font scale, so this marks each text element with its scaled size, and
  * returns the style sheet that applies the sizes. Disabling that sheet restores the text.
  */
-export function scaleText(scale: number): CSSStyleSheet {
+function scaleText(scale: number): CSSStyleSheet {
   // react-native-web drops the scaling props, so they are read from the components that rendered `element`.
   function getTextScale(element: HTMLElement): number {
     const [, hostFiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
@@ -46,4 +50,22 @@ export function scaleText(scale: number): CSSStyleSheet {
   );
   document.adoptedStyleSheets = [sheet];
   return sheet;
+}
+
+/** Sets the font scale that the app's layout reads, and waits for the render. The share page has none. */
+function setLayoutFontScale(page: Page, scale: number): Promise<unknown> {
+  return page.evaluate((value) => {
+    window.copal?.setFontScale(value);
+    return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  }, scale);
+}
+
+/** Shows the text that is on the page now at 200%, until the returned function is called. */
+export async function enlargeText(page: Page): Promise<() => Promise<void>> {
+  await setLayoutFontScale(page, LARGE_TEXT_SCALE);
+  const sheet = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
+  return async () => {
+    await sheet.evaluate((value) => void (value.disabled = true));
+    await setLayoutFontScale(page, 1);
+  };
 }

@@ -3,11 +3,10 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { scaleText } from './scaleText';
+import { enlargeText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../artifacts/screenshots');
-const SMALL_VIEWPORT = { width: 320, height: 568 };
-const LARGE_TEXT_SCALE = 2;
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Longer than the app's transitions and layout updates, which run in JavaScript and cannot be awaited. */
 const TRANSITION_DURATION_MS = 450;
 
@@ -29,23 +28,24 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /**
  * Writes `artifacts/screenshots/NAME-VARIANT.png` for the variants light, dark, small and large-text, and fails the
- * test at its end on a serious or critical axe violation. `name` is `feature/state`.
+ * test at its end on a serious or critical axe violation in either color scheme. `name` is `feature/state`.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await writeScreenshot(page, `${name}-light`);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await writeScreenshot(page, `${name}-dark`);
+  expect.soft(await listSeriousViolations(page), `axe violations in ${name}-dark`).toEqual([]);
   await page.emulateMedia({ colorScheme: 'light' });
 
-  const largeTextSheet = await page.evaluateHandle(scaleText, LARGE_TEXT_SCALE);
+  const restoreText = await enlargeText(page);
   await writeScreenshot(page, `${name}-large-text`);
-  await largeTextSheet.evaluate((sheet) => void (sheet.disabled = true));
+  await restoreText();
 
   const viewport = page.viewportSize()!;
   await page.setViewportSize(SMALL_VIEWPORT);
   await writeScreenshot(page, `${name}-small`);
   await page.setViewportSize(viewport);
 
-  expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
+  expect.soft(await listSeriousViolations(page), `axe violations in ${name}-light`).toEqual([]);
 }

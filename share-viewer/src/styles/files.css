@@ -36,8 +36,8 @@
   text-align: center;
 }
 .lock-note > .icon {
-  width: 12px;
-  height: 12px;
+  width: 0.92em;
+  height: 0.92em;
   margin-inline-end: 5px;
   vertical-align: -1px;
 }
@@ -125,9 +125,11 @@
   min-width: 0;
 }
 .row-label > bdi {
+  display: -webkit-box;
   overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .row-label > small {
   color: var(--color-text-secondary);

@@ -65,8 +65,10 @@ a:active {
 .brand {
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   gap: 6px;
   min-height: 68px;
+  padding-block: 12px;
   font-size: 1.25rem;
   font-weight: 700;
 }
@@ -127,7 +129,7 @@ a:active {
   gap: 8px;
   width: 100%;
   min-height: 52px;
-  padding-inline: 24px;
+  padding: 8px 24px;
   border-radius: var(--radius-button);
   background: var(--color-accent);
   color: var(--color-text-on-accent);
@@ -143,6 +145,7 @@ a:active {
   margin: auto;
   padding-bottom: 14dvh;
   text-align: center;
+  text-wrap: balance;
 }
 .message > h1,
 .message > .primary-button {

@@ -10,8 +10,6 @@ import { createStyles } from '../theme/createStyles';
 import { Touchable } from './Touchable';
 
 const BUTTON_SIZE = 56;
-/** Clears a toast of two lines. */
-const TOAST_CLEARANCE = 76;
 
 /** The padding that a list adds to `useBottomClearance`, so that its last row clears the button. */
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + spacing.lg;
@@ -25,9 +23,9 @@ interface FloatingButtonProps {
 export function FloatingButton({ icon, label, onPress }: FloatingButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomClearance();
-  const hasToast = useToastStore((state) => state.toast !== null);
+  const toastClearance = useToastStore(({ toast, height }) => (toast ? height + spacing.lg : 0));
   const liftStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(hasToast ? -TOAST_CLEARANCE : 0, { duration: 200 }) }],
+    transform: [{ translateY: withTiming(-toastClearance, { duration: 200 }) }],
   }));
   return (
     <Animated.View style={[styles.frame, { bottom }, liftStyle]}>

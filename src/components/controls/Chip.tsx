@@ -112,6 +112,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
@@ -122,5 +123,5 @@ const useStyles = createStyles((colors) => ({
   inset: { paddingHorizontal: spacing.lg },
   narrowPadding: { paddingHorizontal: 6 },
   stretched: { flexGrow: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
 }));

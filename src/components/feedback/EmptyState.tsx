@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/lib/errors';
 import { spacing } from '@/theme';
 
 import { Button } from '../buttons/Button';
+import { useFloatingBarClearance, useIsInsideTabs } from '../layout/clearance';
 import type { IconName } from '../text/Icon';
 import { IconTile } from '../text/IconTile';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import type { Tone } from '../theme/tones';
 
 interface EmptyStateProps {
@@ -21,7 +23,7 @@ interface EmptyStateProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Fills its parent, and centers its content. */
+/** Fills its parent, and centers its content above the tab bar. Content that does not fit scrolls. */
 export function EmptyState({
   title,
   message,
@@ -30,10 +32,18 @@ export function EmptyState({
   illustration,
   action,
 }: EmptyStateProps): ReactElement {
+  const isInsideTabs = useIsInsideTabs();
+  const tabBarClearance = useFloatingBarClearance();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      // A bounce would take the pull from a refreshing parent.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isInsideTabs && { paddingBottom: tabBarClearance }]}
+    >
       {illustration ?? (icon && <IconTile icon={icon} tone={tone} isLarge />)}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.narrow]}>
         <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
@@ -44,7 +54,7 @@ export function EmptyState({
         ) : null}
       </View>
       {action && <Button {...action} style={styles.button} />}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  texts: { width: '100%', maxWidth: 290, gap: 6 },
+  texts: { width: '100%', gap: 6 },
+  narrow: { maxWidth: 290 },
   button: { minWidth: 190, paddingHorizontal: spacing.xl },
 });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/theme';
 
 import { TextButton } from '../buttons/TextButton';
-import { Icon, type IconName } from '../text/Icon';
+import type { IconName } from '../text/Icon';
+import { LineIcon } from '../text/LineIcon';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { TONE_COLORS, type Tone } from '../theme/tones';
@@ -33,7 +34,7 @@ export function Notice({ title, message, tone = 'accent', icon, action }: Notice
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
+      <LineIcon variant="subhead" name={icon ?? DEFAULT_ICONS[tone]} size={20} color={foreground} />
       <View style={styles.body}>
         <Text variant="subhead">
           {title ? <Text variant="subhead" weight="semibold">{`${title} `}</Text> : null}

@@ -20,7 +20,11 @@ function ToastView({ toast: { message, isError, onUndo } }: { toast: Toast }): R
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role={isError ? 'alert' : 'status'} style={[styles.toast, !onUndo && styles.inert]}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, !onUndo && styles.inert]}
+      onLayout={({ nativeEvent }) => useToastStore.setState({ height: nativeEvent.layout.height })}
+    >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         size={20}

@@ -10,7 +10,13 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The measured height of the latest toast. */
+  height: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, height: 0 }));
 
 /** Replaces the current toast. */
 export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { radii, sizes, spacing, typography } from '@/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/theme';
 
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../text/Icon';
@@ -35,7 +35,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
@@ -63,6 +63,7 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
     outlineStyle: 'solid',

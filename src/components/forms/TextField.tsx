@@ -2,10 +2,11 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { radii, sizes, spacing, typography, type ColorName } from '@/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography, type ColorName } from '@/theme';
 
 import { IconButton } from '../buttons/IconButton';
-import { Icon, type IconName } from '../text/Icon';
+import type { IconName } from '../text/Icon';
+import { LineIcon } from '../text/LineIcon';
 import { Text } from '../text/Text';
 import { createStyles } from '../theme/createStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -54,7 +55,7 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -100,7 +101,7 @@ function FieldMessage({
   const isError = color === 'danger';
   return (
     <View role={isError ? 'alert' : undefined} aria-live="polite" style={styles.message}>
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon && <LineIcon variant="caption" name={icon} size={16} color={color} />}
       <Text
         variant="caption"
         color={color}
@@ -133,6 +134,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.control - 3,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
     outlineStyle: 'solid',

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
@@ -8,6 +9,9 @@ import { IconTile } from '../text/IconTile';
 import { Text } from '../text/Text';
 import { BackHeader } from './headers';
 import { ScrollScreen } from './Screen';
+
+/** A shorter screen needs the icon's room for the fields. */
+const MIN_HEIGHT_FOR_ICON = 640;
 
 interface FormScreenProps {
   title: string;
@@ -27,9 +31,10 @@ export function FormScreen({
   footer,
   children,
 }: FormScreenProps): ReactElement {
+  const hasRoomForIcon = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <ScrollScreen header={<BackHeader onBack={onBack} />}>
-      {icon && <IconTile icon={icon} isLarge />}
+      {icon && hasRoomForIcon && <IconTile icon={icon} isLarge />}
       <View style={styles.introduction}>
         <Text variant="title" role="heading">
           {title}

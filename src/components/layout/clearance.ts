@@ -17,9 +17,13 @@ export function useFloatingBarClearance(): number {
   return useFloatingBarOffset() + sizes.tabBar + spacing.lg;
 }
 
+export function useIsInsideTabs(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** The bottom padding that clears the tab bar on a tab, and the home indicator on any other screen. */
 export function useBottomClearance(): number {
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = useIsInsideTabs();
   const floatingBarClearance = useFloatingBarClearance();
   const { bottom } = useSafeAreaInsets();
   return isInsideTabs ? floatingBarClearance : Math.max(bottom + spacing.sm, spacing.lg);

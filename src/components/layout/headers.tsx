@@ -58,7 +58,7 @@ export function BackHeader({
           onPress={onBack ?? navigation.goBack}
         />
       </View>
-      <View style={styles.titles}>
+      <View style={children ? styles.titlesBesideActions : styles.titles}>
         {title ? (
           <Text
             weight="semibold"
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   largeTitle: { flexGrow: 1, flexShrink: 1 },
   // Equal sides center the title, whose width is capped to leave them room.
   side: { flex: 1, minWidth: sizes.touchTarget },
-  titles: { maxWidth: '52%' },
+  titles: { flexShrink: 1 },
+  titlesBesideActions: { maxWidth: '52%' },
   actions: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: spacing.sm },
 });

@@ -5,13 +5,16 @@ import { sizes, spacing, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { RowSurface, type RowPosition } from './RowSurface';
 
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Doubles under large text. */
   titleLineCount?: number;
+  subtitleLineCount?: number;
   /** Short text at the right. */
   value?: string;
   icon?: IconName;
@@ -34,6 +37,7 @@ export function Row({
   subtitle,
   subtitleColor = 'textSecondary',
   titleLineCount = 2,
+  subtitleLineCount,
   value,
   icon,
   leading,
@@ -49,43 +53,52 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+  const isLargeText = useIsLargeText();
+  // Large text moves below a tile, where its words fit the row's width.
+  const isStacked = isLargeText && Boolean(leading);
   const contentStyle = [
     styles.content,
+    isStacked && styles.stacked,
     Boolean(leadingAction) && styles.afterAction,
     Boolean(action) && styles.beforeAction,
     isDisabled && styles.disabled,
   ];
+  const titles = (
+    <View style={isStacked ? styles.stackedTitles : styles.titles}>
+      <View style={styles.titleLine}>
+        <Text
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          numberOfLines={isLargeText ? 2 * titleLineCount : titleLineCount}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {value ? (
+          <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      {subtitle ? (
+        <Text
+          variant="caption"
+          color={subtitleColor}
+          numberOfLines={subtitleLineCount}
+          weight={subtitleColor === 'danger' ? 'medium' : undefined}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       {leading}
-      <View style={styles.titles}>
-        <View style={styles.titleLine}>
-          <Text
-            color={isDestructive ? 'danger' : 'textPrimary'}
-            numberOfLines={titleLineCount}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {value ? (
-            <Text variant="subhead" color="textSecondary" numberOfLines={1} style={styles.value}>
-              {value}
-            </Text>
-          ) : null}
-        </View>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color={subtitleColor}
-            weight={subtitleColor === 'danger' ? 'medium' : undefined}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {isStacked ? <View style={styles.titles} /> : titles}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {isStacked && titles}
     </>
   );
 
@@ -110,7 +123,7 @@ export function Row({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? <View style={[styles.action, isStacked && styles.stackedAction]}>{action}</View> : null}
     </RowSurface>
   );
 }
@@ -129,6 +142,9 @@ const styles = StyleSheet.create({
   beforeAction: { paddingRight: 0 },
   disabled: { opacity: 0.5 },
   titles: { flex: 1 },
+  stacked: { flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: spacing.md },
+  stackedTitles: { width: '100%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: 10 },
   // A value that does not fit beside the title moves below it, so that neither is cut.
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1, maxWidth: '100%' },

@@ -36,7 +36,9 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
           </Text>
         ) : null}
       </View>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <View style={styles.close}>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
     </View>
   );
 }
@@ -44,5 +46,6 @@ export function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderPr
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  close: { alignSelf: 'flex-start' },
   inset: { paddingLeft: spacing.xs },
 });

@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, type ColorName } from '@/theme';
+import { MAX_FONT_SCALE, typography, type ColorName } from '@/theme';
 
 import { useTheme } from '../theme/ThemeProvider';
 
 const FONT_WEIGHTS = { medium: '500', semibold: '600', bold: '700' } as const;
+/** Titles start large, so they grow less. */
+const MAX_TITLE_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  largeTitle: 1.4,
+  title: 1.4,
+  heading: 1.8,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -26,10 +32,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

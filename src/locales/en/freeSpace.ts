@@ -5,8 +5,8 @@ export const freeSpace = {
   total: '{{size}} can be freed',
   totalDetail_one: '{{count, number}} item passed the full check. It stays in your Gallery.',
   totalDetail_other: '{{count, number}} items passed the full check. They stay in your Gallery.',
-  unverified_one: '{{count, number}} item can be offered once it has passed a full check.',
-  unverified_other: '{{count, number}} items can be offered once they have passed a full check.',
+  unverified_one: '{{count, number}} item must pass a full check before it can leave this phone.',
+  unverified_other: '{{count, number}} items must pass a full check before they can leave this phone.',
   unverifiedTitle: 'Check your backup first',
   runFullCheck: 'Run full check',
   partial_one:

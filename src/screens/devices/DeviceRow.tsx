@@ -2,7 +2,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge, IconTile, Row, TextButton, type RowPosition } from '@/components';
 import type { Device } from '@/lib/api/generated';
@@ -41,13 +40,7 @@ export function DeviceRow(props: DeviceRowProps): ReactElement {
       leading={<IconTile icon={PLATFORM_ICONS[device.platform]} tone={isThisDevice ? 'accent' : 'neutral'} />}
       title={device.name}
       subtitle={describeActivity(t, props)}
-      trailing={
-        isThisDevice && (
-          <View style={styles.badge}>
-            <Badge label={t('devices.thisDevice')} tone="success" />
-          </View>
-        )
-      }
+      trailing={isThisDevice && <Badge label={t('devices.thisDevice')} tone="success" />}
       action={
         canUnlink && (
           <TextButton
@@ -61,6 +54,3 @@ export function DeviceRow(props: DeviceRowProps): ReactElement {
     />
   );
 }
-
-// With large text the badge wraps, instead of squeezing the name.
-const styles = StyleSheet.create({ badge: { maxWidth: 112 } });

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
 import type { Breadcrumb } from '@/lib/files/fileEntry';
-import { sizes, spacing } from '@/theme';
+import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '@/theme';
 
 interface BreadcrumbsProps {
   breadcrumbs: Breadcrumb[];
@@ -28,7 +28,14 @@ export function Breadcrumbs({ breadcrumbs, onOpenFolder }: BreadcrumbsProps): Re
     >
       {path.map(({ id, name }, index) =>
         index === breadcrumbs.length ? (
-          <Text key={id} variant="subhead" color="textSecondary" numberOfLines={1} style={styles.name}>
+          <Text
+            key={id}
+            variant="subhead"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            style={styles.name}
+          >
             {name}
           </Text>
         ) : (
@@ -39,6 +46,7 @@ export function Breadcrumbs({ breadcrumbs, onOpenFolder }: BreadcrumbsProps): Re
                 weight="semibold"
                 color="accentText"
                 numberOfLines={1}
+                maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
                 style={styles.name}
               >
                 {name}

@@ -17,6 +17,7 @@ import { useCurrentTimeMs } from '@/state/currentTime';
 import { spacing } from '@/theme';
 
 import { FileRow } from './FileRow';
+import { SyncNotice } from './SyncNotice';
 
 type ListItem = { type: 'title'; kind: NodeKind } | { type: 'row'; entry: FileEntry; position: RowPosition };
 
@@ -80,6 +81,7 @@ export function FileList({
     <RecyclingList
       data={listItems}
       renderItem={renderItem}
+      ListHeaderComponent={SyncNotice}
       keyExtractor={(item) => (item.type === 'row' ? item.entry.id : item.kind)}
       getItemType={(item) => item.type}
       onEndReached={onEndReached}

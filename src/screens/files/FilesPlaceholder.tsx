@@ -10,13 +10,14 @@ import {
   PullToRefresh,
   showErrorToast,
   SkeletonRows,
-  useBottomClearance,
 } from '@/components';
 import { AppError } from '@/lib/errors/appError';
 import type { EntryQuery, FileEntry } from '@/lib/files/fileEntry';
 import { useSyncErrorCode, useSyncNow, useSyncState } from '@/state/fileSync';
 import { useIsOffline } from '@/state/network';
 import { spacing } from '@/theme';
+
+import { SyncNotice } from './SyncNotice';
 
 interface FilesPlaceholderProps {
   query: EntryQuery;
@@ -26,14 +27,18 @@ interface FilesPlaceholderProps {
 
 /** What the Files tab shows while it has no rows. */
 export function FilesPlaceholder(props: FilesPlaceholderProps): ReactElement {
-  const paddingBottom = useBottomClearance() + FLOATING_BUTTON_CLEARANCE;
   const syncNow = useSyncNow();
   return (
     <ScrollView
       refreshControl={<PullToRefresh onRefresh={syncNow.mutateAsync} />}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE,
+      }}
     >
+      {!props.entries.isError && <SyncNotice />}
       <PlaceholderContent {...props} onRetry={() => syncNow.mutate(undefined, { onError: showErrorToast })} />
     </ScrollView>
   );

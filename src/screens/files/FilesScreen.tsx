@@ -80,7 +80,6 @@ export function FilesScreen(): ReactElement {
           value={search.text}
           onChangeText={(text) => setSearch({ folderId, text })}
         />
-        <SyncNotice />
         {progress && (
           <Notice
             tone="neutral"
@@ -128,5 +127,5 @@ export function FilesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -8,7 +8,6 @@ import type { FreeSpaceCandidates } from '@/lib/jobs/freeSpaceTypes';
 import { JobCard } from '@/screens/jobs/JobCard';
 import { StatusHeading } from '@/screens/jobs/StatusHeading';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';
-import { TILE_MARGIN } from '@/screens/shared/SelectableTile';
 import { useCurrentJob } from '@/state/jobs';
 import { spacing } from '@/theme';
 
@@ -62,5 +61,5 @@ export function CandidateSummary({ candidates }: { candidates: FreeSpaceCandidat
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md, paddingHorizontal: TILE_MARGIN, paddingTop: spacing.sm },
+  summary: { gap: spacing.md },
 });

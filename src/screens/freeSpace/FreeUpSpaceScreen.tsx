@@ -20,7 +20,12 @@ import { formatBytes, joinDetails } from '@/lib/format';
 import { CellularSheet } from '@/screens/jobs/CellularSheet';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { RecyclingList } from '@/screens/shared/RecyclingList';
-import { SelectableTile, TILE_COLUMN_COUNT, TILE_GRID_PADDING } from '@/screens/shared/SelectableTile';
+import {
+  SelectableTile,
+  TILE_COLUMN_COUNT,
+  TILE_GRID_PADDING,
+  TILE_MARGIN,
+} from '@/screens/shared/SelectableTile';
 import { useFreeSpaceCandidates, useFreeUpSpace } from '@/state/freeSpace';
 import { spacing } from '@/theme';
 
@@ -74,6 +79,33 @@ export function FreeUpSpaceScreen(): ReactElement {
   }
 
   // The selection is frozen during a removal, which has already taken its list.
+  const listHeader = (
+    <View style={styles.controls}>
+      {deletedCount > 0 && (
+        <Notice
+          tone="success"
+          message={t('freeSpace.removed', { count: deletedCount, size: formatBytes(freedBytes) })}
+        />
+      )}
+      {keptCount > 0 && <Notice message={t('freeSpace.kept', { count: keptCount })} />}
+      <View>
+        <SectionTitle title={t('freeSpace.olderThan')} />
+        <ChipGroup
+          label={t('freeSpace.olderThan')}
+          options={MIN_AGE_OPTIONS_DAYS.map((value) => ({
+            value,
+            label: t(`freeSpace.ages.days${value}`),
+          }))}
+          value={minAgeDays}
+          onChange={(value) => removal.isPending || setMinAgeDays(value)}
+        />
+      </View>
+      {!candidates && !error && <SkeletonRows rowCount={2} />}
+      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
+      {candidates && !error && <CandidateSummary candidates={candidates} />}
+    </View>
+  );
+
   return (
     <Screen
       header={
@@ -84,51 +116,26 @@ export function FreeUpSpaceScreen(): ReactElement {
       }
       footer={renderFooter()}
     >
-      <View style={styles.controls}>
-        {deletedCount > 0 && (
-          <Notice
-            tone="success"
-            message={t('freeSpace.removed', { count: deletedCount, size: formatBytes(freedBytes) })}
+      <RecyclingList
+        data={error ? [] : candidates?.assets}
+        numColumns={TILE_COLUMN_COUNT}
+        keyExtractor={(asset) => asset.localId}
+        ListHeaderComponent={listHeader}
+        renderItem={({ item: { localId, fileName, sizeBytes, durationMs } }) => (
+          <SelectableTile
+            source="library"
+            id={localId}
+            label={joinDetails(fileName, formatBytes(sizeBytes))}
+            durationMs={durationMs}
+            isSelected={!keptIds.includes(localId)}
+            onPress={() => removal.isPending || setKeptIds((ids) => xor(ids, [localId]))}
           />
         )}
-        {keptCount > 0 && <Notice message={t('freeSpace.kept', { count: keptCount })} />}
-        <View>
-          <SectionTitle title={t('freeSpace.olderThan')} />
-          <ChipGroup
-            label={t('freeSpace.olderThan')}
-            options={MIN_AGE_OPTIONS_DAYS.map((value) => ({
-              value,
-              label: t(`freeSpace.ages.days${value}`),
-            }))}
-            value={minAgeDays}
-            onChange={(value) => removal.isPending || setMinAgeDays(value)}
-          />
-        </View>
-        {!candidates && !error && <SkeletonRows rowCount={2} />}
-      </View>
-      {error && <ErrorState error={error} onRetry={() => void refetch()} />}
-      {candidates && !error && (
-        <RecyclingList
-          data={candidates.assets}
-          numColumns={TILE_COLUMN_COUNT}
-          keyExtractor={(asset) => asset.localId}
-          ListHeaderComponent={<CandidateSummary candidates={candidates} />}
-          renderItem={({ item: { localId, fileName, sizeBytes, durationMs } }) => (
-            <SelectableTile
-              source="library"
-              id={localId}
-              label={joinDetails(fileName, formatBytes(sizeBytes))}
-              durationMs={durationMs}
-              isSelected={!keptIds.includes(localId)}
-              onPress={() => removal.isPending || setKeptIds((ids) => xor(ids, [localId]))}
-            />
-          )}
-          contentContainerStyle={{
-            paddingHorizontal: TILE_GRID_PADDING,
-            paddingBottom: hasCandidates ? spacing.sm : bottomClearance,
-          }}
-        />
-      )}
+        contentContainerStyle={{
+          paddingHorizontal: TILE_GRID_PADDING,
+          paddingBottom: hasCandidates ? spacing.sm : bottomClearance,
+        }}
+      />
       <CellularSheet
         isVisible={hasErrorCode(removal.error, 'wifi_required')}
         onClose={removal.reset}
@@ -138,4 +145,4 @@ export function FreeUpSpaceScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ controls: { gap: spacing.sm, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ controls: { gap: spacing.sm, paddingHorizontal: TILE_MARGIN } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ProgressRing, Text } from '@/components';
+import { Icon, ProgressRing, Text, useIsLargeText } from '@/components';
 import { formatPercent } from '@/lib/format';
 import { spacing } from '@/theme';
 
@@ -10,8 +10,9 @@ import type { StatusDescription } from './describeJob';
 /** The ring and the two lines at the top of a status card. */
 export function StatusHeading({ status }: { status: StatusDescription }): ReactElement {
   const { title, detail, fraction, ringColor, icon, iconColor = 'textSecondary' } = status;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isLargeText && styles.stacked]}>
       <ProgressRing fraction={fraction} color={ringColor}>
         {icon ? (
           <Icon name={icon} size={28} color={iconColor} />
@@ -21,7 +22,7 @@ export function StatusHeading({ status }: { status: StatusDescription }): ReactE
           </Text>
         )}
       </ProgressRing>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.fullWidth]}>
         <Text variant="heading" role="heading" aria-live="polite">
           {title}
         </Text>
@@ -38,4 +39,6 @@ export function StatusHeading({ status }: { status: StatusDescription }): ReactE
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingBottom: spacing.xs },
   texts: { flex: 1, gap: 1 },
+  stacked: { flexWrap: 'wrap', gap: spacing.sm },
+  fullWidth: { minWidth: '100%' },
 });

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
-import { EmptyState, useBottomClearance } from '@/components';
+import { EmptyState } from '@/components';
 import { createSelection } from '@/lib/jobs/selection';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';
 import { useScanProgress } from '@/state/people';
@@ -13,7 +12,6 @@ import { PeopleIllustration } from './PeopleIllustration';
 export function EmptyPeople(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bottomClearance = useBottomClearance();
   const { totalCount, pendingCount } = useScanProgress().data ?? { totalCount: 0, pendingCount: 0 };
   const { start, cellularSheet } = useJobStarter(() => navigation.navigate('Tabs', { screen: 'Home' }));
   const backUpAction = {
@@ -21,7 +19,7 @@ export function EmptyPeople(): ReactElement {
     onPress: () => start({ type: 'backup', selection: createSelection(['photo', 'video']) }),
   };
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomClearance }}>
+    <>
       <EmptyState
         illustration={<PeopleIllustration />}
         title={t('people.emptyTitle')}
@@ -29,6 +27,6 @@ export function EmptyPeople(): ReactElement {
         action={pendingCount === 0 ? backUpAction : undefined}
       />
       {cellularSheet}
-    </ScrollView>
+    </>
   );
 }

@@ -34,5 +34,18 @@ export function HiddenPeopleScreen(): ReactElement {
     );
   }
 
-  return <Screen header={<BackHeader title={t('people.hidden.title')} />}>{renderContent()}</Screen>;
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={t('people.hidden.title')}
+          subtitle={
+            hiddenPeople?.length ? t('people.hidden.count', { count: hiddenPeople.length }) : undefined
+          }
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, Notice, ProgressBar, showErrorToast, Text, type IconName } from '@/components';
+import {
+  Card,
+  IconTile,
+  Notice,
+  ProgressBar,
+  showErrorToast,
+  Text,
+  useIsLargeText,
+  type IconName,
+} from '@/components';
 import { getErrorMessage } from '@/lib/errors';
 import { AppError } from '@/lib/errors/appError';
 import { formatPercent } from '@/lib/format';
@@ -31,6 +40,7 @@ export function IndexingCard(): ReactElement | null {
   const status = useIndexingStatus();
   const { errorCode } = useFaceIndexerState();
   const indexFaces = useIndexFaces();
+  const isLargeText = useIsLargeText();
   if (!progress?.pendingCount) return null;
 
   if (status === 'running' && errorCode) {
@@ -53,7 +63,9 @@ export function IndexingCard(): ReactElement | null {
   const fraction = 1 - progress.pendingCount / progress.totalCount;
   return (
     <Card style={[styles.margins, styles.card]}>
-      <IconTile icon={STATUS_ICONS[status]} tone={status === 'running' ? 'accent' : 'neutral'} />
+      {!isLargeText && (
+        <IconTile icon={STATUS_ICONS[status]} tone={status === 'running' ? 'accent' : 'neutral'} />
+      )}
       <View style={styles.body}>
         <Text variant="subhead" weight="semibold">
           {title}

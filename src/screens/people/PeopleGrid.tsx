@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { PullToRefresh, Skeleton, Text, Touchable, useBottomClearance } from '@/components';
+import { PullToRefresh, Skeleton, Text, Touchable, useBottomClearance, useIsLargeText } from '@/components';
 import type { Person } from '@/database/faces/personQueries';
 import { RecyclingList } from '@/screens/shared/RecyclingList';
 import { usePullFeed } from '@/state/items';
@@ -12,13 +12,11 @@ import { radii, spacing } from '@/theme';
 
 import { FaceAvatar } from './FaceAvatar';
 
-/** From this text size on, a name needs half the screen's width. */
-const LARGE_FONT_SCALE = 1.4;
 const GRID_MARGIN = spacing.md;
 const CELL_PADDING = 10;
 
 function useGridLayout(): { columnCount: number; avatarSize: number } {
-  const columnCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 2 : 3;
+  const columnCount = useIsLargeText() ? 2 : 3;
   const cellWidth = Math.floor((useSafeAreaFrame().width - 2 * GRID_MARGIN) / columnCount);
   return { columnCount, avatarSize: cellWidth - 2 * CELL_PADDING };
 }
@@ -49,7 +47,6 @@ export function PeopleGrid({ people, onPress, namePrompt, footer }: PeopleGridPr
           weight="semibold"
           color={prompt ? 'accentText' : 'textPrimary'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.6}
           isCentered
           style={styles.name}
         >

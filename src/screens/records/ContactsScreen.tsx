@@ -20,6 +20,7 @@ function ContactRow({ row, position }: { row: RecordListRow; position: RowPositi
     <Row
       title={row.name}
       subtitle={row.summary?.detail ?? undefined}
+      subtitleLineCount={1}
       leading={<ContactAvatar name={row.name} photoUri={photoUri} size={sizes.iconTile} />}
       position={position}
       hasChevron

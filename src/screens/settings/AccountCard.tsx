@@ -20,7 +20,7 @@ export function AccountCard({ hasChevron }: { hasChevron?: boolean }): ReactElem
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text weight="semibold" numberOfLines={hasChevron ? 1 : undefined}>
+        <Text weight="semibold" numberOfLines={hasChevron ? 1 : undefined} ellipsizeMode="middle">
           {email}
         </Text>
         {usage && (

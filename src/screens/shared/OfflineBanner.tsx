@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles, Icon, Text } from '@/components';
 import { useIsOffline } from '@/state/network';
-import { radii, spacing } from '@/theme';
+import { HEADER_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 /** Belongs below a screen's header, and renders nothing while there is a network. */
 export function OfflineBanner(): ReactElement | null {
@@ -14,7 +14,12 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View role="status" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {t('common.offline')}
       </Text>
     </View>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components';
+import { LineIcon, Text } from '@/components';
 import { spacing } from '@/theme';
 
 export function LockNote({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.note}>
-      <Icon name="lock-closed" size={16} color="accentText" />
+      <LineIcon variant="caption" name="lock-closed" size={16} color="accentText" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {text}
       </Text>

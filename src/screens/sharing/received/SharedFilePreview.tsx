@@ -11,7 +11,7 @@ import type { SharedFile } from '@/lib/sharing/shareFormat';
 import { MediaView } from '@/screens/files/MediaView';
 import type { LinkAccess } from '@/services/sharing/linkContents';
 import { useSharedMediaUri, useSharedRendition, useSharedText } from '@/state/sharedFiles';
-import { radii, spacing } from '@/theme';
+import { palette, radii, spacing } from '@/theme';
 
 /** A larger video waits for a tap, because the player needs the whole file. */
 const MAX_AUTOMATIC_DOWNLOAD_BYTES = 32_000_000;
@@ -49,8 +49,13 @@ function DecodedMedia({
   kind: 'image' | 'video';
 }): ReactElement {
   const [isUndecodable, setIsUndecodable] = useState(false);
+  const styles = useStyles();
   if (isUndecodable) return <FilePlaceholder file={file} />;
-  return <MediaView uri={uri} kind={kind} name={file.name} onError={() => setIsUndecodable(true)} />;
+  return (
+    <View style={styles.media}>
+      <MediaView uri={uri} kind={kind} name={file.name} onError={() => setIsUndecodable(true)} />
+    </View>
+  );
 }
 
 function RenditionPreview({ access, file }: PreviewProps): ReactElement {
@@ -134,6 +139,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.group,
     backgroundColor: colors.surface,
   },
+  media: { flex: 1, backgroundColor: palette.black },
   progress: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
   text: { padding: spacing.lg },
 }));
