@@ -36,7 +36,13 @@ function drawShaded(path: string, color: string): string {
   return `<path d="${path}" fill="${color}"/><path d="${path}" fill="url(#light)"/>`;
 }
 
-function drawLine(path: string, color: string, width: number, opacity = 1, blur?: keyof typeof BLURS): string {
+function drawLine(
+  path: string,
+  color: string,
+  width: number,
+  opacity = 1,
+  blur?: keyof typeof BLURS,
+): string {
   const filter = blur ? `filter="url(#${blur})"` : '';
   return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" opacity="${opacity}" ${filter}/>`;
 }

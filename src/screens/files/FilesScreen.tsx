@@ -15,7 +15,6 @@ import { Breadcrumbs } from './Breadcrumbs';
 import { FileList } from './FileList';
 import { FilesHeader } from './FilesHeader';
 import { FilesPlaceholder } from './FilesPlaceholder';
-import { SyncNotice } from './SyncNotice';
 import { useBulkActions } from './useBulkActions';
 import { useEntryActions } from './useEntryActions';
 import { useFileImport } from './useFileImport';
