@@ -117,6 +117,8 @@ export function FreeUpSpaceScreen(): ReactElement {
       footer={renderFooter()}
     >
       <RecyclingList
+        // A new key scrolls to the top, where the result of a removal shows.
+        key={String(removal.isSuccess)}
         data={error ? [] : candidates?.assets}
         numColumns={TILE_COLUMN_COUNT}
         keyExtractor={(asset) => asset.localId}
