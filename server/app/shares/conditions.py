@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, and_, exists, literal_column, or_, select, true
 from sqlmodel import col
 
 from app.items.models import ItemRow
@@ -10,12 +10,27 @@ from app.shares.models import ShareEntryRow, ShareGrantRow, ShareRow
 
 HAS_VIEWS_LEFT = or_(col(ShareRow.max_views).is_(None), col(ShareRow.views) < ShareRow.max_views)
 
+# Scalar subqueries, because as joins stale statistics can make them read every entry of a link.
+HAS_LIVE_ITEM = (
+    select(col(ItemRow.deleted_at).is_(None))
+    .where(
+        col(ItemRow.account_id) == ShareEntryRow.account_id,
+        col(ItemRow.id) == ShareEntryRow.item_id,
+    )
+    .correlate(ShareEntryRow)
+    .scalar_subquery()
+)
 IS_SERVED_ENTRY = and_(
     col(ShareEntryRow.account_id) == ShareRow.account_id,
     col(ShareEntryRow.share_id) == ShareRow.id,
-    col(ItemRow.account_id) == ShareEntryRow.account_id,
-    col(ItemRow.id) == ShareEntryRow.item_id,
-    col(ItemRow.deleted_at).is_(None),
+    HAS_LIVE_ITEM,
+)
+HAS_SERVED_ENTRY = (
+    select(true())
+    .where(IS_SERVED_ENTRY)
+    .correlate(ShareRow)
+    .limit(literal_column("1"))
+    .scalar_subquery()
 )
 
 

@@ -6,7 +6,7 @@ from base64 import b64decode
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import exists, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlmodel import col
 
@@ -20,7 +20,7 @@ from app.context import AppContext
 from app.database.bulk import is_in, upsert_rows
 from app.errors import ApiError, ErrorCode
 from app.limits import GRANT_IDLE_LIFETIME, MAX_LINK_BATCH_BYTES
-from app.shares.conditions import IS_SERVED_ENTRY, is_live
+from app.shares.conditions import HAS_LIVE_ITEM, HAS_SERVED_ENTRY, IS_SERVED_ENTRY, is_live
 from app.shares.models import ShareEntryRow, ShareGrantRow, ShareRow
 from app.shares.schemas import LinkContents, LinkEntry, LinkInfo, LinkView, OpenLinkRequest
 
@@ -39,7 +39,7 @@ async def load_live_share(
     query = select(ShareRow).where(
         col(ShareRow.token) == token,
         is_live(context.clock.get_time()),
-        exists().where(IS_SERVED_ENTRY),
+        HAS_SERVED_ENTRY,
     )
     if should_lock:
         query = query.with_for_update(key_share=True)
@@ -164,11 +164,13 @@ async def authorize_blobs(context: AppContext, token: str, grant: str, blob_ids:
     """Returns the id of the link's account, if the link serves every one of `blob_ids`."""
     async with context.database.connect() as session:
         share = await load_granted_share(context, session, token, grant)
+        # No index serves the first two conditions, which leaves the planner the one on `blob_id`.
         served_ids = await session.scalars(
             select(col(ShareEntryRow.blob_id)).where(
-                col(ShareRow.token) == token,
-                IS_SERVED_ENTRY,
+                col(ShareEntryRow.account_id).is_not_distinct_from(share.account_id),
+                col(ShareEntryRow.share_id).is_not_distinct_from(share.id),
                 is_in(ShareEntryRow.blob_id, blob_ids),
+                HAS_LIVE_ITEM,
             )
         )
     if set(served_ids) != blob_ids:
