@@ -11,6 +11,7 @@ import { isPending, type SyncNode } from '@/lib/sync/syncNode';
 
 import { isInList, replaceRows } from '../bulkQueries';
 import type { QueryExecutor } from '../database';
+import { readInPages } from '../readInPages';
 import { syncNodes } from '../schema/files';
 
 /** Bounds the time for which one write holds the JavaScript thread. */
@@ -27,7 +28,9 @@ export function hasParent(parentId: string | null): SQL {
 
 function selectNodes(executor: QueryExecutor, condition: SQL | undefined): Promise<SyncNode[]> {
   const { id, kind, local, base, sent } = syncNodes;
-  return executor.select({ id, kind, local, base, sent }).from(syncNodes).where(condition);
+  return readInPages(executor, syncNodes, condition, (reader, where, limit) =>
+    reader.select({ id, kind, local, base, sent }).from(syncNodes).where(where).limit(limit),
+  );
 }
 
 export function getNodes(executor: QueryExecutor, ids: readonly string[]): Promise<SyncNode[]> {

@@ -1,8 +1,10 @@
-import { and, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 
 import type { RecordKind, RecordSummary } from '@/lib/records/recordSummary';
 
 import type { QueryExecutor } from '../database';
+import { readItems } from '../items/itemQueries';
 import { items, type Item } from '../schema/items';
 import { records } from '../schema/records';
 
@@ -10,17 +12,19 @@ function isLiveRecord(kind: RecordKind): SQL | undefined {
   return and(eq(items.kind, kind), isNull(items.deletedAtMs));
 }
 
+/** Keeps one item for each content among those that match `condition`. */
+function isFirstOfContent(condition: SQL | undefined): SQL {
+  return sql`rowid in (select min(rowid) from ${items} where ${condition} group by contentHash)`;
+}
+
 /** The most recently written come first. */
-export function listDeviceItems(
+export async function listDeviceItems(
   executor: QueryExecutor,
   kind: RecordKind,
   deviceId: string,
 ): Promise<Item[]> {
-  return executor
-    .select()
-    .from(items)
-    .where(and(isLiveRecord(kind), eq(items.deviceId, deviceId)))
-    .orderBy(desc(items.revision));
+  const deviceItems = await readItems(executor, and(isLiveRecord(kind), eq(items.deviceId, deviceId)));
+  return deviceItems.sort((first, second) => second.revision - first.revision);
 }
 
 export function listHoldingDevices(
@@ -34,22 +38,14 @@ export function listHoldingDevices(
 }
 
 /** One item for each content. */
-export function listDistinctItems(executor: QueryExecutor, kind: RecordKind): Promise<Item[]> {
-  return executor
-    .select()
-    .from(items)
-    .where(isLiveRecord(kind))
-    .groupBy(items.contentHash)
-    .orderBy(items.searchText);
+export async function listDistinctItems(executor: QueryExecutor, kind: RecordKind): Promise<Item[]> {
+  return sortBy(await readItems(executor, isFirstOfContent(isLiveRecord(kind))), ['searchText']);
 }
 
 /** One item for each content that the index does not hold yet. */
 export function listUnindexedItems(executor: QueryExecutor, kind: RecordKind): Promise<Item[]> {
-  return executor
-    .select()
-    .from(items)
-    .where(and(isLiveRecord(kind), sql`${items.contentHash} not in (select contentHash from ${records})`))
-    .groupBy(items.contentHash);
+  const isUnindexed = sql`${items.contentHash} not in (select contentHash from ${records})`;
+  return readItems(executor, isFirstOfContent(and(isLiveRecord(kind), isUnindexed)));
 }
 
 export interface RecordListRow {

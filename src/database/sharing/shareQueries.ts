@@ -1,7 +1,8 @@
-import { and, isNull, or } from 'drizzle-orm';
+import { and, isNull, or, type SQL } from 'drizzle-orm';
 
 import { isInList } from '@/database/bulkQueries';
 import type { QueryExecutor } from '@/database/database';
+import { readItems } from '@/database/items/itemQueries';
 import { defineProperty } from '@/database/properties';
 import { type Folder, folders, type Item, items } from '@/database/schema/items';
 import type { Share } from '@/lib/api/generated';
@@ -13,20 +14,24 @@ export function getLiveFolders(executor: QueryExecutor): Promise<Folder[]> {
   return executor.select().from(folders).where(isNull(folders.deletedAtMs));
 }
 
-/** Returns up to `limit` live items that are in `itemIds`, or directly inside one of `folderIds`. */
+function isLiveSelectedItem(itemIds: string[], folderIds: string[]): SQL | undefined {
+  const isInFolder = folderIds.length > 0 ? isInList(items.parentFolderId, folderIds) : undefined;
+  return and(isNull(items.deletedAtMs), or(isInList(items.id, itemIds), isInFolder));
+}
+
+export function countLiveItems(
+  executor: QueryExecutor,
+  itemIds: string[],
+  folderIds: string[],
+): Promise<number> {
+  return executor.$count(items, isLiveSelectedItem(itemIds, folderIds));
+}
+
+/** Returns the live items that are in `itemIds`, or directly inside one of `folderIds`. */
 export function getLiveItems(
   executor: QueryExecutor,
   itemIds: string[],
   folderIds: string[],
-  limit: number,
 ): Promise<Item[]> {
-  const isSelected = or(
-    isInList(items.id, itemIds),
-    folderIds.length > 0 ? isInList(items.parentFolderId, folderIds) : undefined,
-  );
-  return executor
-    .select()
-    .from(items)
-    .where(and(isNull(items.deletedAtMs), isSelected))
-    .limit(limit);
+  return readItems(executor, isLiveSelectedItem(itemIds, folderIds));
 }

@@ -71,10 +71,7 @@ export async function getCachedShareLinks(context: AccountContext): Promise<List
   if (!shares) return null;
   const links = await Promise.all(shares.map((share) => decryptListedLink(context, share)));
   const coverIds = compact(links.map((link) => link.metadata?.coverItemId));
-  const covers = keyBy(
-    await getLiveItems(context.database, coverIds, [], coverIds.length),
-    (item) => item.id,
-  );
+  const covers = keyBy(await getLiveItems(context.database, coverIds, []), (item) => item.id);
   return links.map((link) => ({ ...link, coverItem: covers[link.metadata?.coverItemId ?? ''] }));
 }
 

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 
 import type { QueryExecutor } from '@/database/database';
 import type { Folder, Item } from '@/database/schema/items';
-import { getLiveFolders, getLiveItems } from '@/database/sharing/shareQueries';
+import { countLiveItems, getLiveFolders, getLiveItems } from '@/database/sharing/shareQueries';
 import { AppError } from '@/lib/errors/appError';
 import { MAX_SHARE_ENTRY_COUNT, type ShareMetadata } from '@/lib/sharing/shareFormat';
 import type { ShareTarget } from '@/lib/sharing/shareTarget';
@@ -46,11 +46,12 @@ export async function resolveShareTarget(
     roots.map((root) => [root.id, onlyFolder ? [] : [root.name]]),
   );
 
-  const items = await getLiveItems(database, target.itemIds, [...paths.keys()], MAX_SHARE_ENTRY_COUNT + 1);
-  if (items.length === 0) throw new AppError('nothing_to_share', 'The target holds no stored item');
-  if (items.length > MAX_SHARE_ENTRY_COUNT) {
+  const folderIds = [...paths.keys()];
+  if ((await countLiveItems(database, target.itemIds, folderIds)) > MAX_SHARE_ENTRY_COUNT) {
     throw new AppError('too_many_share_entries', `The target holds more than ${MAX_SHARE_ENTRY_COUNT} items`);
   }
+  const items = await getLiveItems(database, target.itemIds, folderIds);
+  if (items.length === 0) throw new AppError('nothing_to_share', 'The target holds no stored item');
   return {
     metadata: describeSelection(items, onlyFolder),
     entries: items.map((item) => ({

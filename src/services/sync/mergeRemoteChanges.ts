@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import type { QueryExecutor } from '@/database/database';
@@ -5,6 +6,7 @@ import { getRemoteChanges, mergePosition, type RemoteChanges } from '@/database/
 import { findStoredContent } from '@/database/files/storedContents';
 import { countPendingNodes, getAllNodes, getNodes, removeNodes, saveNodes } from '@/database/files/syncNodes';
 import { feedGeneration, isFeedComplete } from '@/database/items/feedProperties';
+import { ROWS_PER_READ } from '@/database/readInPages';
 import { indexById } from '@/lib/sync/folderTree';
 import { planMerge, planMergeAfterRestore, planPurge } from '@/lib/sync/planMerge';
 import type { SyncNode } from '@/lib/sync/syncNode';
@@ -35,16 +37,18 @@ async function mergeMirror(transaction: QueryExecutor): Promise<number> {
   const changes = await getRemoteChanges(transaction, isServerRestored ? 0 : (position?.revision ?? 0));
   if (!isServerRestored && changes.revision === position?.revision) return 0;
 
-  const nodes = indexById(
-    await getNodes(
-      transaction,
-      changes.nodes.map(({ id }) => id),
-    ),
-  );
   const lostCount = isServerRestored ? await markLostNodes(transaction, changes) : 0;
   const planNode = isServerRestored ? planMergeAfterRestore : planMerge;
-  const mergedNodes = changes.nodes.flatMap((remote) => planNode(nodes.get(remote.id), remote, createUuid));
-  await saveNodes(transaction, await dropEmptyCopies(transaction, mergedNodes));
+  for (const remotes of chunk(changes.nodes, ROWS_PER_READ)) {
+    const nodes = indexById(
+      await getNodes(
+        transaction,
+        remotes.map(({ id }) => id),
+      ),
+    );
+    const mergedNodes = remotes.flatMap((remote) => planNode(nodes.get(remote.id), remote, createUuid));
+    await saveNodes(transaction, await dropEmptyCopies(transaction, mergedNodes));
+  }
   const purgedCount = await applyPurges(transaction, changes.purgedIds);
   await mergePosition.set(transaction, { generation, revision: changes.revision });
   return lostCount + changes.nodes.length + purgedCount;
