@@ -20,7 +20,7 @@ export function createDirectoryCalendarStore(directory: string): CalendarStore {
       const uid = randomUUID();
       const path = join(directory, `${uid}.ics`);
       mkdirSync(directory, { recursive: true });
-      writeFileSync(`${path}.part`, formatIcalendar([{ uid, event }], Date.now()));
+      writeFileSync(`${path}.part`, [...formatIcalendar([{ uid, event }], Date.now())].join(''));
       renameSync(`${path}.part`, path);
       return { unsupportedFields: [] };
     },

@@ -10,10 +10,12 @@ import { fromNativeContact, toNativeContact } from '@/lib/contacts/nativeContact
 import { AppError } from '@/lib/errors/appError';
 import { readLocalRecord, type LocalRecord } from '@/lib/records/localRecord';
 import type { CreatedRecord, UnsupportedField } from '@/lib/records/createdRecord';
+import { createTimeSlicer, mapInSlices } from '@/lib/time/timers';
 import type { ContactListing, ContactStore } from '@/platform/contacts';
 
 import { expoDeviceInfo } from '../expoDeviceInfo';
 import { expoRenditionRenderer } from '../expoRenditionRenderer';
+import { nativeClock } from '../nativeClock';
 import { toPermissionStatus } from '../permissionStatus';
 import { addAndroidDetails, type ListedContact } from './androidContactDetails';
 
@@ -90,7 +92,7 @@ async function listContacts(): Promise<ContactListing> {
   const contacts =
     operatingSystem === 'ios' ? details.map((native) => ({ native })) : await addAndroidDetails(details);
   return {
-    records: contacts.flatMap(toLocalRecords),
+    records: (await mapInSlices(contacts, createTimeSlicer(nativeClock), toLocalRecords)).flat(),
     localIdsWithPhoto: new Set(details.filter(({ thumbnail }) => thumbnail).map(({ id }) => id)),
   };
 }

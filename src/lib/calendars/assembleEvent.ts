@@ -1,5 +1,7 @@
 import { partition } from 'es-toolkit';
 
+import { mapInSlices, type TimeSlicer } from '@/lib/time/timers';
+
 import { createCalendarEvent, type Calendar, type CalendarEvent } from './calendarEvent';
 import { addToEventTime, parseEventTime, type TimeRange } from './eventTime';
 import {
@@ -40,15 +42,18 @@ export function assembleSingleEvent(
 }
 
 /** Builds one event from the `occurrences` that the phone listed for a series within `range`. */
-export function assembleSeries(
+export async function assembleSeries(
   source: NativeEventSource & { occurrences: NativeOccurrence[]; seriesStartDate: string },
   range: TimeRange,
   phone: PhoneSettings,
-): CalendarEvent {
+  yieldIfDue: TimeSlicer,
+): Promise<CalendarEvent> {
   const event = assembleSingleEvent(source, phone);
   const form = getNativeTimeForm(source.template, phone);
   const [detached, regular] = partition(source.occurrences, ({ isDetached }) => isDetached === true);
-  const regularStarts = regular.map(({ startDate }) => fromNativeTime(startDate, form, phone));
+  const regularStarts = await mapInSlices(regular, yieldIfDue, ({ startDate }) =>
+    fromNativeTime(startDate, form, phone),
+  );
   const overrides = detached.map((occurrence) => ({
     originalStart: fromNativeTime(occurrence.originalStartDate ?? occurrence.startDate, form, phone),
     ...fromNativeDetails(occurrence, phone),
@@ -69,6 +74,9 @@ export function assembleSeries(
     start,
     end: addToEventTime(start, parseEventTime(event.end) - parseEventTime(event.start)),
     timeZone,
-    recurrence: { ...inferRecurrence({ start, timeZone }, rule, observedStarts, range), overrides },
+    recurrence: {
+      ...(await inferRecurrence({ start, timeZone }, rule, observedStarts, range, yieldIfDue)),
+      overrides,
+    },
   });
 }

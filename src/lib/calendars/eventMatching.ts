@@ -1,10 +1,9 @@
-import { groupBy } from 'es-toolkit';
-
 import { normalizeForMatching } from '@/lib/records/matchingText';
+import { mapInSlices, type TimeSlicer } from '@/lib/time/timers';
 
 import type { CalendarEvent } from './calendarEvent';
 import { getTimeForm, parseEventTime, toEpochMs } from './eventTime';
-import { listExceptionStarts, listOccurrences } from './occurrences';
+import { iterateOccurrences, listExceptionStarts, listOccurrences } from './occurrences';
 
 /** One event that a restore could write. */
 export interface EventCandidate {
@@ -39,10 +38,15 @@ function hasEqualDetails(event: CalendarEvent, existing: CalendarEvent): boolean
 }
 
 /** A series also answers for its own start, which can be a deleted or moved occurrence. */
-function listMatchTargets(event: CalendarEvent, endMs: number): CalendarEvent[] {
-  const occurrences = listOccurrences(event, endMs);
-  const hasOwnStart = occurrences.some(({ start, title }) => start === event.start && title === event.title);
-  return hasOwnStart ? occurrences : [event, ...occurrences];
+function* iterateMatchTargets(events: CalendarEvent[], endMs: number): Generator<CalendarEvent> {
+  for (const event of events) {
+    let hasOwnStart = false;
+    for (const occurrence of iterateOccurrences(event, endMs)) {
+      hasOwnStart ||= occurrence.start === event.start && occurrence.title === event.title;
+      yield occurrence;
+    }
+    if (!hasOwnStart) yield event;
+  }
 }
 
 function listCandidateKeys(event: CalendarEvent, { timeZone, endMs }: MatchingScope): string[] {
@@ -57,33 +61,48 @@ function listCandidateKeys(event: CalendarEvent, { timeZone, endMs }: MatchingSc
  * device, preferably one with equal details, and otherwise the first in order. A device's missing
  * events count as existing for the next device, so that two backups of one calendar restore it once.
  */
-export function selectMissingEvents<Candidate extends EventCandidate>(
+export async function selectMissingEvents<Candidate extends EventCandidate>(
   candidates: Candidate[],
   existingEvents: CalendarEvent[],
   scope: MatchingScope,
-): Set<Candidate> {
-  const getKey = (event: CalendarEvent): string => getEventKey(event, scope.timeZone);
-  const listTargets = (event: CalendarEvent): CalendarEvent[] => listMatchTargets(event, scope.endMs);
+  yieldIfDue: TimeSlicer,
+): Promise<Set<Candidate>> {
+  const targetsByKey = new Map<string, CalendarEvent[]>();
+  const claimedTargets = new Set<CalendarEvent>();
   const missingCandidates = new Set<Candidate>();
-  let targets = existingEvents.flatMap(listTargets);
 
+  async function addTargets(events: CalendarEvent[]): Promise<void> {
+    for (const target of iterateMatchTargets(events, scope.endMs)) {
+      await yieldIfDue();
+      const key = getEventKey(target, scope.timeZone);
+      targetsByKey.set(key, [...(targetsByKey.get(key) ?? []), target]);
+    }
+  }
+
+  /** Returns those of `claimants` that found no target. */
+  async function claimTargets(
+    claimants: Candidate[],
+    isAcceptable: typeof hasEqualDetails,
+  ): Promise<Candidate[]> {
+    const claims = await mapInSlices(claimants, yieldIfDue, ({ event }) => {
+      const target = listCandidateKeys(event, scope)
+        .flatMap((key) => targetsByKey.get(key) ?? [])
+        .find((existing) => !claimedTargets.has(existing) && isAcceptable(event, existing));
+      if (target) claimedTargets.add(target);
+      return target;
+    });
+    return claimants.filter((_, index) => !claims[index]);
+  }
+
+  let addedEvents = existingEvents;
   for (const deviceId of new Set(candidates.flatMap(({ deviceIds }) => deviceIds))) {
-    const unclaimedByKey = groupBy(targets, getKey);
-
-    const claimTarget = ({ event }: Candidate, isAcceptable: typeof hasEqualDetails): boolean =>
-      listCandidateKeys(event, scope).some((key) => {
-        const targetIndex = unclaimedByKey[key]?.findIndex((target) => isAcceptable(event, target)) ?? -1;
-        if (targetIndex >= 0) unclaimedByKey[key]?.splice(targetIndex, 1);
-        return targetIndex >= 0;
-      });
-
-    const unmatched = candidates
-      .filter(({ deviceIds }) => deviceIds.includes(deviceId))
-      .filter((candidate) => !claimTarget(candidate, hasEqualDetails))
-      .filter((candidate) => !claimTarget(candidate, () => true))
-      .filter((candidate) => !missingCandidates.has(candidate));
-    for (const candidate of unmatched) missingCandidates.add(candidate);
-    targets = [...targets, ...unmatched.flatMap(({ event }) => listTargets(event))];
+    await addTargets(addedEvents);
+    claimedTargets.clear();
+    const ownCandidates = candidates.filter(({ deviceIds }) => deviceIds.includes(deviceId));
+    const unmatched = await claimTargets(await claimTargets(ownCandidates, hasEqualDetails), () => true);
+    const newlyMissing = unmatched.filter((candidate) => !missingCandidates.has(candidate));
+    for (const candidate of newlyMissing) missingCandidates.add(candidate);
+    addedEvents = newlyMissing.map(({ event }) => event);
   }
   return missingCandidates;
 }

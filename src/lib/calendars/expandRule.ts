@@ -73,24 +73,26 @@ function createIterator(rule: RecurrenceRule, wallClockStart: Date): ICAL.RecurI
   return ICAL.Recur.fromData(toJcalRule(explicitRule)).iterator(start);
 }
 
-/** Returns the start of the series, and then each start that `rule` produces before `endMs`. */
-export function expandRule(series: SeriesStart, rule: RecurrenceRule, endMs: number): EventTime[] {
+/** Yields the start of the series, and then each start that `rule` produces before `endMs`. */
+export function* iterateRule(series: SeriesStart, rule: RecurrenceRule, endMs: number): Generator<EventTime> {
   const form = getTimeForm(series.start);
   const wallClockStart = getWallClockStart(series);
   const lastMs = Math.min(endMs - 1, rule.until ? parseEventTime(rule.until) : Infinity);
   const iterator = createIterator(rule, wallClockStart);
-  const starts = [series.start];
+  yield series.start;
 
-  while (starts.length < (rule.count ?? Infinity)) {
+  let startCount = 1;
+  while (startCount < (rule.count ?? Infinity)) {
     const next: ICAL.Time | null = iterator.next();
     if (!next) break;
     const wallClockMs = Date.UTC(next.year, next.month - 1, next.day, next.hour, next.minute, next.second);
     if (wallClockMs <= wallClockStart.getTime()) continue;
     const timeMs = form === 'instant' ? fromWallClockMs(wallClockMs, series.timeZone ?? 'UTC') : wallClockMs;
     if (timeMs > lastMs) break;
-    if (starts.push(formatEventTime(timeMs, form)) > MAX_OCCURRENCE_COUNT) {
+    startCount += 1;
+    if (startCount > MAX_OCCURRENCE_COUNT) {
       throw new AppError('malformed_record', `The series has more than ${MAX_OCCURRENCE_COUNT} occurrences`);
     }
+    yield formatEventTime(timeMs, form);
   }
-  return starts;
 }

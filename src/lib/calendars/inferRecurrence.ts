@@ -1,8 +1,10 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference, identity, uniq } from 'es-toolkit';
+
+import { mapInSlices, type TimeSlicer } from '@/lib/time/timers';
 
 import type { Recurrence, RecurrenceRule } from './calendarEvent';
 import { parseEventTime, type EventTime, type TimeRange } from './eventTime';
-import { expandRule, getWallClockStart, WEEKDAYS, type SeriesStart } from './expandRule';
+import { getWallClockStart, iterateRule, WEEKDAYS, type SeriesStart } from './expandRule';
 
 type RuleFit = Omit<Recurrence, 'overrides'>;
 
@@ -48,13 +50,16 @@ function listCandidateRules(
   }
 }
 
-function fitRule(
+async function fitRule(
   series: SeriesStart,
   rule: RecurrenceRule | undefined,
   observedStarts: EventTime[],
   range: TimeRange,
-): RuleFit {
-  const ruleStarts = rule ? expandRule(series, rule, range.endMs) : [series.start];
+  yieldIfDue: TimeSlicer,
+): Promise<RuleFit> {
+  const ruleStarts = rule
+    ? await mapInSlices(iterateRule(series, rule, range.endMs), yieldIfDue, identity)
+    : [series.start];
   const expectedStarts = ruleStarts.filter((start) => isInRange(start, range));
   return {
     rule,
@@ -71,19 +76,23 @@ function countMismatches({ additionalStarts, excludedStarts }: RuleFit): number 
  * Phones list occurrences, and neither deleted ones nor the whole rule. Returns the rule that comes
  * closest to `observedStarts`, and the differences with which it gives exactly those within `range`.
  */
-export function inferRecurrence(
+export async function inferRecurrence(
   series: SeriesStart,
   reportedRule: RecurrenceRule | undefined,
   observedStarts: EventTime[],
   range: TimeRange,
-): RuleFit {
-  const reportedFit = fitRule(series, reportedRule, observedStarts, range);
+  yieldIfDue: TimeSlicer,
+): Promise<RuleFit> {
+  const reportedFit = await fitRule(series, reportedRule, observedStarts, range, yieldIfDue);
   // Deleted occurrences alone do not make a rule wrong, unless they are the days that a daily rule leaves out.
   const isRuleDoubtful =
     reportedFit.additionalStarts.length > 0 ||
     (reportedRule?.frequency === 'daily' && reportedFit.excludedStarts.length > 7);
   if (!reportedRule || reportedRule.weekdays || reportedRule.monthDays || !isRuleDoubtful) return reportedFit;
-  return listCandidateRules(series, reportedRule, observedStarts)
-    .map((rule) => fitRule(series, rule, observedStarts, range))
-    .reduce((best, fit) => (countMismatches(fit) < countMismatches(best) ? fit : best), reportedFit);
+  let bestFit = reportedFit;
+  for (const rule of listCandidateRules(series, reportedRule, observedStarts)) {
+    const fit = await fitRule(series, rule, observedStarts, range, yieldIfDue);
+    if (countMismatches(fit) < countMismatches(bestFit)) bestFit = fit;
+  }
+  return bestFit;
 }

@@ -30,7 +30,7 @@ function readSeries(
   startDates: string[],
   fields: Partial<NativeOccurrence>,
   phone: PhoneSettings,
-): CalendarEvent {
+): Promise<CalendarEvent> {
   const occurrences = startDates.map((startDate) => createOccurrence(startDate, fields));
   const template = occurrences[0]!;
   const source = {
@@ -40,7 +40,7 @@ function readSeries(
     occurrences,
     seriesStartDate: template.startDate,
   };
-  return assembleSeries(source, RANGE, phone);
+  return assembleSeries(source, RANGE, phone, async () => {});
 }
 
 describe('reading', () => {
@@ -69,10 +69,10 @@ describe('reading', () => {
     ).toBeUndefined();
   });
 
-  test('the zone of an iOS series follows from its clock change', () => {
+  test('the zone of an iOS series follows from its clock change', async () => {
     const startDates = ['2026-03-03T14:00:00.000Z', '2026-03-10T13:00:00.000Z'];
 
-    const event = readSeries(
+    const event = await readSeries(
       startDates,
       { timeZone: 'EST', recurrenceRule: { frequency: 'weekly', occurrence: 2 } },
       IOS,
@@ -90,10 +90,10 @@ describe('reading', () => {
     ['monthly', ['2026-01-31', '2026-02-28', '2026-03-31', '2026-04-30'], { monthDays: [-1] }],
   ])(
     'the days that Android drops from a %s rule follow from its occurrences',
-    (frequency, dates, expectedDays) => {
+    async (frequency, dates, expectedDays) => {
       const startDates = dates.map((date) => `${date}T09:00:00.000Z`);
 
-      const event = readSeries(startDates, { recurrenceRule: { frequency, occurrence: 4 } }, ANDROID);
+      const event = await readSeries(startDates, { recurrenceRule: { frequency, occurrence: 4 } }, ANDROID);
 
       expect(event.recurrence).toMatchObject({
         rule: expectedDays,
@@ -103,10 +103,10 @@ describe('reading', () => {
     },
   );
 
-  test('iOS numbers read weekdays from Sunday', () => {
+  test('iOS numbers read weekdays from Sunday', async () => {
     const recurrenceRule = { frequency: 'weekly', daysOfTheWeek: [{ dayOfTheWeek: 1, weekNumber: 0 }] };
 
-    const event = readSeries(['2026-12-27T09:00:00.000Z'], { recurrenceRule }, IOS);
+    const event = await readSeries(['2026-12-27T09:00:00.000Z'], { recurrenceRule }, IOS);
 
     expect(event.recurrence?.rule?.weekdays).toEqual(['SU']);
   });
@@ -115,8 +115,8 @@ describe('reading', () => {
     expect(readSingle(createOccurrence('2026-01-10T09:00:00.000Z', { status }), IOS).status).toBe('canceled');
   });
 
-  test('a series whose rule is unreadable keeps its dates', () => {
-    const event = readSeries(
+  test('a series whose rule is unreadable keeps its dates', async () => {
+    const event = await readSeries(
       ['2026-03-02T09:00:00.000Z', '2026-03-02T15:00:00.000Z'],
       { recurrenceRule: null },
       ANDROID,

@@ -1,8 +1,8 @@
-import { omit, sortBy, union } from 'es-toolkit';
+import { omit, sortBy } from 'es-toolkit';
 
 import type { CalendarEvent, Recurrence } from './calendarEvent';
 import { addToEventTime, getTimeForm, parseEventTime, type EventTime } from './eventTime';
-import { expandRule } from './expandRule';
+import { iterateRule } from './expandRule';
 
 /** Returns the occurrence of `event` at `start` as an event of its own. */
 export function createOccurrence(event: CalendarEvent, start: EventTime): CalendarEvent {
@@ -21,10 +21,14 @@ export function applyOverride(
   };
 }
 
+function iterateRuleStarts(event: CalendarEvent, endMs: number): Iterable<EventTime> {
+  const rule = event.recurrence?.rule;
+  return rule ? iterateRule(event, rule, endMs) : [event.start];
+}
+
 /** Returns the starts of the rule's occurrences before `endMs`, including the excluded and overridden ones. */
 export function listRuleStarts(event: CalendarEvent, endMs: number): EventTime[] {
-  const rule = event.recurrence?.rule;
-  return rule ? expandRule(event, rule, endMs) : [event.start];
+  return [...iterateRuleStarts(event, endMs)];
 }
 
 /** Returns the original starts of the occurrences that were deleted, moved or edited. */
@@ -32,14 +36,21 @@ export function listExceptionStarts(recurrence: Recurrence): EventTime[] {
   return [...recurrence.excludedStarts, ...recurrence.overrides.map(({ originalStart }) => originalStart)];
 }
 
-/** Returns what a calendar shows of `event`, in order, with its rule followed until `endMs`. */
-export function listOccurrences(event: CalendarEvent, endMs: number): CalendarEvent[] {
+/** Yields what a calendar shows of `event`, in no particular order, with its rule followed until `endMs`. */
+export function* iterateOccurrences(event: CalendarEvent, endMs: number): Generator<CalendarEvent> {
   const { recurrence } = event;
-  if (!recurrence) return [event];
-  const exceptionStarts = new Set(listExceptionStarts(recurrence));
-  const regularOccurrences = union(listRuleStarts(event, endMs), recurrence.additionalStarts)
-    .filter((start) => !exceptionStarts.has(start))
-    .map((start) => createOccurrence(event, start));
-  const editedOccurrences = recurrence.overrides.map((override) => applyOverride(event, override));
-  return sortBy([...regularOccurrences, ...editedOccurrences], ['start']);
+  if (!recurrence) return yield event;
+  const usedStarts = new Set(listExceptionStarts(recurrence));
+  for (const starts of [iterateRuleStarts(event, endMs), recurrence.additionalStarts]) {
+    for (const start of starts) {
+      if (!usedStarts.has(start)) yield createOccurrence(event, start);
+      usedStarts.add(start);
+    }
+  }
+  for (const override of recurrence.overrides) yield applyOverride(event, override);
+}
+
+/** Like `iterateOccurrences`, in the order of their starts. */
+export function listOccurrences(event: CalendarEvent, endMs: number): CalendarEvent[] {
+  return sortBy([...iterateOccurrences(event, endMs)], ['start']);
 }

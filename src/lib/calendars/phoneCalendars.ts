@@ -1,4 +1,5 @@
 import { AppError } from '@/lib/errors/appError';
+import { createTimeSlicer } from '@/lib/time/timers';
 import type { CalendarStore } from '@/platform/calendars';
 import type { Clock } from '@/platform/clock';
 import type { DeviceInfo } from '@/platform/deviceInfo';
@@ -19,7 +20,7 @@ import { listUnsupportedEventFields, toNativeEvent, toNativeTime } from './toNat
 
 interface PhoneEnvironment {
   deviceInfo: Pick<DeviceInfo, 'operatingSystem' | 'getTimeZone'>;
-  clock: Pick<Clock, 'getTimeMs'>;
+  clock: Clock;
 }
 
 async function removeOnFailure(
@@ -123,7 +124,7 @@ export function createPhoneCalendars(
   return {
     recurrenceSupport: deviceInfo.operatingSystem === 'ios' ? 'exceptions' : 'basic',
 
-    listEvents: (range, signal) => readPhoneEvents(api, getPhone(), range, signal),
+    listEvents: (range, signal) => readPhoneEvents(api, getPhone(), range, signal, createTimeSlicer(clock)),
 
     async prepareCalendar(calendar) {
       const { id, title } = await findOrCreateCalendar(calendar);

@@ -1,7 +1,6 @@
-import { groupBy } from 'es-toolkit';
-
 import { AppError, throwIfAborted, toAppError } from '@/lib/errors/appError';
 import type { LocalRecord } from '@/lib/records/localRecord';
+import type { TimeSlicer } from '@/lib/time/timers';
 
 import { assembleSeries, assembleSingleEvent } from './assembleEvent';
 import type { Calendar, CalendarEvent } from './calendarEvent';
@@ -35,13 +34,25 @@ async function listAllOccurrences(
 }
 
 /** Groups the occurrences by event. Edited occurrences that are all that remains of a series are one event each. */
-function groupOccurrences(occurrences: NativeOccurrence[]): Record<string, NativeOccurrence[]> {
-  const idsWithRegularOccurrence = new Set(
-    occurrences.filter(({ isDetached }) => !isDetached).map(({ id }) => id),
-  );
-  return groupBy(occurrences, ({ id, originalStartDate }) =>
-    idsWithRegularOccurrence.has(id) ? id : `${id} ${originalStartDate}`,
-  );
+async function groupOccurrences(
+  occurrences: NativeOccurrence[],
+  yieldIfDue: TimeSlicer,
+): Promise<Map<string, NativeOccurrence[]>> {
+  const idsWithRegularOccurrence = new Set<string>();
+  for (const { id, isDetached } of occurrences) {
+    await yieldIfDue();
+    if (!isDetached) idsWithRegularOccurrence.add(id);
+  }
+  const groups = new Map<string, NativeOccurrence[]>();
+  for (const occurrence of occurrences) {
+    await yieldIfDue();
+    const { id, originalStartDate } = occurrence;
+    const localId = idsWithRegularOccurrence.has(id) ? id : `${id} ${originalStartDate}`;
+    const group = groups.get(localId) ?? [];
+    group.push(occurrence);
+    groups.set(localId, group);
+  }
+  return groups;
 }
 
 /** Reads the events of the phone's writable calendars, each series as one event. */
@@ -50,6 +61,7 @@ export async function readPhoneEvents(
   phone: PhoneSettings,
   range: TimeRange,
   signal: AbortSignal,
+  yieldIfDue: TimeSlicer,
 ): Promise<LocalRecord<CalendarEvent>[]> {
   async function readEvent(
     calendar: Calendar,
@@ -60,13 +72,14 @@ export async function readPhoneEvents(
     const isSeries = !template.isDetached && (occurrences.length > 1 || template.recurrenceRule);
     if (!isSeries) return assembleSingleEvent(source, phone);
     const seriesStartDate = await api.getSeriesStartDate(template.id);
-    return assembleSeries({ ...source, occurrences, seriesStartDate }, range, phone);
+    return assembleSeries({ ...source, occurrences, seriesStartDate }, range, phone, yieldIfDue);
   }
 
   async function readCalendar({ id, title, color }: NativeCalendar): Promise<LocalRecord<CalendarEvent>[]> {
     const records: LocalRecord<CalendarEvent>[] = [];
-    const groups = groupOccurrences(await listAllOccurrences(api, id, range, signal));
-    for (const [localId, occurrences] of Object.entries(groups)) {
+    const groups = await groupOccurrences(await listAllOccurrences(api, id, range, signal), yieldIfDue);
+    for (const [localId, occurrences] of groups) {
+      await yieldIfDue();
       throwIfAborted(signal);
       const template = occurrences.find(({ isDetached }) => !isDetached) ?? occurrences[0];
       if (!template) continue;

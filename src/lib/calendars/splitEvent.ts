@@ -2,7 +2,7 @@ import { groupBy, isEqual, partition } from 'es-toolkit';
 
 import type { CalendarEvent, Recurrence, RecurrenceRule } from './calendarEvent';
 import { getTimeForm, parseEventTime, type EventTime } from './eventTime';
-import { expandRule, getWallClockStart } from './expandRule';
+import { getWallClockStart, iterateRule } from './expandRule';
 import {
   applyOverride,
   createOccurrence,
@@ -59,7 +59,7 @@ function fitBasicSeries(
   const end = rule.count ? { count: starts.length } : { until: rule.until };
   const basicRule = { frequency: rule.frequency, interval: rule.interval, ...end };
   const series = createSeries(event, start, basicRule);
-  return isEqual(expandRule(series, basicRule, endMs), starts) ? series : undefined;
+  return isEqual([...iterateRule(series, basicRule, endMs)], starts) ? series : undefined;
 }
 
 /** A rule with several weekdays is one basic series for each weekday. */

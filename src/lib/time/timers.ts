@@ -19,12 +19,29 @@ export function waitForDelay(clock: Clock, delayMs: number, signal: AbortSignal)
 
 const TIME_SLICE_MS = 8;
 
+/** Awaited at each step of a long loop. */
+export type TimeSlicer = () => Promise<void>;
+
 /** Returns a function for the steps of a long loop, which yields once the loop has used half a frame. */
-export function createTimeSlicer(clock: Clock): () => Promise<void> {
+export function createTimeSlicer(clock: Pick<Clock, 'getMonotonicTimeMs' | 'yieldToEventLoop'>): TimeSlicer {
   let sliceStartMs = clock.getMonotonicTimeMs();
   return async () => {
     if (clock.getMonotonicTimeMs() - sliceStartMs < TIME_SLICE_MS) return;
     await clock.yieldToEventLoop();
     sliceStartMs = clock.getMonotonicTimeMs();
   };
+}
+
+/** Like `Array.from`, for a long or lazy sequence. */
+export async function mapInSlices<Input, Output>(
+  inputs: Iterable<Input>,
+  yieldIfDue: TimeSlicer,
+  mapInput: (input: Input) => Output,
+): Promise<Output[]> {
+  const outputs: Output[] = [];
+  for (const input of inputs) {
+    await yieldIfDue();
+    outputs.push(mapInput(input));
+  }
+  return outputs;
 }

@@ -2,9 +2,10 @@ import { once, uniq } from 'es-toolkit';
 
 import type { CalendarEvent } from '@/lib/calendars/calendarEvent';
 import { getEventKey } from '@/lib/calendars/eventMatching';
-import { listOccurrences } from '@/lib/calendars/occurrences';
+import { iterateOccurrences, listOccurrences } from '@/lib/calendars/occurrences';
 import { AppError, hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import type { CreatedRecord } from '@/lib/records/createdRecord';
+import { createTimeSlicer, mapInSlices } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { CategoryHandler, RestoreRun } from '@/services/jobs/categoryHandler';
 
@@ -16,20 +17,23 @@ import { rememberRestoredRecords, scanRecords } from './scanRecords';
 import { takeAllItems } from './takeAllItems';
 
 async function restoreEvents(context: AccountContext, run: RestoreRun): Promise<void> {
-  const { calendars, deviceInfo } = context.platform;
+  const { calendars, clock, deviceInfo } = context.platform;
   const items = await takeAllItems(run);
   const { plansByItemId, missingParts, existingEvents, endMs } = await planEventRestore(context, run, items);
   const timeZone = deviceInfo.getTimeZone();
   const getKey = (event: CalendarEvent): string => getEventKey(event, timeZone);
-  const getExistingKeys = once(
-    () => new Set(existingEvents.flatMap((event) => listOccurrences(event, endMs)).map(getKey)),
-  );
+  const getExistingKeys = once(async () => {
+    const yieldIfDue = createTimeSlicer(clock);
+    const keyLists: string[][] = [];
+    for (const event of existingEvents)
+      keyLists.push(await mapInSlices(iterateOccurrences(event, endMs), yieldIfDue, getKey));
+    return new Set(keyLists.flat());
+  });
 
   /** The first occurrence is written last: the skip rule takes it to mean that the series is complete. */
   async function writeOccurrences(series: CalendarEvent): Promise<CreatedRecord[]> {
-    const occurrences = listOccurrences(series, endMs).filter(
-      (event) => !getExistingKeys().has(getKey(event)),
-    );
+    const existingKeys = await getExistingKeys();
+    const occurrences = listOccurrences(series, endMs).filter((event) => !existingKeys.has(getKey(event)));
     const createdRecords: CreatedRecord[] = [{ unsupportedFields: ['recurrence'] }];
     for (const occurrence of occurrences.reverse()) createdRecords.push(...(await writeEvent(occurrence)));
     return createdRecords;

@@ -6,7 +6,7 @@ import { formatVcard } from '@/lib/contacts/vcard/formatVcard';
 import { AppError } from '@/lib/errors/appError';
 import { getDiskName } from '@/lib/files/diskNames';
 import type { RecordKind } from '@/lib/records/recordSummary';
-import { createTimeSlicer } from '@/lib/time/timers';
+import { createTimeSlicer, mapInSlices } from '@/lib/time/timers';
 import { i18n } from '@/locales';
 import type { AccountContext } from '@/services/account/accountContext';
 import { shareTemporaryFile } from '@/services/temporaryFiles/shareTemporaryFile';
@@ -15,6 +15,8 @@ import { contactType } from './contactType';
 import { eventType } from './eventType';
 import { loadRecords, splitIntoGroups } from './loadRecords';
 import type { RecordType } from './recordType';
+
+const MAX_BUFFERED_CHARACTERS = 200_000;
 
 export interface ExportResult {
   /** The records that are missing from the file because their stored content cannot be read. */
@@ -43,26 +45,37 @@ async function readInGroups<Content>(
   return { omittedCount: errors.length };
 }
 
+/** Yields between `texts`, which can be lazy, and encodes only a few at a time. */
+async function appendTexts(
+  { platform }: AccountContext,
+  uri: string,
+  texts: Iterable<string>,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer(platform.clock);
+  let bufferedText = '';
+  for (const text of texts) {
+    await yieldIfDue();
+    bufferedText += text;
+    if (bufferedText.length < MAX_BUFFERED_CHARACTERS) continue;
+    await platform.fileSystem.append(uri, encodeUtf8(bufferedText));
+    bufferedText = '';
+  }
+  await platform.fileSystem.append(uri, encodeUtf8(bufferedText));
+}
+
 function writeVcards(context: AccountContext, items: Item[], uri: string): Promise<ExportResult> {
-  const { clock, fileSystem } = context.platform;
-  const yieldIfDue = createTimeSlicer(clock);
-  return readInGroups(context, contactType, items, async (records) => {
-    const cards: string[] = [];
-    for (const { content } of records) {
-      await yieldIfDue();
-      cards.push(formatVcard(content));
-    }
-    await fileSystem.append(uri, encodeUtf8(cards.join('')));
-  });
+  const yieldIfDue = createTimeSlicer(context.platform.clock);
+  return readInGroups(context, contactType, items, async (records) =>
+    appendTexts(context, uri, await mapInSlices(records, yieldIfDue, ({ content }) => formatVcard(content))),
+  );
 }
 
 async function writeIcalendar(context: AccountContext, items: Item[], uri: string): Promise<ExportResult> {
-  const { clock, fileSystem } = context.platform;
   const events: IdentifiedEvent[] = [];
   const result = await readInGroups(context, eventType, items, (records) => {
     events.push(...records.map(({ item, content }) => ({ uid: item.id, event: content })));
   });
-  await fileSystem.append(uri, encodeUtf8(formatIcalendar(events, clock.getTimeMs())));
+  await appendTexts(context, uri, formatIcalendar(events, context.platform.clock.getTimeMs()));
   return result;
 }
 

@@ -101,10 +101,8 @@ export async function planEventRestore(
     if ('error' in record && record.error.code === 'source_unreadable') throw record.error;
   }
   const existingEvents = getReadableContents(records);
-  const missing = selectMissingEvents(candidates, existingEvents, {
-    timeZone: deviceInfo.getTimeZone(),
-    endMs: range.endMs,
-  });
+  const scope = { timeZone: deviceInfo.getTimeZone(), endMs: range.endMs };
+  const missing = await selectMissingEvents(candidates, existingEvents, scope, yieldIfDue);
   return {
     plansByItemId,
     missingParts: new Set([...missing].map(({ event }) => event)),

@@ -12,6 +12,7 @@ export interface IdentifiedEvent {
   event: CalendarEvent;
 }
 
+const LAST_LINE = 'END:VCALENDAR\r\n';
 const STATUS_VALUES = { confirmed: undefined, tentative: 'TENTATIVE', canceled: 'CANCELLED' };
 const BUSY_STATUS_VALUES = { busy: undefined, free: undefined, tentative: 'TENTATIVE', unavailable: 'OOF' };
 
@@ -111,20 +112,20 @@ function createEventComponents({ uid, event }: IdentifiedEvent, nowMs: number): 
   ];
 }
 
-function createTimeZoneComponents(events: CalendarEvent[], nowMs: number): JcalComponent[] {
+function* iterateTimeZoneComponents(events: CalendarEvent[], nowMs: number): Generator<JcalComponent> {
   const eventsByZone = groupBy(events.filter(getNamedTimeZone), (event) => event.timeZone ?? '');
-  return Object.entries(eventsByZone).map(([timeZone, zoneEvents]) => {
+  for (const [timeZone, zoneEvents] of Object.entries(eventsByZone)) {
     let [startMs, endMs] = [Infinity, -Infinity];
     for (const { start, end, recurrence } of zoneEvents) {
       startMs = Math.min(startMs, parseEventTime(start.slice(0, 10)) - 366 * DAY_MS);
       endMs = Math.max(endMs, parseEventTime(end), recurrence ? getBackupRange(nowMs).endMs : -Infinity);
     }
-    return createTimeZoneComponent(timeZone, { startMs, endMs });
-  });
+    yield createTimeZoneComponent(timeZone, { startMs, endMs });
+  }
 }
 
-/** Writes one VCALENDAR, which is all that most calendar apps read of a file. */
-export function formatIcalendar(entries: IdentifiedEvent[], nowMs: number): string {
+/** Yields one VCALENDAR, which is all that most calendar apps read of a file, one component at a time. */
+export function* formatIcalendar(entries: IdentifiedEvent[], nowMs: number): Generator<string> {
   const events = entries.map(({ event }) => event);
   const calendars = uniqBy(
     events.map(({ calendar }) => calendar),
@@ -137,9 +138,10 @@ export function formatIcalendar(entries: IdentifiedEvent[], nowMs: number): stri
     'x-wr-calname': onlyCalendar?.title,
     'x-apple-calendar-color': onlyCalendar?.color,
   });
-  const components = [
-    ...createTimeZoneComponents(events, nowMs),
-    ...entries.flatMap((entry) => createEventComponents(entry, nowMs)),
-  ];
-  return ICAL.stringify(['vcalendar', properties, components]);
+  yield ICAL.stringify(['vcalendar', properties, []]).slice(0, -LAST_LINE.length);
+  for (const component of iterateTimeZoneComponents(events, nowMs)) yield ICAL.stringify(component);
+  for (const entry of entries) {
+    for (const component of createEventComponents(entry, nowMs)) yield ICAL.stringify(component);
+  }
+  yield LAST_LINE;
 }

@@ -11,10 +11,8 @@ import { parseIcalendar } from './parseIcalendar';
 const NOW_MS = Date.UTC(2026, 5, 15);
 
 function formatEvents(...events: CalendarEvent[]): string {
-  return formatIcalendar(
-    events.map((event, index) => ({ uid: `uid-${index}`, event })),
-    NOW_MS,
-  );
+  const entries = events.map((event, index) => ({ uid: `uid-${index}`, event }));
+  return [...formatIcalendar(entries, NOW_MS)].join('');
 }
 
 function parseEvents(text: string): CalendarEvent[] {
