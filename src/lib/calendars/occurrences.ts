@@ -39,7 +39,10 @@ export function listExceptionStarts(recurrence: Recurrence): EventTime[] {
 /** Yields what a calendar shows of `event`, in no particular order, with its rule followed until `endMs`. */
 export function* iterateOccurrences(event: CalendarEvent, endMs: number): Generator<CalendarEvent> {
   const { recurrence } = event;
-  if (!recurrence) return yield event;
+  if (!recurrence) {
+    yield event;
+    return;
+  }
   const usedStarts = new Set(listExceptionStarts(recurrence));
   for (const starts of [iterateRuleStarts(event, endMs), recurrence.additionalStarts]) {
     for (const start of starts) {

@@ -37,7 +37,7 @@ test('keeps the order of empty, equal and large files', async () => {
   const { readBuffer } = await openReader(['', 'equal', 'equal', largeContent, 'last', '']);
 
   const buffers = [];
-  for (const _ of range(7)) buffers.push(await readBuffer());
+  while (buffers.length < 7) buffers.push(await readBuffer());
 
   expect(buffers.toSpliced(3, 2).map(String)).toEqual(['', 'equal', 'equal', 'last', '']);
   expect(Buffer.concat(buffers.slice(3, 5)).equals(largeContent)).toBe(true);
