@@ -1,4 +1,7 @@
+import { chunk } from 'es-toolkit';
+
 import { throwIfAborted } from '@/lib/errors/appError';
+import { createTimeSlicer } from '@/lib/time/timers';
 import type { MediaAsset, MediaKind, MediaLibrary } from '@/platform/mediaLibrary';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { ScannedItem } from '@/services/jobs/categoryHandler';
@@ -69,6 +72,13 @@ export function createMediaScanner(context: AccountContext): (kind: MediaKind) =
   let listing: Promise<MediaAsset[]> | null = null;
   return async (kind) => {
     listing ??= listLibrary(context).finally(() => (listing = null));
-    return (await listing).filter((asset) => asset.kind === kind).map(toScannedItem);
+    const pages = chunk(await listing, PAGE_SIZE);
+    const yieldIfDue = createTimeSlicer(context.platform.clock);
+    const items: ScannedItem[] = [];
+    for (const assets of pages) {
+      await yieldIfDue();
+      items.push(...assets.filter((asset) => asset.kind === kind).map(toScannedItem));
+    }
+    return items;
   };
 }
