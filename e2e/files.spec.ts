@@ -11,7 +11,7 @@ import {
   getRow,
   openFilesTab,
   press,
-  readSample,
+  readMatchingSample,
   saveText,
   submitName,
 } from './support/fileSteps';
@@ -99,8 +99,8 @@ test('opens an image and a video in the app, and hands other types to the system
   a: { page },
 }) => {
   await addFiles(page, {
-    'a #1.jpg': readSample(/\.jpg$/i),
-    'b.mp4': readSample(/\.mp4$/i),
+    'a #1.jpg': readMatchingSample(/\.jpg$/i),
+    'b.mp4': readMatchingSample(/\.mp4$/i),
     'c%.pdf': 'pdf',
   });
 

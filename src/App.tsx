@@ -9,7 +9,7 @@ import { EmptyState, ScrollScreen, ThemeProvider } from '@/components';
 import { setClockFormat } from '@/lib/format';
 import { i18n } from '@/locales';
 import { AppNavigation } from '@/navigation/AppNavigation';
-import { SessionGate } from '@/screens/lock/SessionGate';
+import { SessionGuard } from '@/screens/lock/SessionGuard';
 import type { AppServices } from '@/services/appServices';
 import { batchQueryNotifications } from '@/state/queryNotifications';
 import { ServicesProvider, useAppServices } from '@/state/services';
@@ -42,11 +42,11 @@ function ThemedApp(): ReactElement {
     <ThemeProvider scheme={scheme}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colorsByScheme[scheme].background }}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <SessionGate>
+        <SessionGuard>
           <ErrorBoundary FallbackComponent={CrashScreen} onError={platform.reportError}>
             <AppNavigation />
           </ErrorBoundary>
-        </SessionGate>
+        </SessionGuard>
       </GestureHandlerRootView>
     </ThemeProvider>
   );

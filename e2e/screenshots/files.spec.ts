@@ -11,7 +11,7 @@ import {
   getRow,
   openFilesTab,
   press,
-  readSample,
+  readMatchingSample,
   submitName,
 } from '../support/fileSteps';
 import { expect, test } from '../support/fixtures';
@@ -76,7 +76,11 @@ test('files', async ({ openDevice, server, login }) => {
 
   await getRow(page, 'Apartment').click();
   await device.setConnectionType('none');
-  await addFiles(page, { 'Balcony.jpg': readSample(/\.jpg$/i), [LONG_NAME]: 'lease', 'Keys.png': 'broken' });
+  await addFiles(page, {
+    'Balcony.jpg': readMatchingSample(/\.jpg$/i),
+    [LONG_NAME]: 'lease',
+    'Keys.png': 'broken',
+  });
   await device.capture('files/offline-folder');
   await getRow(page, 'Balcony.jpg').click();
   await device.capture('files/image');

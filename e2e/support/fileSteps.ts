@@ -9,7 +9,7 @@ import type { PreviewDevice } from './previewDevice';
 
 const SAMPLE_DIRECTORY = path.join(__dirname, '../../dev/public/sample-library');
 
-export function readSample(namePattern: RegExp): Buffer {
+export function readMatchingSample(namePattern: RegExp): Buffer {
   const name = readdirSync(SAMPLE_DIRECTORY).find((candidate) => namePattern.test(candidate));
   return readFileSync(path.join(SAMPLE_DIRECTORY, name ?? ''));
 }

@@ -8,7 +8,7 @@ import { i18n } from '@/locales';
 import type { LinkVisit } from '@/services/sharing/linkVisit';
 
 import { Message, PrimaryButton } from './controls';
-import { GateForm } from './GateForm';
+import { PromptForm } from './PromptForm';
 import { LinkContents } from './LinkContents';
 import { Page } from './Page';
 
@@ -53,10 +53,10 @@ export function VisitPage({ visit, address }: { visit: LinkVisit; address: Share
           </Message>
         </Page>
       );
-    case 'gate':
+    case 'prompt':
       return (
         <Page appAddress={address}>
-          <GateForm {...state} onOpen={(password) => void visit.passGate(password)} />
+          <PromptForm {...state} onOpen={(password) => void visit.submitPrompt(password)} />
         </Page>
       );
     case 'open':

@@ -152,7 +152,7 @@ a:active {
   margin-top: 8px;
 }
 
-.gate {
+.prompt {
   display: grid;
   gap: 12px;
   width: 100%;

@@ -13,7 +13,7 @@ export interface JobProgress {
   category: Category | null;
   /** From 0 to 1. */
   fraction: number;
-  /** Done, skipped and failed items. */
+  /** Done, skipped and failed items, and those that have arrived while their batch is still in transit. */
   finishedCount: number;
   /** Includes the items in transit. */
   bytesDone: number;
@@ -46,13 +46,14 @@ export function getEstimatedBytesDone(job: Job, itemsInTransit: ItemInTransit[])
 
 /** Counts items and bytes equally, so that neither many contacts nor one long video stalls the fraction. */
 export function getJobProgress(job: Job, itemsInTransit: ItemInTransit[] = []): JobProgress {
-  const finishedCount = job.done + job.skippedCount + job.failedCount;
-  const itemFraction = (finishedCount + sumBy(itemsInTransit, getItemFraction)) / job.total;
+  const reportedCount = job.done + job.skippedCount + job.failedCount;
+  const arrivedCount = itemsInTransit.filter((item) => getItemFraction(item) === 1).length;
+  const itemFraction = (reportedCount + sumBy(itemsInTransit, getItemFraction)) / job.total;
   const byteFraction = getEstimatedBytesDone(job, itemsInTransit) / job.estimatedBytesTotal;
   return {
     category: null,
     fraction: job.total > 0 ? (itemFraction + byteFraction) / 2 : 0,
-    finishedCount,
+    finishedCount: reportedCount + arrivedCount,
     bytesDone: job.bytesDone + sumBy(itemsInTransit, (item) => item.transferredBytes),
     remainingMs: null,
     thumbnails: [],

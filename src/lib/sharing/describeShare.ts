@@ -64,16 +64,16 @@ export function describeLinkProblem(problem: LinkProblem): ProblemDescription {
   };
 }
 
-export function describeLinkGate({ hasPassword, hasViewLimit }: LinkInfo): {
+export function describeLinkPrompt({ hasPassword, hasViewLimit }: LinkInfo): {
   title: string;
   message: string;
 } {
   const sentences = [
     hasPassword && i18n.t('sharing.link.passwordMessage'),
-    hasViewLimit && i18n.t('sharing.link.gateMessage'),
+    hasViewLimit && i18n.t('sharing.link.promptMessage'),
   ];
   return {
-    title: i18n.t(hasPassword ? 'sharing.link.passwordTitle' : 'sharing.link.gateTitle'),
+    title: i18n.t(hasPassword ? 'sharing.link.passwordTitle' : 'sharing.link.promptTitle'),
     message: sentences.filter(Boolean).join(' '),
   };
 }

@@ -60,8 +60,8 @@ export const sharing = {
     revoked: 'Link revoked',
   },
   link: {
-    gateTitle: 'Shared with you',
-    gateMessage: 'This link can be opened a limited number of times. Opening it uses one view.',
+    promptTitle: 'Shared with you',
+    promptMessage: 'This link can be opened a limited number of times. Opening it uses one view.',
     passwordTitle: 'Enter the password',
     passwordMessage: 'The sender protected this link with a password.',
     passwordLabel: 'Password',

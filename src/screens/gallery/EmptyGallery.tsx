@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components';
 import { createSelection } from '@/lib/jobs/selection';
 import { useJobStarter } from '@/screens/jobs/useJobStarter';
-import { FeedGate } from '@/screens/shared/FeedGate';
+import { FeedBoundary } from '@/screens/shared/FeedBoundary';
 
 import { GridSkeleton } from './GridSkeleton';
 
@@ -15,7 +15,7 @@ export function EmptyGallery(): ReactElement {
   const { start, cellularSheet } = useJobStarter(() => navigation.navigate('Tabs', { screen: 'Home' }));
 
   return (
-    <FeedGate skeleton={<GridSkeleton />}>
+    <FeedBoundary skeleton={<GridSkeleton />}>
       <EmptyState
         icon="images-outline"
         title={t('gallery.emptyTitle')}
@@ -26,6 +26,6 @@ export function EmptyGallery(): ReactElement {
         }}
       />
       {cellularSheet}
-    </FeedGate>
+    </FeedBoundary>
   );
 }

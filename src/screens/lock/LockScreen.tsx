@@ -7,8 +7,8 @@ import { useBiometricsType, useLockState, useUnlockWithBiometrics } from '@/stat
 
 import { BIOMETRICS_ICONS } from './biometricsIcons';
 import { CurrentPasscodePad } from './CurrentPasscodePad';
-import { GateSignOut } from './GateSignOut';
-import { GateSurface } from './GateSurface';
+import { SignOutOverlay } from './SignOutOverlay';
+import { LockOverlay } from './LockOverlay';
 import type { IconKey } from './Keypad';
 
 /** Returns the keypad's biometrics key, and shows the system's prompt once without being asked. */
@@ -41,13 +41,13 @@ export function LockScreen(): ReactElement {
   const biometricsKey = useBiometricsKey();
 
   useEffect(() => Keyboard.dismiss(), []);
-  // Back must not reach the navigator below the gate.
+  // Back must not reach the navigator below the overlay.
   useHardwareBack(true, () => (isSignOutVisible ? setIsSignOutVisible(false) : BackHandler.exitApp()));
 
   if (isSignOutVisible)
-    return <GateSignOut title={t('lock.forgot.title')} onClose={() => setIsSignOutVisible(false)} />;
+    return <SignOutOverlay title={t('lock.forgot.title')} onClose={() => setIsSignOutVisible(false)} />;
   return (
-    <GateSurface isTinted>
+    <LockOverlay isTinted>
       <View style={styles.header}>
         <CopalMark size={56} />
       </View>
@@ -55,7 +55,7 @@ export function LockScreen(): ReactElement {
       <View style={styles.footer}>
         <TextButton label={t('lock.forgot.action')} onPress={() => setIsSignOutVisible(true)} />
       </View>
-    </GateSurface>
+    </LockOverlay>
   );
 }
 

@@ -6,8 +6,8 @@ import type { ErrorCode } from '@/lib/errors/errorCodes';
 import { getErrorCodeMessage } from '@/lib/errors/getErrorMessage';
 import { useLaunch } from '@/state/session';
 
-import { GateSignOut } from './GateSignOut';
-import { GateSurface } from './GateSurface';
+import { SignOutOverlay } from './SignOutOverlay';
+import { LockOverlay } from './LockOverlay';
 
 export function UnavailableScreen({ errorCode }: { errorCode: ErrorCode }): ReactElement {
   const { t } = useTranslation();
@@ -15,10 +15,10 @@ export function UnavailableScreen({ errorCode }: { errorCode: ErrorCode }): Reac
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   if (isSignOutVisible) {
-    return <GateSignOut title={t('settings.signOut.title')} onClose={() => setIsSignOutVisible(false)} />;
+    return <SignOutOverlay title={t('settings.signOut.title')} onClose={() => setIsSignOutVisible(false)} />;
   }
   return (
-    <GateSurface>
+    <LockOverlay>
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
@@ -27,6 +27,6 @@ export function UnavailableScreen({ errorCode }: { errorCode: ErrorCode }): Reac
         action={{ label: t('common.tryAgain'), onPress: launch.mutate }}
       />
       <TextButton label={t('lock.unavailable.signOutTitle')} onPress={() => setIsSignOutVisible(true)} />
-    </GateSurface>
+    </LockOverlay>
   );
 }

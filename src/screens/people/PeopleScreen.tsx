@@ -12,7 +12,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { FeedGate } from '@/screens/shared/FeedGate';
+import { FeedBoundary } from '@/screens/shared/FeedBoundary';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 import { useIndexingOnBattery, usePeople, useScanProgress } from '@/state/people';
 
@@ -49,9 +49,9 @@ export function PeopleScreen(): ReactElement {
     if (!people.data) return <PeopleGridSkeleton />;
     if (people.data.length === 0) {
       return (
-        <FeedGate skeleton={<PeopleGridSkeleton />}>
+        <FeedBoundary skeleton={<PeopleGridSkeleton />}>
           <EmptyPeople />
-        </FeedGate>
+        </FeedBoundary>
       );
     }
     if (visiblePeople.length === 0) {

@@ -30,17 +30,17 @@ test('opens a link without limit or password at once', async () => {
   expect(await getVisitState(url)).toMatchObject({ status: 'open' });
 });
 
-test('uses no view of a limited link before the gate is passed', async () => {
+test('uses no view of a limited link before the prompt is submitted', async () => {
   const { id, url } = await shareFiles(device.services, FILES, { maxViews: 1 });
 
-  expect(await getVisitState(url)).toMatchObject({ status: 'gate' });
+  expect(await getVisitState(url)).toMatchObject({ status: 'prompt' });
   expect(getShareRow(id).grants.size).toBe(0);
 });
 
 test('continues a visit after a reload, while others find the link exhausted', async () => {
   const { url } = await shareFiles(device.services, FILES, { maxViews: 1, password: 'secret' });
   const storage = createMemoryVisitStorage();
-  await (await visitLink(device.platform, url, storage)).passGate('secret');
+  await (await visitLink(device.platform, url, storage)).submitPrompt('secret');
 
   expect(await getVisitState(url, storage)).toMatchObject({ status: 'open' });
   expect(await getVisitState(url)).toMatchObject({ problem: 'unavailable' });
@@ -50,10 +50,10 @@ test('keeps the only view when its response is lost', async () => {
   const { url } = await shareFiles(device.services, FILES, { maxViews: 1 });
   const visit = await visitLink(device.platform, url);
   device.phone.network.injectFault('lostResponse', { count: 1 });
-  await visit.passGate(null);
-  expect(visit.state.getState()).toMatchObject({ status: 'gate', error: { code: 'network_unavailable' } });
+  await visit.submitPrompt(null);
+  expect(visit.state.getState()).toMatchObject({ status: 'prompt', error: { code: 'network_unavailable' } });
 
-  await visit.passGate(null);
+  await visit.submitPrompt(null);
 
   expect(visit.state.getState().status).toBe('open');
 });
@@ -72,9 +72,9 @@ test('asks again after a wrong password, and accepts the right one in another Un
   const { url } = await shareFiles(device.services, FILES, { password: 'Zo\u00eb\u2019s' });
   const visit = await visitLink(device.platform, url);
 
-  await visit.passGate('wrong');
-  expect(visit.state.getState()).toMatchObject({ status: 'gate', error: { code: 'invalid_access_key' } });
-  await visit.passGate("Zoe\u0308's ");
+  await visit.submitPrompt('wrong');
+  expect(visit.state.getState()).toMatchObject({ status: 'prompt', error: { code: 'invalid_access_key' } });
+  await visit.submitPrompt("Zoe\u0308's ");
 
   expect(visit.state.getState().status).toBe('open');
 });
@@ -125,7 +125,7 @@ test('sends neither the link key, the password nor a name', async () => {
   });
   const { url } = await shareFiles(device.services, FILES, { password: 'open sesame' });
   const visit = await visitLink(device.platform, url);
-  await visit.passGate('open sesame');
+  await visit.submitPrompt('open sesame');
   const { access, files } = requireOpenedLink(visit);
   await readSharedFile(access, files[0]!, device.context.signal);
 

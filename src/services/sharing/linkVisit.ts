@@ -13,8 +13,8 @@ import { decryptLinkContents, type LinkPlatform, type OpenedLink } from './linkC
 import { readVisitRecord, type VisitRecord, type VisitStorage } from './visitStorage';
 
 /** Waits for the password, or for consent to use a view. */
-export interface GateState {
-  status: 'gate';
+export interface PromptState {
+  status: 'prompt';
   info: LinkInfo;
   isOpening: boolean;
   /** From the previous attempt. */
@@ -25,15 +25,15 @@ export type VisitState =
   | { status: 'loading' }
   | { status: 'problem'; problem: LinkProblem }
   | { status: 'failed'; error: unknown }
-  | GateState
+  | PromptState
   | { status: 'open'; link: OpenedLink; hasViewLimit: boolean };
 
 /** No method rejects: every outcome is a state. */
 export interface LinkVisit {
   state: StoreApi<VisitState>;
-  /** Opens the link unless it has a gate. Also the way to try again after a failure. */
+  /** Opens the link unless it needs a prompt. Also the way to try again after a failure. */
   load(): Promise<void>;
-  passGate(password: string | null): Promise<void>;
+  submitPrompt(password: string | null): Promise<void>;
 }
 
 function getFailureState(error: unknown, info?: LinkInfo): VisitState {
@@ -42,7 +42,7 @@ function getFailureState(error: unknown, info?: LinkInfo): VisitState {
     return { status: 'problem', problem: 'damaged' };
   if (hasErrorCode(error, 'invalid_access_key') && !info?.hasPassword)
     return { status: 'problem', problem: 'missingKey' };
-  return info ? { status: 'gate', info, isOpening: false, error } : { status: 'failed', error };
+  return info ? { status: 'prompt', info, isOpening: false, error } : { status: 'failed', error };
 }
 
 export function createLinkVisit(
@@ -103,7 +103,7 @@ export function createLinkVisit(
     }
     const info = await getLinkInfo({ client, path: { token } });
     return info.hasPassword || info.hasViewLimit
-      ? { status: 'gate', info, isOpening: false }
+      ? { status: 'prompt', info, isOpening: false }
       : startView(linkKey, info, null);
   }
 
@@ -115,11 +115,11 @@ export function createLinkVisit(
       state.setState(await resolveInitialState().catch((error: unknown) => getFailureState(error)), true);
     },
 
-    async passGate(password) {
-      const gate = state.getState();
-      if (gate.status !== 'gate' || gate.isOpening || !linkKey) return;
-      const { info } = gate;
-      state.setState({ status: 'gate', info, isOpening: true }, true);
+    async submitPrompt(password) {
+      const prompt = state.getState();
+      if (prompt.status !== 'prompt' || prompt.isOpening || !linkKey) return;
+      const { info } = prompt;
+      state.setState({ status: 'prompt', info, isOpening: true }, true);
       state.setState(
         await startView(linkKey, info, password).catch((error: unknown) => getFailureState(error, info)),
         true,

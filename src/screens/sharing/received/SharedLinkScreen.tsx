@@ -14,7 +14,7 @@ import { describeLinkProblem } from '@/lib/sharing/describeShare';
 import type { IncomingLink } from '@/services/sharing/incomingLinks';
 import { useVisitState } from '@/state/linkVisit';
 
-import { LinkGate } from './LinkGate';
+import { LinkPrompt } from './LinkPrompt';
 import { OpenedLinkScreen } from './OpenedLinkScreen';
 
 export function SharedLinkScreen({
@@ -32,7 +32,7 @@ export function SharedLinkScreen({
   // The server's name is always shown, because any app or page can send a link to any server.
   const header = (
     <BackHeader
-      title={t('sharing.link.gateTitle')}
+      title={t('sharing.link.promptTitle')}
       subtitle={formatServerUrl(link.address.serverUrl)}
       backIcon="close"
       backLabel={t('common.close')}
@@ -45,8 +45,8 @@ export function SharedLinkScreen({
       {state.status === 'loading' && <SkeletonRows />}
       {state.status === 'failed' && <ErrorState error={state.error} onRetry={() => void visit.load()} />}
       {state.status === 'problem' && <EmptyState tone="neutral" {...describeLinkProblem(state.problem)} />}
-      {state.status === 'gate' && (
-        <LinkGate {...state} onOpen={(password) => void visit.passGate(password)} />
+      {state.status === 'prompt' && (
+        <LinkPrompt {...state} onOpen={(password) => void visit.submitPrompt(password)} />
       )}
     </ScrollScreen>
   );

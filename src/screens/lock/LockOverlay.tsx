@@ -6,7 +6,7 @@ import { useTheme } from '@/components';
 import { spacing } from '@/theme';
 
 /** An opaque layer over the whole app, with centered content that scrolls when it does not fit. */
-export function GateSurface({
+export function LockOverlay({
   isTinted,
   children,
 }: {

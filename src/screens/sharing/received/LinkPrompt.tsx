@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Notice, TextField } from '@/components';
 import { getErrorMessage } from '@/lib/errors';
-import { describeLinkGate } from '@/lib/sharing/describeShare';
-import type { GateState } from '@/services/sharing/linkVisit';
+import { describeLinkPrompt } from '@/lib/sharing/describeShare';
+import type { PromptState } from '@/services/sharing/linkVisit';
 
-interface LinkGateProps extends GateState {
+interface LinkPromptProps extends PromptState {
   onOpen: (password: string | null) => void;
 }
 
-export function LinkGate({ info, isOpening, error, onOpen }: LinkGateProps): ReactElement {
+export function LinkPrompt({ info, isOpening, error, onOpen }: LinkPromptProps): ReactElement {
   const { t } = useTranslation();
   const [password, setPassword] = useState('');
   const errorMessage = error === undefined ? undefined : getErrorMessage(error);
@@ -22,7 +22,7 @@ export function LinkGate({ info, isOpening, error, onOpen }: LinkGateProps): Rea
 
   return (
     <>
-      <EmptyState icon={info.hasPassword ? 'lock-closed' : 'eye'} {...describeLinkGate(info)} />
+      <EmptyState icon={info.hasPassword ? 'lock-closed' : 'eye'} {...describeLinkPrompt(info)} />
       {info.hasPassword ? (
         <TextField
           label={t('sharing.link.passwordLabel')}

@@ -9,7 +9,7 @@ import { i18n } from '@/locales';
 import type { AppServices } from '@/services/appServices';
 import { ServicesProvider } from '@/state/services';
 
-import { SessionGate } from './SessionGate';
+import { SessionGuard } from './SessionGuard';
 
 // The icon font loads after the test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
@@ -31,7 +31,7 @@ function Content({ onBack }: { onBack: () => void }): null {
   return null;
 }
 
-async function renderGate(isLocked: boolean): Promise<{ app: AppServices; onContentBack: jest.Mock }> {
+async function renderGuard(isLocked: boolean): Promise<{ app: AppServices; onContentBack: jest.Mock }> {
   const { app } = await createTestDevice({ isSignedIn: false });
   app.lock.state.setState({ isEnabled: true, isAppActive: true, isLocked });
   const onContentBack = jest.fn();
@@ -39,9 +39,9 @@ async function renderGate(isLocked: boolean): Promise<{ app: AppServices; onCont
     <SafeAreaProvider initialMetrics={METRICS}>
       <I18nextProvider i18n={i18n}>
         <ServicesProvider services={app}>
-          <SessionGate>
+          <SessionGuard>
             <Content onBack={onContentBack} />
-          </SessionGate>
+          </SessionGuard>
         </ServicesProvider>
       </I18nextProvider>
     </SafeAreaProvider>,
@@ -64,7 +64,7 @@ test.each([
   ['at launch', true],
   ['later', false],
 ])('Back leaves an app that locked %s, and does not reach its content', async (_time, isLockedAtLaunch) => {
-  const { app, onContentBack } = await renderGate(isLockedAtLaunch);
+  const { app, onContentBack } = await renderGuard(isLockedAtLaunch);
   act(() => app.lock.state.setState({ isLocked: true }));
 
   pressBack();
@@ -74,7 +74,7 @@ test.each([
 });
 
 test('Back reaches the content again after unlocking', async () => {
-  const { app, onContentBack } = await renderGate(true);
+  const { app, onContentBack } = await renderGuard(true);
   act(() => app.lock.state.setState({ isLocked: false }));
 
   pressBack();

@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '@/lib/errors';
-import { describeLinkGate } from '@/lib/sharing/describeShare';
+import { describeLinkPrompt } from '@/lib/sharing/describeShare';
 import { i18n } from '@/locales';
-import type { GateState } from '@/services/sharing/linkVisit';
+import type { PromptState } from '@/services/sharing/linkVisit';
 
 import { IconButton, Message, PrimaryButton } from './controls';
 
-export function GateForm({
+export function PromptForm({
   info,
   isOpening,
   error,
   onOpen,
-}: GateState & { onOpen: (password: string | null) => void }): ReactElement {
+}: PromptState & { onOpen: (password: string | null) => void }): ReactElement {
   const [password, setPassword] = useState('');
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Message icon={info.hasPassword ? 'lock-closed' : 'eye-outline'} {...describeLinkGate(info)}>
+    <Message icon={info.hasPassword ? 'lock-closed' : 'eye-outline'} {...describeLinkPrompt(info)}>
       <form
-        className="gate"
+        className="prompt"
         onSubmit={(event) => {
           event.preventDefault();
           onOpen(info.hasPassword ? password : null);

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Confirmation } from '@/components';
 import { useSignOut } from '@/state/session';
 
-import { GateSurface } from './GateSurface';
+import { LockOverlay } from './LockOverlay';
 
-/** A full-screen confirmation, because sheets render below the gate. */
-export function GateSignOut({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
+/** A full-screen confirmation, because sheets render below the overlay. */
+export function SignOutOverlay({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
   return (
-    <GateSurface>
+    <LockOverlay>
       <Confirmation
         icon="log-out-outline"
         title={title}
@@ -22,6 +22,6 @@ export function GateSignOut({ title, onClose }: { title: string; onClose: () => 
         isLoading={signOut.isPending}
         isDestructive
       />
-    </GateSurface>
+    </LockOverlay>
   );
 }

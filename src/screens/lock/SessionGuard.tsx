@@ -6,23 +6,23 @@ import { CopalMark } from '@/components';
 import { useHideSplashScreen, useLockState } from '@/state/lock';
 import { useSessionState } from '@/state/session';
 
-import { GateSurface } from './GateSurface';
+import { LockOverlay } from './LockOverlay';
 import { LockScreen } from './LockScreen';
 import { UnavailableScreen } from './UnavailableScreen';
 
 function Cover(): ReactElement {
   const { t } = useTranslation();
   return (
-    <GateSurface>
+    <LockOverlay>
       <View accessible role="img" aria-label={t('common.appName')} testID="cover" style={styles.mark}>
         <CopalMark size={120} />
       </View>
-    </GateSurface>
+    </LockOverlay>
   );
 }
 
 /** Sits above all navigation. While locked, `children` stay mounted, but cannot be seen, touched or read out. */
-export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+export function SessionGuard({ children }: { children: ReactNode }): ReactElement {
   const session = useSessionState();
   const isLocked = useLockState('isLocked');
   const isPasscodeEnabled = useLockState('isEnabled');

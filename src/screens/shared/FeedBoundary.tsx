@@ -4,13 +4,13 @@ import { ErrorState, showErrorToast } from '@/components';
 import { AppError } from '@/lib/errors/appError';
 import { useFeedState, usePullFeed } from '@/state/items';
 
-interface FeedGateProps {
+interface FeedBoundaryProps {
   skeleton: ReactElement;
   children: ReactNode;
 }
 
 /** Holds back an empty state, because an empty index means an empty account only once the feed has been read. */
-export function FeedGate({ skeleton, children }: FeedGateProps): ReactNode {
+export function FeedBoundary({ skeleton, children }: FeedBoundaryProps): ReactNode {
   const { hasLoaded, isPulling, errorCode } = useFeedState();
   const pullFeed = usePullFeed();
   if (hasLoaded) return children;
