@@ -24,7 +24,7 @@ MAX_GROWTH_FACTOR = 2
 # PostgreSQL can switch a prepared statement to a generic plan after five executions.
 WARM_UP_COUNT = 6
 
-# The new items also join the account's link.
+# Each new item also adds an entry to the account's link, with the blob of its first entry.
 INSERT_ITEMS = """
     WITH account AS (
         UPDATE accounts SET revision = revision + :item_count WHERE id = :account_id
@@ -44,8 +44,8 @@ INSERT_ITEMS = """
     ), new_entries AS (
         INSERT INTO share_entries (share_id, account_id, position, item_id, blob_id,
             enc_entry_cipher)
-        SELECT shares.id, account_id, revision, new_rows.id, new_rows.id, 'AAAA'
-        FROM new_rows JOIN shares USING (account_id)
+        SELECT share_id, account_id, revision, new_rows.id, blob_id, 'AAAA'
+        FROM new_rows JOIN share_entries USING (account_id) WHERE position = 0
     )
     INSERT INTO items (id, account_id, kind, device_id, version, revision, content_hash, blob_id,
         enc_name_cipher, enc_metadata_cipher, updated_at)

@@ -6,7 +6,7 @@ from base64 import b64decode
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Select, Uuid, bindparam, func, literal_column, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlmodel import col
 
@@ -17,7 +17,8 @@ from app.blobs.download import stream_blob
 from app.blobs.models import BlobRow
 from app.blobs.schemas import BlobVariant, DownloadEntry
 from app.context import AppContext
-from app.database.bulk import is_in, upsert_rows
+from app.database.account_index import has_account_id
+from app.database.bulk import get_table, upsert_rows
 from app.errors import ApiError, ErrorCode
 from app.limits import GRANT_IDLE_LIFETIME, MAX_LINK_BATCH_BYTES
 from app.shares.conditions import HAS_LIVE_ITEM, HAS_SERVED_ENTRY, IS_SERVED_ENTRY, is_live
@@ -27,6 +28,24 @@ from app.shares.schemas import LinkContents, LinkEntry, LinkInfo, LinkView, Open
 TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{43}")
 MAX_ATTEMPT_COUNT_PER_ADDRESS = 10
 MAX_ATTEMPT_COUNT_PER_LINK = 100
+
+
+def build_served_count_query() -> Select[int]:
+    """Looks up one entry for each requested blob, however many entries share that blob."""
+    entries = get_table(ShareEntryRow)
+    requested = select(func.unnest(bindparam("blob_ids", type_=ARRAY(Uuid))).label("id")).subquery()
+    is_served = select(true()).where(
+        entries.c.blob_id == requested.c.id,
+        # No index serves these two, so the planner cannot scan the link's entries instead.
+        has_account_id(entries, bindparam("account_id")),
+        entries.c.share_id.is_not_distinct_from(bindparam("share_id")),
+        HAS_LIVE_ITEM,
+    )
+    first_match = is_served.correlate(requested).limit(literal_column("1")).scalar_subquery()
+    return select(func.count(first_match)).select_from(requested)
+
+
+COUNT_SERVED_BLOBS = build_served_count_query()
 
 
 def create_unavailable_error() -> ApiError:
@@ -164,16 +183,13 @@ async def authorize_blobs(context: AppContext, token: str, grant: str, blob_ids:
     """Returns the id of the link's account, if the link serves every one of `blob_ids`."""
     async with context.database.connect() as session:
         share = await load_granted_share(context, session, token, grant)
-        # No index serves the first two conditions, which leaves the planner the one on `blob_id`.
-        served_ids = await session.scalars(
-            select(col(ShareEntryRow.blob_id)).where(
-                col(ShareEntryRow.account_id).is_not_distinct_from(share.account_id),
-                col(ShareEntryRow.share_id).is_not_distinct_from(share.id),
-                is_in(ShareEntryRow.blob_id, blob_ids),
-                HAS_LIVE_ITEM,
-            )
-        )
-    if set(served_ids) != blob_ids:
+        parameters = {
+            "account_id": share.account_id,
+            "share_id": share.id,
+            "blob_ids": list(blob_ids),
+        }
+        served_count = await session.scalar(COUNT_SERVED_BLOBS, parameters)
+    if served_count != len(blob_ids):
         raise ApiError(ErrorCode.NOT_FOUND, "A requested blob is not part of the link")
     return share.account_id
 
