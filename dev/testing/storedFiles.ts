@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { writeFolders } from '@/lib/api/generated';
@@ -11,6 +11,9 @@ import { type ContentSource, createBytesSource } from '@/services/transfer/conte
 import { hashContent } from '@/services/transfer/hashContent';
 import { uploadItems } from '@/services/transfer/uploadItems';
 import type { ItemUpload } from '@/services/transfer/uploadTypes';
+
+/** The limit of one call of `uploadItems`. */
+const MAX_UPLOAD_COUNT = 5_000;
 
 type FileContent = ContentSource | Uint8Array | string;
 
@@ -65,8 +68,10 @@ export async function storeTree(
       });
     }
   }
-  for (const result of await uploadItems(context, uploads, { signal: context.signal })) {
-    if (result.status === 'failed') throw result.error;
+  for (const batch of chunk(uploads, MAX_UPLOAD_COUNT)) {
+    for (const result of await uploadItems(context, batch, { signal: context.signal })) {
+      if (result.status === 'failed') throw result.error;
+    }
   }
   return { itemIds: uploads.map((upload) => upload.id), folderIds };
 }
