@@ -12,7 +12,7 @@ import type { CategoryHandler, RestoreRun } from '@/services/jobs/categoryHandle
 import { backUpRecords } from './backUpRecords';
 import { eventType } from './eventType';
 import { planEventRestore } from './planEventRestore';
-import { restoreEach } from './restoreEach';
+import { restoreEach } from '@/services/restore/restoreEach';
 import { rememberRestoredRecords, scanRecords } from './scanRecords';
 import { takeAllItems } from './takeAllItems';
 

@@ -9,7 +9,7 @@ import type { CategoryHandler, RestoreRun } from '@/services/jobs/categoryHandle
 import { backUpRecords } from './backUpRecords';
 import { contactType } from './contactType';
 import { loadRecords, splitIntoGroups } from './loadRecords';
-import { restoreEach } from './restoreEach';
+import { restoreEach } from '@/services/restore/restoreEach';
 import { rememberRestoredRecords, scanRecords } from './scanRecords';
 import { takeAllItems } from './takeAllItems';
 

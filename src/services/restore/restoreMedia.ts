@@ -4,11 +4,10 @@ import { compact } from 'es-toolkit';
 import { getLivePhotoVideoIds, listLiveItems } from '@/database/localItems/storedItemQueries';
 import type { Item } from '@/database/schema/items';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
-import { getErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import { getDiskName } from '@/lib/files/diskNames';
 import type { MediaKind } from '@/platform/mediaLibrary';
 import type { AccountContext } from '@/services/account/accountContext';
-import type { RestoreOutcome, RestoreRun } from '@/services/jobs/categoryHandler';
+import type { RestoreRun } from '@/services/jobs/categoryHandler';
 import { createCrashGuard } from '@/services/jobs/crashGuard';
 import { runWorkers } from '@/services/jobs/runWorkers';
 import { splitIntoBatches } from '@/services/transfer/splitIntoBatches';
@@ -17,6 +16,7 @@ import { isInterruption } from '@/services/transfer/transferOptions';
 import { createBatchDownloader, type FileDownloader } from './batchDownloader';
 import { createDuplicateFinder } from './duplicateFinder';
 import { getRestoreDirectoryUri } from './restoreDirectory';
+import { restoreEach } from './restoreEach';
 import { saveToLibrary } from './saveToLibrary';
 
 /** More batches than requests in flight, so that the link stays busy while some are saved. A video fills it alone. */
@@ -55,7 +55,8 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
     return restore;
   }
 
-  async function restoreItem(item: Item, downloadFile: FileDownloader): Promise<RestoreOutcome> {
+  /** Returns false if the phone had both the item and its Live Photo video. */
+  async function restoreItem(item: Item, downloadFile: FileDownloader): Promise<boolean> {
     const videoIds = compact([
       item.metadata.pairedItemId,
       ...(videoIdsByPhotoHash.get(item.contentHash) ?? []),
@@ -65,12 +66,11 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
       let hasRestored = await restorePart(item, item, downloadFile);
       for (const video of videos)
         hasRestored = (await restoreVideoOnce(item, video, downloadFile)) || hasRestored;
-      return hasRestored
-        ? { itemId: item.id, result: 'restored' }
-        : { itemId: item.id, result: 'skipped', reason: 'duplicate' };
+      await fileSystem.remove(getDirectoryUri(item));
+      return hasRestored;
     } catch (error) {
-      if (isInterruption(error)) throw error;
-      return { itemId: item.id, result: 'failed', errorCode: getErrorCode(error) };
+      if (!isInterruption(error)) await fileSystem.remove(getDirectoryUri(item));
+      throw error;
     }
   }
 
@@ -86,16 +86,9 @@ export async function restoreMedia(context: AccountContext, kind: MediaKind, run
     const missingItems: Item[] = [];
     for (const item of batch) if (!(await isOnPhone(item))) missingItems.push(item);
     const downloadFile = await createBatchDownloader(context, missingItems, run.transferOptions);
-    const outcomes: RestoreOutcome[] = [];
-    try {
-      for (const item of batch) {
-        throwIfAborted(run.signal);
-        outcomes.push(await restoreItem(item, downloadFile));
-        await fileSystem.remove(getDirectoryUri(item));
-      }
-    } finally {
-      await run.report(outcomes);
-    }
+    await restoreEach(context, run, batch, async (item) =>
+      (await restoreItem(item, downloadFile)) ? [] : 'duplicate',
+    );
   }
 
   await runWorkers(WORKER_COUNTS[kind], async () => {

@@ -4,12 +4,13 @@ import type { UnsupportedField } from '@/lib/records/createdRecord';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
 import type { RestoreOutcome, RestoreRun } from '@/services/jobs/categoryHandler';
+import { isInterruption } from '@/services/transfer/transferOptions';
 
 const REPORT_INTERVAL_MS = 250;
 
 /**
  * Runs `restoreItem` on each item in turn and reports the outcomes. It returns the fields that the phone
- * did not keep, or `duplicate`. Its rejection fails that item alone.
+ * did not keep, or `duplicate`. Its rejection fails that item alone, unless it is an interruption.
  */
 export async function restoreEach(
   { platform: { clock } }: AccountContext,
@@ -28,6 +29,7 @@ export async function restoreEach(
       return { itemId: item.id, result: 'restored', unsupportedFields: result };
     } catch (error) {
       throwIfAborted(run.signal);
+      if (isInterruption(error)) throw error;
       return { itemId: item.id, result: 'failed', errorCode: toAppError(error, 'save_failed').code };
     }
   }
