@@ -17,12 +17,13 @@ export function waitForDelay(clock: Clock, delayMs: number, signal: AbortSignal)
   });
 }
 
-const TIME_SLICE_MS = 8;
+/** A quarter of a frame, because several loops can run one after another before the next frame. */
+const TIME_SLICE_MS = 4;
 
 /** Awaited at each step of a long loop. */
 export type TimeSlicer = () => Promise<void>;
 
-/** Returns a function for the steps of a long loop, which yields once the loop has used half a frame. */
+/** Returns a function for the steps of a long loop, which yields once the loop has used its time slice. */
 export function createTimeSlicer(clock: Pick<Clock, 'getMonotonicTimeMs' | 'yieldToEventLoop'>): TimeSlicer {
   let sliceStartMs = clock.getMonotonicTimeMs();
   return async () => {
