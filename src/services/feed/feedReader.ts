@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { feedCursor, isFeedComplete } from '@/database/items/feedProperties';
 import { resetMirror } from '@/database/items/mirrorWrites';
 import { getFeed, type FeedPage } from '@/lib/api/generated';
+import { zFeedPage } from '@/lib/api/generated/zod.gen';
+import { createSlicedValidator } from '@/lib/api/slicedValidator';
 import { AppError, getErrorCode, hasErrorCode, throwIfAborted } from '@/lib/errors/appError';
 import type { ErrorCode } from '@/lib/errors/errorCodes';
 import { createSerialTask } from '@/lib/time/serialTask';
@@ -12,7 +14,7 @@ import { applyFeedPage } from './applyFeedPage';
 
 /** Small, so that the first tiles appear early. */
 const FIRST_PAGE_ROW_COUNT = 500;
-/** A page is parsed without yielding, so its size bounds the stall of the JavaScript thread. */
+/** A page's JSON is parsed without yielding, so its size bounds the stall of the JavaScript thread. */
 const LATER_PAGE_ROW_COUNT = 1_000;
 
 export interface FeedState {
@@ -32,7 +34,8 @@ export interface FeedReader {
 }
 
 function fetchPage(context: AccountContext, since: string | undefined, limit: number): Promise<FeedPage> {
-  return getFeed({ client: context.api, query: { since, limit } });
+  const responseValidator = createSlicedValidator(context.platform.clock, zFeedPage, 'items');
+  return getFeed({ client: context.api, query: { since, limit }, responseValidator });
 }
 
 async function readToEnd(context: AccountContext): Promise<void> {

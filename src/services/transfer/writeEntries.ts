@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit';
 
 import { encodeBatchFrame } from '@/lib/api/batchFraming';
 import { writeItems, type WriteResult } from '@/lib/api/generated';
+import { zWriteResults } from '@/lib/api/generated/zod.gen';
+import { createSlicedValidator } from '@/lib/api/slicedValidator';
 import { AppError } from '@/lib/errors/appError';
 import type { AccountContext } from '@/services/account/accountContext';
 import { storeRenditions } from '@/services/renditions/renditionCache';
@@ -55,8 +57,9 @@ async function sendFrame(
     batch.flatMap(({ payloads }) => payloads),
   );
   const headers = await createChecksumHeader(context.platform, body);
+  const responseValidator = createSlicedValidator(context.platform.clock, zWriteResults, 'results');
   const { results } = await runWithRetry(context, options, () =>
-    writeItems({ client: context.api, headers, body, signal: options.signal }),
+    writeItems({ client: context.api, headers, body, responseValidator, signal: options.signal }),
   );
   if (results.length !== batch.length) {
     throw new AppError('unexpected_response', `Got ${results.length} results for ${batch.length} entries`);
