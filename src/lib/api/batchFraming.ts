@@ -1,4 +1,4 @@
-import { concatBytes } from '@/lib/bytes/concatBytes';
+import { concatBytes, type BufferProvider } from '@/lib/bytes/concatBytes';
 import { decodeUtf8, encodeUtf8 } from '@/lib/bytes/encoding';
 import { AppError } from '@/lib/errors/appError';
 
@@ -15,11 +15,15 @@ interface ManifestSchema<Manifest> {
 }
 
 /** Builds `manifest length (32-bit big-endian) | JSON manifest | payloads`. */
-export function encodeBatchFrame(manifest: object, payloads: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+export function encodeBatchFrame(
+  manifest: object,
+  payloads: readonly Uint8Array[],
+  getBuffer?: BufferProvider,
+): Uint8Array<ArrayBuffer> {
   const manifestBytes = encodeUtf8(JSON.stringify(manifest));
   const prefix = new Uint8Array(LENGTH_PREFIX_BYTES);
   new DataView(prefix.buffer).setUint32(0, manifestBytes.length);
-  return concatBytes([prefix, manifestBytes, ...payloads]);
+  return concatBytes([prefix, manifestBytes, ...payloads], getBuffer);
 }
 
 function readRange(frame: Uint8Array, offset: number, length: number): Uint8Array {

@@ -1,9 +1,10 @@
 import { nodeCipher as cipher } from '@dev/node/nodeCipher';
+import { decryptContent, encryptContent } from '@dev/testing/wholeContent';
 import fc from 'fast-check';
 
 import { concatBytes } from '@/lib/bytes/concatBytes';
 
-import { decryptContent, encryptContent, encryptSegment } from './content';
+import { encryptSegment } from './content';
 import { ENCRYPTED_SEGMENT_BYTES, PART_BYTES, SEGMENT_BYTES } from './contentLayout';
 import { createItemKey } from './itemKey';
 import { decryptRendition, encryptRendition } from './rendition';
@@ -50,7 +51,7 @@ test('uses fresh nonces when a segment is encrypted again', async () => {
 test('yields to the event loop between segments', async () => {
   const yieldToEventLoop = jest.fn(async () => {});
 
-  await encryptContent({ cipher, clock: { yieldToEventLoop } }, blob, plaintext);
+  await decryptContent({ cipher, clock: { yieldToEventLoop } }, blob, ciphertext);
 
   expect(yieldToEventLoop).toHaveBeenCalledTimes(SEGMENT_COUNT - 1);
 });

@@ -1,4 +1,3 @@
-import { concatBytes } from '@/lib/bytes/concatBytes';
 import { AppError } from '@/lib/errors/appError';
 import type { Cipher, Sha256Hasher } from '@/platform/cipher';
 import type { Clock } from '@/platform/clock';
@@ -6,7 +5,6 @@ import type { Clock } from '@/platform/clock';
 import {
   ENCRYPTED_SEGMENT_BYTES,
   getCiphertextSize,
-  getPlaintextSize,
   getSegmentCount,
   getSegmentRange,
   SEGMENT_BYTES,
@@ -97,31 +95,6 @@ export async function decryptSegments(
     segments.push(plaintext);
   });
   return segments;
-}
-
-/** For content that fits in memory. The result equals the concatenation of its segments. */
-export async function encryptContent(
-  { cipher, clock }: CryptoRuntime,
-  { blobId, itemKey }: BlobKey,
-  plaintext: Uint8Array,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const blob = { blobId, itemKey, plaintextSize: plaintext.length };
-  const ciphertext = new Uint8Array(getCiphertextSize(plaintext.length));
-  for (let index = 0; index < getSegmentCount(plaintext.length); index++) {
-    if (index > 0) await clock.yieldToEventLoop();
-    const segment = { index, plaintext: getChunk(plaintext, SEGMENT_BYTES, index) };
-    await encryptSegment(cipher, blob, segment, getChunk(ciphertext, ENCRYPTED_SEGMENT_BYTES, index));
-  }
-  return ciphertext;
-}
-
-export async function decryptContent(
-  runtime: CryptoRuntime,
-  { blobId, itemKey }: BlobKey,
-  ciphertext: Uint8Array,
-): Promise<Uint8Array> {
-  const blob = { blobId, itemKey, plaintextSize: getPlaintextSize(ciphertext.length) };
-  return concatBytes(await decryptSegments(runtime, blob, 0, ciphertext));
 }
 
 /** Feeds `bytes` to `hasher` one segment at a time. */

@@ -1,4 +1,5 @@
 import { nodeCipher } from '@dev/node/nodeCipher';
+import { decryptContent, encryptContent } from '@dev/testing/wholeContent';
 import { mapValues } from 'es-toolkit';
 
 import { decodeBase64, decodeUtf8, encodeBase64, encodeHex, encodeUtf8 } from '@/lib/bytes/encoding';
@@ -10,7 +11,6 @@ import {
   decryptItemMetadata,
   decryptItemName,
 } from './accountMessages';
-import { decryptContent, encryptContent } from './content';
 import { unwrapItemKey } from './itemKey';
 import { unlockMasterKey, unwrapMasterKeyOnDevice } from './masterKey';
 import { decryptRendition } from './rendition';

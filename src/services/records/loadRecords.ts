@@ -38,11 +38,11 @@ async function downloadLargeContent(
   context: AccountContext,
   item: Item,
   options: TransferOptions,
-): Promise<Uint8Array | AppError> {
+): Promise<Uint8Array[] | AppError> {
   const segments: Uint8Array[] = [];
   try {
     await downloadContent(context, item, async ({ plaintext }) => void segments.push(plaintext), options);
-    return concatBytes(segments);
+    return segments;
   } catch (error) {
     if (isInterruption(error)) throw error;
     return toAppError(error);
@@ -53,10 +53,10 @@ async function downloadAll(
   context: AccountContext,
   items: Item[],
   options: TransferOptions,
-): Promise<[Item, Uint8Array | AppError][]> {
+): Promise<[Item, Uint8Array[] | AppError][]> {
   const [largeItems, smallItems] = partition(items, ({ sizeBytes }) => sizeBytes > PART_BYTES);
   const smallResults = await downloadSmallContents(context, smallItems, options);
-  const results = smallItems.map((item, index): [Item, Uint8Array | AppError] => [
+  const results = smallItems.map((item, index): [Item, Uint8Array[] | AppError] => [
     item,
     smallResults[index]!,
   ]);
@@ -104,10 +104,10 @@ export async function loadRecords<Content>(
   async function downloadMissing(): Promise<void> {
     for (const batch of chunk(await downloadAll(context, await readIndex(), options), ROWS_PER_WRITE)) {
       const rows: RecordRow[] = [];
-      for (const [{ contentHash }, bytes] of batch) {
+      for (const [{ contentHash }, segments] of batch) {
         await yieldIfDue();
-        const json = bytes instanceof AppError ? '' : decodeUtf8(bytes);
-        const content = bytes instanceof AppError ? bytes : decodeRecord(type, json);
+        const json = segments instanceof AppError ? '' : decodeUtf8(concatBytes(segments));
+        const content = segments instanceof AppError ? segments : decodeRecord(type, json);
         contentsByHash.set(contentHash, content);
         if (!(content instanceof AppError)) rows.push(createRecordRow(type, contentHash, content, json));
       }

@@ -3,7 +3,6 @@ import { zip } from 'es-toolkit';
 import type { Item } from '@/database/schema/items';
 import { AppError } from '@/lib/errors/appError';
 import type { AccountContext } from '@/services/account/accountContext';
-import { createBytesSource, readSegments } from '@/services/transfer/contentSource';
 import { downloadSmallContents } from '@/services/transfer/downloadSmallContents';
 import { assertFileSize, downloadToFile } from '@/services/transfer/downloadToFile';
 import type { TransferOptions } from '@/services/transfer/transferOptions';
@@ -39,9 +38,10 @@ export async function createBatchDownloader(
       });
     }
     await fileSystem.remove(fileUri);
-    await readSegments(clock, createBytesSource(result), ({ plaintext }) =>
-      fileSystem.append(fileUri, plaintext),
-    );
+    for (const segment of result) {
+      await clock.yieldToEventLoop();
+      await fileSystem.append(fileUri, segment);
+    }
     await assertFileSize(fileSystem, item, fileUri);
     onProgress(item.sizeBytes);
   };

@@ -4,6 +4,7 @@ import { findStoredContent, getMissingFiles, getRemoteFiles } from '@/database/f
 import type { StoredContent } from '@/database/schema/files';
 import type { Item } from '@/database/schema/items';
 import { PART_BYTES } from '@/lib/crypto/contentLayout';
+import { concatBytes } from '@/lib/bytes/concatBytes';
 import { AppError, getErrorCode } from '@/lib/errors/appError';
 import type { ErrorCode } from '@/lib/errors/errorCodes';
 import { MAX_AUTOMATIC_TRANSFER_BYTES, MAX_BATCH_BYTES } from '@/lib/sync/syncLimits';
@@ -73,7 +74,7 @@ async function downloadSmallFiles(
   const contents: StoredContent[] = [];
   for (const [{ id }, result] of zip(files, await downloadSmallContents(context, files, options))) {
     if (result instanceof AppError) failures.set(id, result.code);
-    else contents.push(await stageSource(context.platform, createBytesSource(result)));
+    else contents.push(await stageSource(context.platform, createBytesSource(concatBytes(result))));
   }
   if (contents.length > 0) await commitContents(context, contents);
 }

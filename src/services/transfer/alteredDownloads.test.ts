@@ -93,7 +93,7 @@ describe('a batch', () => {
       return body.subarray(0, -1);
     });
 
-    expect(await download()).toEqual([expect.any(Uint8Array), expect.any(Uint8Array)]);
+    expect(await download()).toEqual([[expect.any(Uint8Array)], [expect.any(Uint8Array)]]);
   });
 
   test('is refused when it replays the frame of another request', async () => {

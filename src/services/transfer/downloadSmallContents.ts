@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
-import { decryptContent } from '@/lib/crypto/content';
-import { getCiphertextSize, PART_BYTES } from '@/lib/crypto/contentLayout';
+import { encodeHex } from '@/lib/bytes/encoding';
+import { decryptEachSegment } from '@/lib/crypto/content';
+import { getCiphertextSize, getPlaintextSize, PART_BYTES } from '@/lib/crypto/contentLayout';
 import { AppError, toAppError } from '@/lib/errors/appError';
 import { createTimeSlicer } from '@/lib/time/timers';
 import type { AccountContext } from '@/services/account/accountContext';
 
 import { unwrapBlobKey } from './blobKeys';
-import { computeSha256Hex } from './checksum';
 import { assertSha256, type DownloadableItem } from './downloadContent';
 import { fetchBlobBatch } from './fetchBlobBatch';
 import { runInSlots } from './requestSlots';
@@ -25,22 +25,32 @@ async function decryptAndVerify(
   context: AccountContext,
   item: DownloadableItem,
   ciphertext: Uint8Array,
-): Promise<Uint8Array> {
-  const plaintext = await decryptContent(context.platform, await unwrapBlobKey(context, item), ciphertext);
-  assertSha256(item, await computeSha256Hex(context.platform, plaintext));
-  return plaintext;
+): Promise<Uint8Array[]> {
+  const { platform } = context;
+  const blob = {
+    ...(await unwrapBlobKey(context, item)),
+    plaintextSize: getPlaintextSize(ciphertext.length),
+  };
+  const hasher = platform.cipher.createSha256Hasher();
+  const segments: Uint8Array[] = [];
+  await decryptEachSegment(platform, blob, 0, ciphertext, async ({ plaintext }) => {
+    hasher.update(plaintext);
+    segments.push(plaintext);
+  });
+  assertSha256(item, encodeHex(hasher.digest()));
+  return segments;
 }
 
 /**
- * Returns the verified plaintext or the error of each item, in order. Each item is at most one part,
+ * Returns the verified plaintext segments or the error of each item, in order. Each item is at most one part,
  * and all results stay in memory. Rejects when a request fails.
  */
 export async function downloadSmallContents(
   context: AccountContext,
   items: readonly DownloadableItem[],
   options: TransferOptions,
-): Promise<(Uint8Array | AppError)[]> {
-  const results: (Uint8Array | AppError)[] = [];
+): Promise<(Uint8Array[] | AppError)[]> {
+  const results: (Uint8Array[] | AppError)[] = [];
   const yieldIfDue = createTimeSlicer(context.platform.clock);
   const batches = splitIntoBatches(items, PART_BYTES, (item) => item.sizeBytes);
   await runInSlots(context, 'download', batches, async (batch, slot) => {

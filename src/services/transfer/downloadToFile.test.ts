@@ -88,5 +88,5 @@ test('a corrupt content in a batch fails alone', async () => {
 
   const results = await downloadSmallContents(device.context, items, { signal: device.context.signal });
 
-  expect(results).toEqual([expect.objectContaining({ code: 'integrity_failure' }), Uint8Array.of(7)]);
+  expect(results).toEqual([expect.objectContaining({ code: 'integrity_failure' }), [Uint8Array.of(7)]]);
 });

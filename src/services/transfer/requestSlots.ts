@@ -1,5 +1,6 @@
 import { Semaphore } from 'async-mutex';
 
+import type { BufferProvider } from '@/lib/bytes/concatBytes';
 import type { AccountContext } from '@/services/account/accountContext';
 
 const PARTS_IN_FLIGHT = 4;
@@ -9,14 +10,14 @@ type Direction = 'upload' | 'download';
 interface SlotPool {
   semaphore: Semaphore;
   /** A new buffer for every part would cost a full garbage collection every few parts. */
-  freeBuffers: Uint8Array[];
+  freeBuffers: Uint8Array<ArrayBuffer>[];
 }
 
 export interface RequestSlot {
   /** A task that must keep the input order awaits this. */
   previousTask: Promise<void>;
   /** Returns memory with arbitrary content, which another task reuses once this one has ended. */
-  getBuffer(byteCount: number): Uint8Array;
+  getBuffer: BufferProvider;
 }
 
 const poolsByContext = new WeakMap<AccountContext, Record<Direction, SlotPool>>();
@@ -48,7 +49,7 @@ export async function runInSlots<Input>(
   async function runInAcquiredSlot(input: Input, previousTask: Promise<void>): Promise<void> {
     let buffer = freeBuffers.pop() ?? new Uint8Array();
 
-    function getBuffer(byteCount: number): Uint8Array {
+    function getBuffer(byteCount: number): Uint8Array<ArrayBuffer> {
       if (buffer.length < byteCount) buffer = new Uint8Array(byteCount);
       return buffer.subarray(0, byteCount);
     }

@@ -14,7 +14,7 @@ import {
   prepareReference,
   type PreparedEntry,
 } from './prepareEntries';
-import { runInSlots } from './requestSlots';
+import { runInSlots, type RequestSlot } from './requestSlots';
 import { runWithRetry } from './retry';
 import { splitIntoBatches } from './splitIntoBatches';
 import { isInterruption, type TransferOptions } from './transferOptions';
@@ -131,9 +131,9 @@ async function sendUploads(
   // Batches are encrypted one after another, so that the first is on the network while the next is prepared.
   const preparationMutex = new Mutex();
 
-  async function sendBatch(batch: PlannedWrite[]): Promise<void> {
+  async function sendBatch(batch: PlannedWrite[], slot?: RequestSlot): Promise<void> {
     const entries = await preparationMutex.runExclusive(() => prepareBatch(context, batch, options, results));
-    await writeEntries(context, entries, options, results).catch((error: unknown) =>
+    await writeEntries(context, entries, options, results, slot?.getBuffer).catch((error: unknown) =>
       recordFailure(results, entries, error),
     );
   }

@@ -4,6 +4,7 @@ import { encodeBatchFrame } from '@/lib/api/batchFraming';
 import { writeItems, type WriteResult } from '@/lib/api/generated';
 import { zWriteResults } from '@/lib/api/generated/zod.gen';
 import { createSlicedValidator } from '@/lib/api/slicedValidator';
+import type { BufferProvider } from '@/lib/bytes/concatBytes';
 import { AppError } from '@/lib/errors/appError';
 import type { AccountContext } from '@/services/account/accountContext';
 import { storeRenditions } from '@/services/renditions/renditionCache';
@@ -50,11 +51,13 @@ async function sendFrame(
   context: AccountContext,
   batch: PreparedEntry[],
   options: TransferOptions,
+  getBuffer?: BufferProvider,
 ): Promise<WriteResult[]> {
   const manifest = { entries: batch.map(({ entry }) => entry) };
   const body = encodeBatchFrame(
     manifest,
     batch.flatMap(({ payloads }) => payloads),
+    getBuffer,
   );
   const headers = await createChecksumHeader(context.platform, body);
   const responseValidator = createSlicedValidator(context.platform.clock, zWriteResults, 'results');
@@ -93,9 +96,10 @@ export async function writeEntries(
   entries: PreparedEntry[],
   options: TransferOptions,
   results: UploadResults,
+  getBuffer?: BufferProvider,
 ): Promise<void> {
   for (const batch of splitIntoBatches(entries, MAX_FRAME_BYTES, getEntryBytes)) {
-    const writeResults = await sendFrame(context, batch, options);
+    const writeResults = await sendFrame(context, batch, options, getBuffer);
     const completedHashes: string[] = [];
     let interruption: AppError | undefined;
     for (const [index, prepared] of batch.entries()) {
